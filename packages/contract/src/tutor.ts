@@ -28,6 +28,11 @@ export type PageLine = z.infer<typeof pageLineSchema>;
 export const pageRefSchema = z.object({
   pageId: idSchema,
   revision: z.int().min(0),
+  number: z
+    .int()
+    .min(1)
+    .optional()
+    .describe("The page's number in the notebook, for a review's text to name"),
   lines: z.array(pageLineSchema).max(LIMITS.linesPerPage).optional(),
 });
 export type PageRef = z.infer<typeof pageRefSchema>;

@@ -1,0 +1,3 @@
+export { asData } from './asData';
+export { createProvider } from './provider';
+export type * from './types';
