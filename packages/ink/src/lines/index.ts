@@ -1,0 +1,1 @@
+export { findLines, type InkLine } from './findLines';
