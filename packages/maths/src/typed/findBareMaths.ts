@@ -1,0 +1,155 @@
+import type { Found } from './segment';
+import { toLatex } from './toLatex';
+import { toKeyboardForm } from './unicode';
+import { unitAt } from './units';
+import { FUNCTIONS } from './vocabulary';
+import { readLetters } from './words';
+
+/**
+ * What a stretch without spaces could be. A formula is maths by itself (x^2). An operand (3, x) and
+ * letters (ma, which might be a word) are maths only beside an operator.
+ */
+type Role = 'formula' | 'operand' | 'letters' | 'function' | 'operator' | 'prose';
+
+interface Chunk {
+  start: number;
+  end: number;
+  text: string;
+  role: Role;
+  /** Punctuation or a line break parts it from the chunk before. */
+  parted: boolean;
+}
+
+const OPERATOR = /^(?:[-+*/^=<>×÷·⋅±≤≥≠≈≡→⇒∝∈]|[<>!~=]=|\+\/?-|[-=]>|\*\*|\\(?:times|cdot|div|pm|[lgn]eq?))$/;
+const MATHS_CHARACTERS = /^[\w\\.,'!%|°()[\]{}+\-*/^=<>~×÷·⋅±∓≤≥≠≈≡→⇒∝∈√∛∫∑∏∞∂∇Α-ω]+$/;
+const SURELY_MATHS =
+  /[\w)}\]|Α-ω'][_^=<>≤≥≠≈]|[=≤≥≠≈][-\w(]|[×÷±√∛∫∑∏∂]|\\[a-zA-Z]{2}|[\w)Α-ω][+*·⋅]+[-\w(Α-ω]|\)\(|\d\(|\d!$|\)\/|\/\(/;
+const LIKELY_MATHS = [
+  /^[-(]*[\dΑ-ω.]*[a-zΑ-ω]?\/[\dΑ-ω.]*[a-zΑ-ω]?\)?$/,
+  /^d[a-z]?\/d[a-z]/,
+  /^[-(|]*\d*[a-z]-\d*[a-z\d][)|]?$/,
+  /^-?\d*(?:[a-zA-Z]'*|[a-z]{2,6}\d{0,2})\((?!s\))/,
+];
+const NOT_MATHS =
+  /^(?:\(?[a-h]\)|\([ivx]{1,4}\)|[A-Za-z]\+\+|[a-z]\.[a-z]|[a-z]{2,}_[a-z]{2,}.*|<\/?\w+\/?>.*)$/;
+const NUMBERED = /^(?:question|problem|exercise|example|part|step|line|page)$/i;
+const LONGEST_CHUNK = 400;
+
+function roleOf(text: string): Role {
+  if (OPERATOR.test(text)) return 'operator';
+  if (text.length > LONGEST_CHUNK || !MATHS_CHARACTERS.test(text) || NOT_MATHS.test(text)) return 'prose';
+  if (/__|^_|_$|^\*|\*$|\]\(|\w\\\w+\\\w+\./.test(text)) return 'prose';
+  const names = text
+    .replace(/\\(?:text|mathrm)\{[^}]*\}|\\[A-Za-z]+|_\{?[A-Za-z]+/g, ' ')
+    .match(/[A-Za-z]+/g);
+  if (names?.some((name) => !readLetters(name) && !unitAt(name, 0))) return 'prose';
+  if (FUNCTIONS.has(text) || text === 'sqrt') return 'function';
+  if (/^[A-Za-z]{2,}$/.test(text)) return readLetters(text)?.length === 1 ? 'operand' : 'letters';
+  if (/^[a-z]{2,}\((?!s\))/.test(text) && readLetters(names?.[0] ?? '')?.length !== 1) return 'operand';
+  const isUnit = unitAt(text, 0)?.length === text.length && !text.includes('^');
+  if (!isUnit && (SURELY_MATHS.test(text) || LIKELY_MATHS.some((shape) => shape.test(text))))
+    return 'formula';
+  return /[\wΑ-ω∞()[\]|]/.test(text) ? 'operand' : 'prose';
+}
+
+/** Leaves out the quotes, emphasis marks and punctuation around a stretch. */
+function trimmed(typed: string): [from: number, to: number] {
+  if (OPERATOR.test(typed)) return [0, typed.length];
+  const from = /^(?:["“‘'*]|\([a-h]\)(?=\w))*/.exec(typed)?.[0].length ?? 0;
+  let to = typed.length;
+  while (to > from && /[.,;:?"”*]/.test(typed.charAt(to - 1))) to--;
+  if (from > 0 && /['’]/.test(typed.charAt(to - 1))) to--;
+  return [from, Math.max(from, to)];
+}
+
+function chunksOf(text: string): Chunk[] {
+  let previousEnd = 0;
+  return [...text.matchAll(/\S+/g)].map((match) => {
+    const [from, to] = trimmed(match[0]);
+    const start = match.index + from;
+    const end = match.index + to;
+    const plain = toKeyboardForm(text.slice(start, end));
+    const parted = /[\S\n]/.test(text.slice(previousEnd, start));
+    previousEnd = end;
+    return { start, end, text: plain, role: roleOf(plain), parted };
+  });
+}
+
+function balanceOf(text: string): number {
+  return text.replace(/[^([{]/g, '').length - text.replace(/[^)\]}]/g, '').length;
+}
+
+const isUnitAfter = (before: Chunk, chunk: Chunk): boolean =>
+  /[\d}]$/.test(before.text) && (unitAt(chunk.text, 0)?.length ?? 0) >= chunk.text.replace(/\)$/, '').length;
+
+/** Whether `chunk` carries on the formula that ends with `before`. */
+function continues(
+  before: Chunk,
+  chunk: Chunk,
+  next: Chunk | undefined,
+  gap: string,
+  depth: number,
+): boolean {
+  if (chunk.role === 'prose') return false;
+  if (chunk.parted) return depth > 0 && /^, ?$/.test(gap);
+  if (chunk.role === 'operator' || before.role === 'operator') return true;
+  if (/[-+*/^=<>×÷±≤≥(]$/.test(before.text) || /^[+*/^=<>×÷±≤≥)]/.test(chunk.text)) return true;
+  if (isUnitAfter(before, chunk) || /^d[a-zθ]$/.test(chunk.text) !== (chunk.text === 'do')) return true;
+  if (chunk.role === 'letters' || before.role === 'letters') return depth > 0;
+  if (before.role === 'function' || depth > 0) return true;
+  const isEnglish = (candidate: Chunk): boolean => /^[aAI]$/.test(candidate.text);
+  if (isEnglish(before)) return false;
+  if (isEnglish(chunk)) return next?.role === 'operator' && !next.parted && next.text !== '-';
+  // The bracket of "x = 3 (2 marks)" is not a factor.
+  return !/^\(\d+$/.test(chunk.text) || next?.role === 'operator';
+}
+
+function isMaths(run: readonly Chunk[]): boolean {
+  if (run.some((chunk) => chunk.role === 'formula')) return true;
+  if (run[0]?.role === 'function' && run[1]?.role === 'operand')
+    return !/^(?:min|max|sec)$/.test(run[0].text);
+  const signs = run.filter(
+    (chunk, at) =>
+      chunk.role === 'operator' || (chunk.text === 'x' && /^\d/.test(run[at + 1]?.text ?? '') && at),
+  );
+  // A dash between two short words is punctuation.
+  return signs.some((sign) => sign.text !== '-' || run.every((chunk) => chunk.role !== 'letters'));
+}
+
+function toFound(text: string, chunks: readonly Chunk[]): Found[] {
+  let last = chunks.length - 1;
+  while (chunks[last]?.role === 'operator' || chunks[last]?.role === 'function') last--;
+  const run = chunks.slice(0, last + 1);
+  if (!isMaths(run)) return [];
+  let start = run[0]?.start ?? 0;
+  let end = run[last]?.end ?? 0;
+  // A bracket of the sentence is not part of the formula.
+  const balance = balanceOf(text.slice(start, end));
+  if (balance > 0 && text[start] === '(' && text[end - 1] !== ']') start++;
+  if (balance < 0 && text[end - 1] === ')') end--;
+  const source = text.slice(start, end);
+  return [{ start, segment: { kind: 'maths', source, latex: toLatex(source), display: false } }];
+}
+
+/** Maths that stands in prose with nothing to mark it: "Solve x^2 + 3x = 10 for x". */
+export function findBareMaths(text: string): Found[] {
+  const chunks = chunksOf(text);
+  const runs: Chunk[][] = [];
+  let run: Chunk[] = [];
+  let depth = 0;
+  chunks.forEach((chunk, at) => {
+    const before = run[run.length - 1];
+    if (!before || !continues(before, chunk, chunks[at + 1], text.slice(before.end, chunk.start), depth)) {
+      run = [];
+      depth = 0;
+      const isLabel = /^\d+\)$/.test(chunk.text) || NUMBERED.test(chunks[at - 1]?.text ?? '');
+      const isMinusSign = text[chunk.start] === '−';
+      if (chunk.role === 'prose' || (chunk.role === 'operator' && !isMinusSign)) return;
+      if (isLabel && /^[\d.]+\)?$/.test(chunk.text)) return;
+      runs.push(run);
+    }
+    run.push(chunk);
+    depth += balanceOf(chunk.text);
+  });
+  return runs.flatMap((chunksOfRun) => toFound(text, chunksOfRun));
+}
