@@ -1,1 +1,14 @@
+export * from './board';
+export * from './box';
+export * from './camera';
+export * from './codec';
+export * from './history';
+export * from './liveStroke';
+export * from './outline';
+export * from './page';
+export * from './revision';
+export * from './stroke';
+export type { IndexedStroke } from './strokeIndex';
+export * from './svg';
+export type { Preview, Selection, ToolChoice, ToolName } from './tools';
 export * from './types';
