@@ -1,0 +1,3 @@
+import { sh } from '../../scripts/shell';
+
+export default () => sh('npx tsx scripts/build.ts');

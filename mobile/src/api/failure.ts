@@ -1,0 +1,31 @@
+import type { ErrorCode, ErrorReply } from '@whiteboard/contract';
+import { common } from '../data/strings';
+import { i18n } from '../lib/i18n';
+
+export type FailureCode = ErrorCode | 'offline' | 'unreachable' | 'signed_out' | 'no_consent';
+
+export class ApiFailure extends Error {
+  constructor(
+    readonly code: FailureCode,
+    /** The server's own account of it, which can name a file, so it stays out of `message`. */
+    readonly reply?: ErrorReply,
+  ) {
+    super(code);
+    this.name = 'ApiFailure';
+  }
+}
+
+export function failureCodeOf(error: unknown): FailureCode {
+  return error instanceof ApiFailure ? error.code : 'internal';
+}
+
+function hasOwnWords(code: FailureCode): code is keyof typeof common.failures {
+  return code in common.failures;
+}
+
+/** What to tell the student about a failure. */
+export function describeFailure(error: unknown): string {
+  const code = failureCodeOf(error);
+  if (hasOwnWords(code)) return i18n.t(`failures.${code}`);
+  return (error as ApiFailure).reply?.message ?? i18n.t('failures.internal');
+}

@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radius, space } from '../lib/theme';
+import { AppText } from './AppText';
+import { Overlay, type OverlayProps } from './Overlay';
+
+interface Props extends OverlayProps {
+  /** Usually a `ButtonRow`. */
+  actions?: ReactNode;
+  maxWidth?: number;
+}
+
+export function Dialog({ children, actions, maxWidth = 540, ...overlay }: Props): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Overlay {...overlay}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.centre, { marginTop: top + space.lg, marginBottom: bottom + space.lg }]}
+      >
+        <View style={[styles.dialog, { maxWidth }]}>
+          <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
+            <AppText role="heading" variant="title" centered style={styles.title}>
+              {overlay.title}
+            </AppText>
+            <View style={styles.body}>{children}</View>
+          </ScrollView>
+          {actions != null && <View style={styles.actions}>{actions}</View>}
+        </View>
+      </KeyboardAvoidingView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  centre: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginHorizontal: space.lg,
+    pointerEvents: 'box-none',
+  },
+  dialog: {
+    width: '100%',
+    flexShrink: 1,
+    borderRadius: radius.panel,
+    backgroundColor: colors.card,
+    overflow: 'hidden',
+  },
+  title: { padding: space.lg, borderBottomWidth: 1, borderBottomColor: colors.border },
+  body: { gap: space.lg, padding: space.xl },
+  actions: { paddingHorizontal: space.xl, paddingBottom: space.xl },
+});

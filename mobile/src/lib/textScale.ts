@@ -1,0 +1,2 @@
+/** iOS and Android enlarge text themselves. */
+export const textScale: number = 1;

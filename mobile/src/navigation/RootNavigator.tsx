@@ -1,0 +1,45 @@
+import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { tryPurge } from '../api/purge';
+import { useWhenReachable } from '../app/useWhenReachable';
+import { colors } from '../lib/theme';
+import { linking, type StackRoutes } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+const theme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: colors.strong, background: colors.page },
+};
+
+const inNotebook = (sessionId: string): InitialState => ({
+  routes: [{ name: 'Tabs' }, { name: 'Notebook', params: { sessionId } }],
+});
+
+export function RootNavigator({ welcomeSessionId }: { welcomeSessionId?: string }): ReactElement {
+  const { t } = useTranslation();
+  useWhenReachable(tryPurge);
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      initialState={welcomeSessionId ? inNotebook(welcomeSessionId) : undefined}
+      documentTitle={{ formatter: () => t('appName') }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {/* Capture */}
+
+        {/* Notebook (gestureEnabled: false, or a stroke from the edge goes back) */}
+
+        {/* EditProblem */}
+
+        {/* StudySet */}
+
+        {/* Paywall */}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

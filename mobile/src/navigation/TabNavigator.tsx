@@ -1,0 +1,24 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useFormFactor } from '../lib/useFormFactor';
+import type { TabRoutes } from './routes';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+export function TabNavigator(): ReactElement {
+  const { isTablet } = useFormFactor();
+  return (
+    <Tabs.Navigator
+      tabBar={(props) => <TabBar {...props} isRail={isTablet} />}
+      screenOptions={{ headerShown: false, tabBarPosition: isTablet ? 'left' : 'bottom' }}
+    >
+      <Tabs.Screen name="Workspace" component={View} />
+
+      <Tabs.Screen name="Practice" component={View} />
+
+      <Tabs.Screen name="Settings" component={View} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,33 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { render } from '@testing-library/react-native';
+import { createStandIn } from '@whiteboard/contract/stand-in';
+import type { ReactElement } from 'react';
+import { Providers } from '../app/Providers';
+import { persistedStoresLoaded } from '../lib/persistedStore';
+import { queryClient } from '../lib/queryClient';
+import { database } from '../storage/database';
+import { migrate } from '../storage/migrations';
+import { wipeWorkspace } from '../storage/wipe';
+
+/** An empty, migrated database and file store. */
+export async function freshWorkspace() {
+  await persistedStoresLoaded();
+  await migrate(database);
+  await wipeWorkspace();
+  queryClient.clear();
+}
+
+/** Puts the spec's stand-in server behind `fetch`. */
+export function connectStandIn() {
+  const standIn = createStandIn();
+  globalThis.fetch = standIn.fetch as typeof fetch;
+  return standIn;
+}
+
+export function renderInApp(ui: ReactElement) {
+  return render(
+    <Providers>
+      <NavigationContainer>{ui}</NavigationContainer>
+    </Providers>,
+  );
+}

@@ -1,0 +1,4 @@
+import { buildServerBundle } from './buildServer';
+import { buildWeb } from './buildWeb';
+
+await Promise.all([buildServerBundle(), buildWeb()]);
