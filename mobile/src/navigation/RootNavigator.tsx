@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { tryPurge } from '../api/purge';
 import { useWhenReachable } from '../app/useWhenReachable';
 import { colors } from '../lib/theme';
+import { CaptureScreen } from '../screens/capture/CaptureScreen';
 import { linking, type StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -30,11 +31,9 @@ export function RootNavigator({ welcomeSessionId }: { welcomeSessionId?: string 
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        {/* Capture */}
+        <Stack.Screen name="Capture" component={CaptureScreen} />
 
         {/* Notebook (gestureEnabled: false, or a stroke from the edge goes back) */}
-
-        {/* EditProblem */}
 
         {/* StudySet */}
 

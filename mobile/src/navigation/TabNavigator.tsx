@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useFormFactor } from '../lib/useFormFactor';
+import { WorkspaceScreen } from '../screens/workspace/WorkspaceScreen';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
@@ -14,7 +15,7 @@ export function TabNavigator(): ReactElement {
       tabBar={(props) => <TabBar {...props} isRail={isTablet} />}
       screenOptions={{ headerShown: false, tabBarPosition: isTablet ? 'left' : 'bottom' }}
     >
-      <Tabs.Screen name="Workspace" component={View} />
+      <Tabs.Screen name="Workspace" component={WorkspaceScreen} />
 
       <Tabs.Screen name="Practice" component={View} />
 

@@ -8,7 +8,6 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Capture: undefined;
   Notebook: { sessionId: string };
-  EditProblem: { sessionId: string };
   StudySet: { setId: string };
   Paywall: undefined;
 };
@@ -31,7 +30,6 @@ export const linking: LinkingOptions<StackRoutes> = {
       Tabs: { screens: { Workspace: '', Practice: 'practice', Settings: 'settings' } },
       Capture: 'new',
       Notebook: 'notebook/:sessionId',
-      EditProblem: 'problem/:sessionId',
       StudySet: 'practice/:setId',
       Paywall: 'upgrade',
     },

@@ -1,9 +1,10 @@
 import type { Database } from './database';
+import { draftTables } from './schema/drafts';
 import { entitlementTables } from './schema/entitlement';
 import { notebookTables } from './schema/notebook';
 
 /** Entry N takes the database from version N to N + 1. A released entry never changes. */
-export const MIGRATIONS: readonly string[] = [[notebookTables, entitlementTables].join('')];
+export const MIGRATIONS: readonly string[] = [[notebookTables, draftTables, entitlementTables].join('')];
 
 export class NewerDatabaseError extends Error {}
 

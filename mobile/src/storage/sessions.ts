@@ -4,6 +4,7 @@ import { queryClient } from '../lib/queryClient';
 import { database } from './database';
 import { files } from './files';
 import { sessionFolder } from './fileStore';
+import { toSearchText } from './searchText';
 
 export type SessionOrigin = 'typed' | 'camera' | 'image' | 'drawn' | 'practice' | 'welcome';
 
@@ -32,13 +33,17 @@ export function sessionsChanged(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: SESSIONS_KEY });
 }
 
+function searchTextOf({ title, problemText }: { title: string; problemText?: string | null }): string {
+  return toSearchText(`${title} ${problemText ?? ''}`);
+}
+
 /** Creates a session with its first page, and returns its id. */
 export async function createSession({ id = newId(), ...session }: NewSession): Promise<string> {
   const now = Date.now();
   await database.transaction(async (tx) => {
     await tx.run(
-      `INSERT INTO sessions (id, title, subject, problemText, origin, questionId, createdAt, updatedAt)
-       VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
+      `INSERT INTO sessions (id, title, subject, problemText, origin, questionId, createdAt, updatedAt, searchText)
+       VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
       [
         id,
         session.title,
@@ -48,6 +53,7 @@ export async function createSession({ id = newId(), ...session }: NewSession): P
         session.questionId ?? null,
         now,
         now,
+        searchTextOf(session),
       ],
     );
     await tx.run(
@@ -59,8 +65,27 @@ export async function createSession({ id = newId(), ...session }: NewSession): P
   return id;
 }
 
+const SELECT_SESSION =
+  'SELECT id, title, subject, problemText, origin, questionId, createdAt, updatedAt FROM sessions WHERE id = ?';
+
 export function readSession(id: string): Promise<Session | null> {
-  return database.first<Session>('SELECT * FROM sessions WHERE id = ?', [id]);
+  return database.first<Session>(SELECT_SESSION, [id]);
+}
+
+export async function updateSession(
+  id: string,
+  changes: Partial<Pick<Session, 'title' | 'subject' | 'problemText'>>,
+): Promise<void> {
+  await database.transaction(async (tx) => {
+    const before = await tx.first<Session>(SELECT_SESSION, [id]);
+    if (!before) return;
+    const after = { ...before, ...changes };
+    await tx.run(
+      'UPDATE sessions SET title = ?, subject = ?, problemText = ?, searchText = ?, updatedAt = ? WHERE id = ?',
+      [after.title, after.subject, after.problemText, searchTextOf(after), Date.now(), id],
+    );
+  });
+  await sessionsChanged();
 }
 
 export async function deleteSession(id: string): Promise<void> {

@@ -7,7 +7,8 @@ export const notebookTables = `
     origin TEXT NOT NULL,
     questionId TEXT,
     createdAt INTEGER NOT NULL,
-    updatedAt INTEGER NOT NULL
+    updatedAt INTEGER NOT NULL,
+    searchText TEXT NOT NULL DEFAULT ''
   );
   CREATE INDEX sessionsByEdit ON sessions (updatedAt DESC);
   CREATE INDEX sessionsByQuestion ON sessions (questionId);

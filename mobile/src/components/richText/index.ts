@@ -1,0 +1,2 @@
+export { MathLine } from './MathLine';
+export { RichText } from './RichText';

@@ -1,0 +1,33 @@
+import { useRef, useState } from 'react';
+import type { TextInputProps } from 'react-native';
+import { pressKey, type MathsKey, type Selection } from './mathsKeys';
+import type { ProblemForm } from './useProblemForm';
+
+export interface Caret {
+  inputProps: Pick<TextInputProps, 'selection' | 'onSelectionChange' | 'onChange'>;
+  type(key: MathsKey): void;
+}
+
+/** Lets the maths keys type at the caret of the problem field. */
+export function useCaret({ fields }: ProblemForm): Caret {
+  const selection = useRef<Selection>({ start: Infinity, end: Infinity });
+  // The caret is placed only after a key: a selection that is always controlled fights the keyboard.
+  const [placed, setPlaced] = useState<Selection>();
+  return {
+    inputProps: {
+      selection: placed,
+      onChange: () => setPlaced(undefined),
+      onSelectionChange({ nativeEvent }) {
+        selection.current = nativeEvent.selection;
+        setPlaced(undefined);
+      },
+    },
+    type(key) {
+      const { text, caret } = pressKey(fields.getValues('text'), selection.current, key);
+      fields.setFocus('text');
+      fields.setValue('text', text, { shouldValidate: true });
+      selection.current = { start: caret, end: caret };
+      setPlaced(selection.current);
+    },
+  };
+}

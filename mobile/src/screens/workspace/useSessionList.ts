@@ -1,0 +1,42 @@
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import {
+  listSessions,
+  SESSIONS_PER_BATCH,
+  type SessionFilter,
+  type SessionSummary,
+} from '../../storage/sessionList';
+import { SESSIONS_KEY } from '../../storage/sessions';
+
+export interface SessionList {
+  /** Undefined until the first batch has been read. */
+  sessions: SessionSummary[] | undefined;
+  /** The sessions are still those of the filter before. */
+  behind: boolean;
+  failed: boolean;
+  loadMore(): void;
+  retry(): void;
+}
+
+/** Reads sessions a batch at a time, so that the work depends on what is shown and not on how many there are. */
+export function useSessionList(filter: SessionFilter): SessionList {
+  const query = useInfiniteQuery({
+    queryKey: [...SESSIONS_KEY, 'list', filter],
+    queryFn: ({ pageParam }) => listSessions(filter, pageParam),
+    initialPageParam: 0,
+    getNextPageParam: (batch, _all, offset) =>
+      batch.length === SESSIONS_PER_BATCH ? offset + SESSIONS_PER_BATCH : undefined,
+    select: ({ pages }) => pages.flat(),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+    // Under a notebook, every autosave would read the list again.
+    enabled: useIsFocused(),
+  });
+  return {
+    sessions: query.data,
+    behind: query.isPlaceholderData,
+    failed: query.isError,
+    loadMore: () => void (query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })),
+    retry: () => void query.refetch(),
+  };
+}
