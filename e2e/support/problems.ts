@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { button, openTab } from './app';
 
 export const radio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
@@ -25,4 +25,15 @@ export async function startProblem(page: Page, text?: string) {
 export async function chooseFromSessionMenu(page: Page, title: string, choice: 'Rename' | 'Delete') {
   await button(page, `Options for ${title}`).click();
   await button(page, choice).click();
+}
+
+/** Drags from the middle of an element by so many pixels. */
+export async function drag(target: Locator, dx: number, dy: number) {
+  const { mouse } = target.page();
+  await target.hover();
+  const box = (await target.boundingBox())!;
+  const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+  await mouse.down();
+  await mouse.move(x + dx, y + dy, { steps: 20 });
+  await mouse.up();
 }

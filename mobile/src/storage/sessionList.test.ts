@@ -37,7 +37,9 @@ test('an edit moves a session to the top and is found by search', async () => {
 test('sessions come in batches', async () => {
   for (let number = 0; number <= SESSIONS_PER_BATCH; number++) await add(`No. ${number}`);
   expect(await titles('')).toHaveLength(SESSIONS_PER_BATCH);
-  expect(await listSessions({ search: '' }, SESSIONS_PER_BATCH)).toMatchObject([{ title: 'No. 0', pageCount: 1 }]);
+  expect(await listSessions({ search: '' }, SESSIONS_PER_BATCH)).toMatchObject([
+    { title: 'No. 0', pageCount: 1 },
+  ]);
 });
 
 test("a session's draft is deleted with it", async () => {

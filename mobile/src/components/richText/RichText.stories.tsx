@@ -9,7 +9,9 @@ export const PlainlyTyped: Story = {
 };
 
 export const Feedback: Story = {
-  args: { text: '**Line 2** loses a sign.\n\n- Expand $-(x - 2)$ again.\n- Compare:\n\n$$\\int_0^1 x^2\\,dx = \\frac{1}{3}$$' },
+  args: {
+    text: '**Line 2** loses a sign.\n\n- Expand $-(x - 2)$ again.\n- Compare:\n\n$$\\int_0^1 x^2\\,dx = \\frac{1}{3}$$',
+  },
 };
 
 export const Code: Story = { args: { text: 'What does `f(3)` give?\ndef f(n):\n    return n * 2' } };

@@ -69,7 +69,18 @@ test.each(['\\hspace{99999em}x', '\\begin{array}{*{99999999}{c}}1\\end{array}', 
 );
 
 test('draws any mixture of Markdown and maths', () => {
-  const pieces = [...'$*_`#>|[]()\\ \n-x2', '\ue000', '$$', '\n\n', '  \n', '|-|-|\n', '](https://a.b)', '1. ', '```', 'x^2'];
+  const pieces = [
+    ...'$*_`#>|[]()\\ \n-x2',
+    '\ue000',
+    '$$',
+    '\n\n',
+    '  \n',
+    '|-|-|\n',
+    '](https://a.b)',
+    '1. ',
+    '```',
+    'x^2',
+  ];
   const warn = jest.spyOn(console, 'warn');
   const { rerender } = render(<RichText text="" />);
   fc.assert(

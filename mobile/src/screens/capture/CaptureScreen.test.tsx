@@ -31,7 +31,11 @@ jest.mock('expo-image-manipulator', () => {
       release() {},
       async renderAsync() {
         const original = JSON.parse(Buffer.from(await new File(uri).bytes()).toString());
-        const { width, height } = Object.assign({}, original, ...steps.map(({ crop, resize }) => crop ?? resize));
+        const { width, height } = Object.assign(
+          {},
+          original,
+          ...steps.map(({ crop, resize }) => crop ?? resize),
+        );
         async function saveAsync() {
           const file = new File(Paths.cache, `saved-${saved++}`);
           file.write(JSON.stringify({ width, height, steps }));
@@ -64,7 +68,9 @@ async function start() {
 function offer(launch: typeof picker.launchCameraAsync, content: string) {
   const file = new File(Paths.cache, 'picked.jpg');
   file.write(content);
-  jest.mocked(launch).mockResolvedValue({ canceled: false, assets: [{ uri: file.uri, width: 0, height: 0 }] });
+  jest
+    .mocked(launch)
+    .mockResolvedValue({ canceled: false, assets: [{ uri: file.uri, width: 0, height: 0 }] });
 }
 
 const allowCamera = (granted: boolean) =>
@@ -79,7 +85,11 @@ test('stores a problem exactly as typed, with the suggested title and subject', 
   const text = '  A 2\u00a0kg mass accelerates at 3 m/s².\n\tFind the force. ';
   await open();
   type('Problem', text);
-  expect(await start()).toMatchObject({ problemText: text, subject: 'physics', title: 'A 2 kg mass accelerates at 3 m/s²' });
+  expect(await start()).toMatchObject({
+    problemText: text,
+    subject: 'physics',
+    title: 'A 2 kg mass accelerates at 3 m/s²',
+  });
   expect(await readDraft(null)).toBeNull();
 });
 
@@ -121,9 +131,15 @@ test('a 48-megapixel photo is scaled down, turned, cropped and stored, and no ot
   await open();
   await press('Camera');
   await press('Rotate right');
-  fireEvent(screen.getByTestId('crop-stage'), 'layout', { nativeEvent: { layout: { width: 344, height: 444 } } });
+  fireEvent(screen.getByTestId('crop-stage'), 'layout', {
+    nativeEvent: { layout: { width: 344, height: 444 } },
+  });
   await act(async () =>
-    fireGestureHandler(getByGestureTestId('crop-bottomRight'), [{}, {}, { translationX: 0, translationY: -200 }]),
+    fireGestureHandler(getByGestureTestId('crop-bottomRight'), [
+      {},
+      {},
+      { translationX: 0, translationY: -200 },
+    ]),
   );
   await press('Use picture');
   const { id, origin } = await start();
@@ -131,7 +147,9 @@ test('a 48-megapixel photo is scaled down, turned, cropped and stored, and no ot
 
   expect(origin).toBe('camera');
   const path = `sessions/${id}/problem.jpeg`;
-  expect(await database.all('SELECT backgroundImagePath FROM pages')).toEqual([{ backgroundImagePath: path }]);
+  expect(await database.all('SELECT backgroundImagePath FROM pages')).toEqual([
+    { backgroundImagePath: path },
+  ]);
   expect(JSON.parse(Buffer.from(await files.read(path)).toString()).steps).toEqual([
     { rotate: 90 },
     { crop: { originX: 0, originY: 0, width: 2400, height: 1600 } },

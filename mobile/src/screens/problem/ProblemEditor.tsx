@@ -23,7 +23,11 @@ export function ProblemEditor(props: Props): ReactElement | null {
 
 function Editor({ session, draft, onTextChanged, onClose }: Props & { draft: Draft | null }): ReactElement {
   const { t } = useTranslation(['problem', 'common']);
-  const [initial] = useState({ text: session.problemText ?? '', title: session.title, subject: session.subject });
+  const [initial] = useState({
+    text: session.problemText ?? '',
+    title: session.title,
+    subject: session.subject,
+  });
   const form = useProblemForm({
     owner: session.id,
     draft,

@@ -7,6 +7,10 @@ test.each([
   ['pi', '2ab', 1, 3, '2π|'],
   ['plus', 'x', Infinity, Infinity, 'x+|'],
 ])('%s in %s from %d to %d gives %s', (name, before, start, end, after) => {
-  const { text, caret } = pressKey(before, { start, end }, MATHS_KEYS.find((key) => key.name === name)!);
+  const { text, caret } = pressKey(
+    before,
+    { start, end },
+    MATHS_KEYS.find((key) => key.name === name)!,
+  );
   expect(`${text.slice(0, caret)}|${text.slice(caret)}`).toBe(after);
 });
