@@ -1,0 +1,75 @@
+CREATE TABLE "accounts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"device_key_hash" text NOT NULL,
+	"purchase_id" text,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "accounts_device_key_hash_unique" UNIQUE("device_key_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "lockers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"account_id" uuid NOT NULL,
+	CONSTRAINT "lockers_account_id_unique" UNIQUE("account_id")
+);
+--> statement-breakpoint
+CREATE TABLE "secrets" (
+	"name" text PRIMARY KEY NOT NULL,
+	"value" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_ins" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"account_id" uuid NOT NULL,
+	"refresh_token_hash" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "sign_ins_refresh_token_hash_unique" UNIQUE("refresh_token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "daily_counts" (
+	"name" text NOT NULL,
+	"day" date NOT NULL,
+	"count" integer NOT NULL,
+	CONSTRAINT "daily_counts_name_day_pk" PRIMARY KEY("name","day")
+);
+--> statement-breakpoint
+CREATE TABLE "meters" (
+	"id" text PRIMARY KEY NOT NULL,
+	"checks" integer DEFAULT 0 NOT NULL,
+	"creations" integer DEFAULT 0 NOT NULL,
+	"reset_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reservations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"locker_id" uuid NOT NULL,
+	"request_key" text NOT NULL,
+	"meter_id" text NOT NULL,
+	"kind" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "reservations_locker_id_request_key_unique" UNIQUE("locker_id","request_key")
+);
+--> statement-breakpoint
+CREATE TABLE "stored_replies" (
+	"locker_id" uuid NOT NULL,
+	"request_key" text NOT NULL,
+	"reply" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "stored_replies_locker_id_request_key_pk" PRIMARY KEY("locker_id","request_key")
+);
+--> statement-breakpoint
+CREATE TABLE "purchases" (
+	"id" text PRIMARY KEY NOT NULL,
+	"plan" text NOT NULL,
+	"period" text NOT NULL,
+	"started_at" timestamp with time zone NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "accounts" ADD CONSTRAINT "accounts_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lockers" ADD CONSTRAINT "lockers_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reservations" ADD CONSTRAINT "reservations_locker_id_lockers_id_fk" FOREIGN KEY ("locker_id") REFERENCES "public"."lockers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stored_replies" ADD CONSTRAINT "stored_replies_locker_id_lockers_id_fk" FOREIGN KEY ("locker_id") REFERENCES "public"."lockers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sign_ins_account_id_index" ON "sign_ins" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "reservations_meter_id_index" ON "reservations" USING btree ("meter_id");--> statement-breakpoint
+CREATE INDEX "stored_replies_created_at_index" ON "stored_replies" USING btree ("created_at");

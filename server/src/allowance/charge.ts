@@ -1,0 +1,92 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { NO_RECIPIENT, RECIPIENT_HEADER, type CreditKind } from '@whiteboard/contract';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { Database } from '../db/database';
+import { ApiError, cancelled } from '../http/ApiError';
+import { untilAborted, withDeadline } from '../http/deadline';
+import { standingOf } from '../plans/standing';
+import type { Services } from '../services';
+import { admit, release, settle, type Claim } from './ledger';
+
+const TWIN_POLL_MS = 250;
+
+export interface Outcome<Reply> {
+  /** Free, and not stored, when it has a `refusal`. */
+  reply: Reply;
+  /** Stores what belongs with a charged reply, in the transaction that takes the credit. */
+  save?: (tx: Database) => Promise<unknown>;
+}
+
+export interface ChargedJob<Reply> {
+  /** The id that the app saved before sending. */
+  id: string;
+  kind: CreditKind;
+  /** The signal aborts at the deadline, on a disconnect and on a purge. */
+  work: (signal: AbortSignal) => Promise<Outcome<Reply>>;
+}
+
+function checkRecipient({ settings: { recipient } }: Services, request: FastifyRequest): void {
+  const agreed = request.headers[RECIPIENT_HEADER];
+  if (agreed === undefined || agreed === recipient || recipient === NO_RECIPIENT) return;
+  throw new ApiError('recipient_changed', `This server now sends work to ${recipient}.`, { recipient });
+}
+
+function claimFor({ settings, now }: Services, request: FastifyRequest, id: string, kind: CreditKind): Claim {
+  const { plan, meterId, resetAt } = standingOf(request.student, now());
+  return {
+    lockerId: request.student.lockerId,
+    requestKey: JSON.stringify([request.routeOptions.url, request.params, id]),
+    kind,
+    meterId,
+    limit: settings.allowances[plan][kind],
+    resetAt,
+  };
+}
+
+async function admitAfterTwins(db: Database, claim: Claim, signal: AbortSignal) {
+  for (;;) {
+    signal.throwIfAborted();
+    const admission = await admit(db, claim);
+    if (admission.state !== 'in_flight') return admission;
+    await sleep(TWIN_POLL_MS);
+  }
+}
+
+/**
+ * Runs a request that costs a credit. The credit is reserved first and kept only with a stored
+ * reply, which the same id then gets again for free. Anything else leaves no trace.
+ */
+export async function charge<Reply extends object>(
+  services: Services,
+  response: FastifyReply,
+  { id, kind, work }: ChargedJob<Reply>,
+): Promise<Reply> {
+  const { db, leases, now } = services;
+  checkRecipient(services, response.request);
+  const claim = claimFor(services, response.request, id, kind);
+
+  return withDeadline(services, response, async (signal, abort) => {
+    const admission = await admitAfterTwins(db, claim, signal);
+    if (admission.state === 'answered') return admission.reply as Reply;
+
+    const { reservationId } = admission;
+    const stopRenewing = leases.hold(reservationId, () => abort(cancelled()));
+    let charged = false;
+    try {
+      const { reply, save } = await untilAborted(signal, work);
+      if ('refusal' in reply) return reply;
+      await db.transaction(async (tx) => {
+        await settle(tx, claim, reservationId, { reply, createdAt: now() });
+        await save?.(tx);
+        signal.throwIfAborted();
+      });
+      charged = true;
+      return reply;
+    } finally {
+      stopRenewing();
+      // If the database is down, the reservation lapses by itself.
+      if (!charged)
+        await release(db, reservationId).catch((err) => response.log.warn({ err }, 'release failed'));
+    }
+  });
+}

@@ -1,0 +1,55 @@
+import type { FastifyBaseLogger } from 'fastify';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { createSigner, type Signer } from './accounts/tokens';
+import { countToday } from './allowance/dailyCaps';
+import { Leases } from './allowance/leases';
+import type { Settings } from './config/settings';
+import type { Connection, Database } from './db/database';
+import { ApiError } from './http/ApiError';
+import { Upkeep } from './upkeep';
+
+export interface Services {
+  settings: Settings;
+  db: Database;
+  log: FastifyBaseLogger;
+  now: () => Date;
+  signer: Signer;
+  leases: Leases;
+  upkeep: Upkeep;
+  /** Await this before each call to the model provider. It throws once the operator's daily cap is reached. */
+  countProviderCall: () => Promise<void>;
+  close: () => Promise<void>;
+}
+
+/** A topic's routes. */
+export type Routes = FastifyPluginAsyncZod<{ services: Services }>;
+
+export async function createServices(
+  settings: Settings,
+  { db, close }: Connection,
+  log: FastifyBaseLogger,
+  now = (): Date => new Date(),
+): Promise<Services> {
+  const signer = await createSigner(db, settings.tokenSecret);
+  const leases = new Leases(db, log);
+  const upkeep = new Upkeep(db, log, now);
+  return {
+    settings,
+    db,
+    log,
+    now,
+    signer,
+    leases,
+    upkeep,
+    async countProviderCall() {
+      if (await countToday(db, 'provider calls', settings.providerCallsPerDay, now())) return;
+      log.warn('PROVIDER_CALLS_PER_DAY is reached');
+      throw new ApiError('unavailable', 'The tutor has reached its limit for today. Nothing was charged.');
+    },
+    async close() {
+      leases.close();
+      upkeep.close();
+      await close();
+    },
+  };
+}
