@@ -6,6 +6,7 @@ import { tryPurge } from '../api/purge';
 import { useWhenReachable } from '../app/useWhenReachable';
 import { colors } from '../lib/theme';
 import { CaptureScreen } from '../screens/capture/CaptureScreen';
+import { NotebookScreen } from '../screens/notebook/NotebookScreen';
 import { linking, type StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -33,7 +34,8 @@ export function RootNavigator({ welcomeSessionId }: { welcomeSessionId?: string 
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Capture" component={CaptureScreen} />
 
-        {/* Notebook (gestureEnabled: false, or a stroke from the edge goes back) */}
+        {/* Without the back gesture, which would take any stroke that starts near the edge. */}
+        <Stack.Screen name="Notebook" component={NotebookScreen} options={{ gestureEnabled: false }} />
 
         {/* StudySet */}
 

@@ -92,6 +92,10 @@ export class Board {
     this.choice = choice;
   }
 
+  chooseFingerMode(mode: FingerMode): void {
+    this.fingerMode = mode;
+  }
+
   undo(): void {
     this.settle();
     this.page?.undo();

@@ -51,7 +51,7 @@ export function boxContains(box: Box, { x, y }: Point): boolean {
 }
 
 /** Fits the first view of a phone, which is 800 units across, and leaves room to work below. */
-const BACKGROUND_AREA: Box = { x: 40, y: 40, width: 720, height: 1000 };
+export const BACKGROUND_AREA: Box = { x: 40, y: 40, width: 720, height: 1000 };
 
 /** Where a problem's image lies on its page. */
 export function backgroundBox(imageWidth: number, imageHeight: number): Box {

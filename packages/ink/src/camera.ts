@@ -94,6 +94,11 @@ export class Camera {
     this.setView({ x: x + from.x / before - to.x / after, y: y + from.y / before - to.y / after, zoom });
   }
 
+  zoomBy(factor: number): void {
+    const centre = { x: this.viewport.width / 2, y: this.viewport.height / 2 };
+    this.pinch(centre, centre, factor);
+  }
+
   panBy(dx: number, dy: number): void {
     this.pinch({ x: 0, y: 0 }, { x: dx, y: dy }, 1);
   }

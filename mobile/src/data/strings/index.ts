@@ -1,4 +1,5 @@
 export { capture } from './capture';
 export { common } from './common';
+export { notebook } from './notebook';
 export { problem } from './problem';
 export { workspace } from './workspace';

@@ -1,4 +1,5 @@
-import type { Box, Stroke } from '@whiteboard/ink';
+import type { Box, Point, Stroke } from '@whiteboard/ink';
+import type { OverlayPainter } from '../../canvas/pageRenderer';
 
 export interface NotebookPage {
   id: string;
@@ -13,6 +14,14 @@ export interface PageContent {
   revision: number;
   strokes: readonly Stroke[];
   backgroundImagePath: string | null;
+}
+
+/** A layer above the pen that is no part of the student's ink. */
+export interface PageOverlay {
+  /** Called on every frame, with the canvas in page units. */
+  paint?: OverlayPainter;
+  /** Returns true to take a tap, which then leaves no dot. A stylus that is writing never asks. */
+  claimTap?: (point: Point, pointsPerUnit: number) => boolean;
 }
 
 export interface NotebookState {
@@ -30,4 +39,5 @@ export interface NotebookState {
   pageFull: boolean;
   saveStatus: 'saved' | 'unsaved' | 'failed';
   sidePanelOpen: boolean;
+  overlay: PageOverlay | undefined;
 }

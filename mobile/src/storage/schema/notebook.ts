@@ -14,12 +14,27 @@ export const notebookTables = `
   CREATE INDEX sessionsByQuestion ON sessions (questionId);
 
   CREATE TABLE pages (
-    id TEXT PRIMARY KEY,
+    -- What strokes refer to: a UUID in each of their rows would cost a byte for every sample.
+    inkKey INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
     sessionId TEXT NOT NULL REFERENCES sessions (id) ON DELETE CASCADE,
     position INTEGER NOT NULL,
     revision INTEGER NOT NULL DEFAULT 1,
+    referenced INTEGER NOT NULL DEFAULT 0,
     backgroundImagePath TEXT,
+    viewX REAL NOT NULL DEFAULT 0,
+    viewY REAL NOT NULL DEFAULT 0,
+    zoom REAL NOT NULL DEFAULT 1,
     updatedAt INTEGER NOT NULL
   );
   CREATE INDEX pagesBySession ON pages (sessionId, position);
+
+  CREATE TABLE strokes (
+    inkKey INTEGER NOT NULL REFERENCES pages (inkKey) ON DELETE CASCADE,
+    position INTEGER NOT NULL,
+    createdRevision INTEGER NOT NULL,
+    -- The id, tool, colour, width and samples, from encodeStroke.
+    ink BLOB NOT NULL,
+    PRIMARY KEY (inkKey, position)
+  ) WITHOUT ROWID;
 `;
