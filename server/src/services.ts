@@ -6,6 +6,7 @@ import { Leases } from './allowance/leases';
 import type { Settings } from './config/settings';
 import type { Connection, Database } from './db/database';
 import { ApiError } from './http/ApiError';
+import { createProvider, type Provider } from './provider';
 import { Upkeep } from './upkeep';
 
 export interface Services {
@@ -16,8 +17,8 @@ export interface Services {
   signer: Signer;
   leases: Leases;
   upkeep: Upkeep;
-  /** Await this before each call to the model provider. It throws once the operator's daily cap is reached. */
-  countProviderCall: () => Promise<void>;
+  /** Absent when the built-in tutor answers. Its calls count towards the operator's daily cap. */
+  provider?: Provider;
   close: () => Promise<void>;
 }
 
@@ -33,6 +34,11 @@ export async function createServices(
   const signer = await createSigner(db, settings.tokenSecret);
   const leases = new Leases(db, log);
   const upkeep = new Upkeep(db, log, now);
+  async function countProviderCall() {
+    if (await countToday(db, 'provider calls', settings.providerCallsPerDay, now())) return;
+    log.warn('PROVIDER_CALLS_PER_DAY is reached');
+    throw new ApiError('unavailable', 'The tutor has reached its limit for today. Nothing was charged.');
+  }
   return {
     settings,
     db,
@@ -41,11 +47,7 @@ export async function createServices(
     signer,
     leases,
     upkeep,
-    async countProviderCall() {
-      if (await countToday(db, 'provider calls', settings.providerCallsPerDay, now())) return;
-      log.warn('PROVIDER_CALLS_PER_DAY is reached');
-      throw new ApiError('unavailable', 'The tutor has reached its limit for today. Nothing was charged.');
-    },
+    provider: settings.provider && createProvider(settings.provider, countProviderCall),
     async close() {
       leases.close();
       upkeep.close();

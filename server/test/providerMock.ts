@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { LineRole } from '@whiteboard/contract';
-import type { ProviderSettings } from '../src/provider';
+import type { ProviderSettings } from '../src/config/settings';
 import { readWireRequest, wireReply, type Ending, type WireBody, type WireRequest } from './providerWire';
 
 export type MockFailure = 'refusal' | 'truncated' | 'off_schema' | 'hang' | 401 | 429 | 500;
@@ -34,6 +34,16 @@ function kindOf({ fields, instructions }: WireRequest): MockCall['kind'] {
   return instructions.includes('second, independent reading') ? 'second_reading' : 'reading';
 }
 
+/** By default the mock agrees with the checker, as a model is told to. */
+function provedErrorsIn({ text }: WireRequest) {
+  const working: { page: number; line: number; calculation: string }[] = JSON.parse(
+    /^<working>\n(.*)$/m.exec(text)?.[1] ?? '[]',
+  );
+  return working
+    .filter(({ calculation }) => calculation === 'wrong')
+    .map(({ page, line }) => ({ page, line, verdict: 'wrong', note: '' }));
+}
+
 /** A scriptable model provider on a loopback port. It speaks all four providers' protocols at once. */
 export class ProviderMock {
   calls: MockCall[] = [];
@@ -59,12 +69,12 @@ export class ProviderMock {
     return `http://127.0.0.1:${(this.server.address() as AddressInfo).port}/v1`;
   }
 
-  settings(provider: ProviderSettings['provider'] = 'openai-compatible'): ProviderSettings {
-    return { provider, model: 'mock-model', apiKey: 'mock-key', baseUrl: this.url };
+  settings(provider: ProviderSettings['name'] = 'openai-compatible'): ProviderSettings {
+    return { name: provider, model: 'mock-model', apiKey: 'mock-key', baseUrl: this.url };
   }
 
   /** The server's settings that point it here. */
-  env(provider: ProviderSettings['provider'] = 'openai-compatible'): Record<string, string> {
+  env(provider: ProviderSettings['name'] = 'openai-compatible'): Record<string, string> {
     return {
       TUTOR_PROVIDER: provider,
       TUTOR_MODEL: 'mock-model',
@@ -145,7 +155,11 @@ export class ProviderMock {
   private scripted(call: MockCall): object {
     if (call.kind === 'feedback') {
       const next = this.feedbacks.length > 1 ? this.feedbacks.shift() : this.feedbacks[0];
-      return { feedback: 'Compare each line with the one above it.', judgements: [], ...next };
+      return {
+        feedback: 'Compare each line with the one above it.',
+        judgements: provedErrorsIn(call),
+        ...next,
+      };
     }
     const pages = (call.kind === 'second_reading' && this.secondPages) || this.pages;
     const page = pages[Number(/^Page (\d+)/m.exec(call.text)?.[1] ?? 1) - 1] ?? [];

@@ -3,14 +3,14 @@ import { createGoogleGenerativeAI } from '@ai-sdk/google';
 import { createOpenAI } from '@ai-sdk/openai';
 import { createOpenAICompatible } from '@ai-sdk/openai-compatible';
 import type { LanguageModel } from 'ai';
-import type { ProviderSettings } from './types';
+import type { ProviderSettings } from '../config/settings';
 
 /**
  * The address and key are always passed: left out, the SDK takes them from its own environment
  * variables, and could send the work to somebody whom the student has not agreed to.
  */
-export function languageModelFor({ provider, model, apiKey = '', baseUrl }: ProviderSettings): LanguageModel {
-  switch (provider) {
+export function languageModelFor({ name, model, apiKey = '', baseUrl }: ProviderSettings): LanguageModel {
+  switch (name) {
     case 'openai':
       // Chat Completions, because the SDK reports a refusal there and not in the Responses API.
       return createOpenAI({ apiKey, baseURL: baseUrl ?? 'https://api.openai.com/v1' }).chat(model);

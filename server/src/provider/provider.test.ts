@@ -2,7 +2,8 @@ import { LLMock } from '@copilotkit/aimock';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { z } from 'zod';
 import { ProviderMock } from '../../test/providerMock';
-import { asData, createProvider, type ProviderSettings } from '.';
+import type { ProviderSettings } from '../config/settings';
+import { asData, createProvider } from '.';
 import { parseReplyJson } from './replyJson';
 
 const PROVIDERS = ['openai', 'anthropic', 'google', 'openai-compatible'] as const;
@@ -52,7 +53,7 @@ describe.each(PROVIDERS)('the %s adapter', (provider) => {
 
   it("is understood by somebody else's simulator", async () => {
     const baseUrl = `${published.url}/${provider === 'google' ? 'v1beta' : 'v1'}`;
-    expect(await ask({ provider, model: 'some-model', apiKey: 'key', baseUrl })).toMatchObject({
+    expect(await ask({ name: provider, model: 'some-model', apiKey: 'key', baseUrl })).toMatchObject({
       value: { answer: 'yes' },
     });
   });

@@ -1,8 +1,9 @@
 import { APICallError, generateText, jsonSchema, Output, RetryError, type UserContent } from 'ai';
 import { z } from 'zod';
+import type { ProviderSettings } from '../config/settings';
 import { languageModelFor } from './languageModel';
 import { parseReplyJson } from './replyJson';
-import type { ModelCall, ModelOutcome, Provider, ProviderSettings } from './types';
+import type { ModelCall, ModelOutcome, Provider } from './types';
 
 // The SDK prints its warnings to the console, past our logger and its redaction.
 globalThis.AI_SDK_LOG_WARNINGS = false;
@@ -35,10 +36,11 @@ function failureOf(error: unknown): ModelOutcome<never> {
   return { kind: 'failed', cause: status >= 400 ? 'rejected' : 'off_schema', status };
 }
 
-export function createProvider(settings: ProviderSettings): Provider {
+export function createProvider(settings: ProviderSettings, beforeCall?: () => Promise<void>): Provider {
   const model = languageModelFor(settings);
   return {
     async ask<T>(call: ModelCall<T>): Promise<ModelOutcome<T>> {
+      await beforeCall?.();
       try {
         const { finishReason, text } = await generateText({
           model,

@@ -1,12 +1,5 @@
 import type { z } from 'zod';
 
-export interface ProviderSettings {
-  provider: 'openai' | 'anthropic' | 'google' | 'openai-compatible';
-  model: string;
-  apiKey?: string;
-  baseUrl?: string;
-}
-
 export interface Picture {
   base64: string;
   mediaType: 'image/png' | 'image/jpeg' | 'image/webp';
@@ -33,6 +26,6 @@ export type ModelOutcome<T> =
   | { kind: 'failed'; cause: FailureCause; status?: number };
 
 export interface Provider {
-  /** Never throws. */
+  /** Throws only when the call may not be made at all, as at the operator's daily cap. */
   ask<T>(call: ModelCall<T>): Promise<ModelOutcome<T>>;
 }
