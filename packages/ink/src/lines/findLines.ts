@@ -1,11 +1,8 @@
 import type { Box, Stroke } from '../types';
-import { joinFractions } from './fractions';
-import { Groups } from './groups';
-import { indexPieces } from './neighbours';
-import { digitHeight, extentOf, measure } from './pieces';
+import { groupIntoLines } from './grouping';
+import { digitHeight, extentOf, measure, type Extent, type Piece } from './pieces';
 import { inReadingOrder } from './readingOrder';
-import { joinRows } from './rows';
-import { joinStrays } from './strays';
+import { splitAtGaps } from './spatial';
 
 export interface InkLine {
   /** Positions in the array given to `findLines`, ascending. */
@@ -14,25 +11,48 @@ export interface InkLine {
   box: Box;
 }
 
+const OTHER_SIZE_RATIO = 1.7;
+const MIN_STROKES_TO_SIZE = 8;
+
+const isWriting = ({ tool, points }: Stroke): boolean => tool === 'pen' && points.length > 1;
+const byOrder = (a: Piece, b: Piece): number => a.order - b.order;
+
+function levelled({ minX, minY, maxX, maxY, x }: Piece, slant: number): Extent {
+  const drop = x * Math.tan(slant);
+  return { minX, maxX, minY: minY - drop, maxY: maxY - drop };
+}
+
+/** The usual writing first, then each band that is much larger or smaller, as after a change of zoom. */
+function splitBySize(pieces: readonly Piece[], unit: number): Piece[][] {
+  const usual: Piece[][] = [];
+  const others: Piece[][] = [];
+  for (const band of splitAtGaps(pieces, 'Y', unit)) {
+    const ratio = band.length < MIN_STROKES_TO_SIZE ? 1 : digitHeight(band) / unit;
+    (Math.max(ratio, 1 / ratio) > OTHER_SIZE_RATIO ? others : usual).push(band);
+  }
+  return [usual.flat(), ...others].map((part) => part.sort(byOrder));
+}
+
 /** Groups a page's pen strokes, given in the order of writing, into lines in reading order. */
 export function findLines(strokes: readonly Stroke[]): InkLine[] {
-  const indices = [...strokes.keys()].filter(
-    (at) => strokes[at]!.tool === 'pen' && strokes[at]!.points.length > 1,
-  );
-  const onPage = indices.map((at, order) => measure(strokes[at]!, order, 1, 0));
-  const unit = digitHeight(onPage);
-  const pieces = indices.map((at, order) => measure(strokes[at]!, order, unit, 0));
-  const find = indexPieces(pieces);
-  const groups = new Groups(pieces);
-  joinFractions(pieces, find, groups);
-  joinRows(pieces, find, groups);
-  joinStrays(find, groups);
+  const pieces = strokes
+    .flatMap((stroke, index) => (isWriting(stroke) ? [measure(stroke, index, 1, 0)] : []))
+    .filter((piece) => Number.isFinite(piece.width + piece.height));
+  const unit = digitHeight(pieces);
 
-  const lines = groups.all().map((group) => ({ ...extentOf(group.pieces), pieces: group.pieces }));
-  return inReadingOrder(lines).map((line) => {
-    const { minX, minY, maxX, maxY } = extentOf(line.pieces.map((piece) => onPage[piece.order]!));
+  const lines = splitBySize(pieces, unit).flatMap((part) => {
+    const partStrokes = part.map((piece) => strokes[piece.order]!);
+    const { lines, slant } = groupIntoLines(partStrokes, digitHeight(part));
+    return lines.map((positions) => {
+      const members = positions.map((at) => part[at]!).sort(byOrder);
+      return { members, begun: members[0]!.order, ...extentOf(members.map((piece) => levelled(piece, slant))) };
+    });
+  });
+
+  return inReadingOrder(lines, unit / 2).map(({ members }) => {
+    const { minX, minY, maxX, maxY } = extentOf(members);
     return {
-      strokeIndices: line.pieces.map((piece) => indices[piece.order]!).sort((a, b) => a - b),
+      strokeIndices: members.map((piece) => piece.order),
       box: { x: minX, y: minY, width: maxX - minX, height: maxY - minY },
     };
   });

@@ -1,15 +1,20 @@
 import type { Groups } from './groups';
-import type { FindPieces } from './neighbours';
-import { dashY, extentOf, grow, overlapX, overlapY, type Piece } from './pieces';
+import type { FindPieces } from './spatial';
+import { dashY, grow, isExponentOf, overlapX, type Piece } from './pieces';
 
 const BAR_MIN_WIDTH = 0.4;
+/** A longer stroke rules off part of the page. */
+const BAR_MAX_WIDTH = 40;
 /** No minus sign or stroke of a letter is this long. */
 const LONG_BAR_WIDTH = 1.4;
-const MAX_GAP = 0.95;
-const MAX_TERM_DEPTH = 1.9;
-const MAX_DOUBT = 1.05;
+const MAX_GAP = 1.1;
+/** How deep a term with exponents reaches from the bar. */
+const TERM_DEPTH = 2;
+const MAX_DOUBT = 1.1;
+/** How far past a bar's ends to look for signs that it lies between two lines. */
+const SURROUNDINGS = 2.5;
 
-/** The numerator or the denominator. */
+/** The symbols of a numerator or denominator that are nearest to the bar. */
 interface Term {
   pieces: Piece[];
   gap: number;
@@ -21,30 +26,15 @@ function isWithin(piece: Piece, bar: Piece): boolean {
 
 function termOf(bar: Piece, near: readonly Piece[], side: 1 | -1): Term | undefined {
   const gapOf = (piece: Piece): number => side * ((side > 0 ? piece.minY : piece.maxY) - dashY(bar, piece.x));
-  const inside = near.filter(
-    (piece) => isWithin(piece, bar) && gapOf(piece) > -0.25 * piece.height && gapOf(piece) < MAX_GAP + 0.6,
-  );
-  const gap = Math.min(...inside.filter((piece) => !piece.isDash && piece.height > 0.25).map(gapOf));
+  const inside = near.filter((piece) => isWithin(piece, bar) && gapOf(piece) > -0.25 * piece.height);
+  const gap = Math.max(0, Math.min(...inside.filter((piece) => !piece.isDash && piece.height > 0.25).map(gapOf)));
   if (gap > MAX_GAP) return undefined;
-  return { pieces: inside.filter((piece) => gapOf(piece) < Math.max(gap, 0) + 0.45), gap: Math.max(gap, 0) };
-}
-
-/** Whether the row of symbols goes on past the bar's ends, as a neighbouring line would and a numerator would not. */
-function runsPast(term: Term, bar: Piece, near: readonly Piece[]): boolean {
-  const row = extentOf(term.pieces);
-  const hasOwnBar = (piece: Piece): boolean =>
-    near.some(
-      (dash) => dash.isDash && dash !== bar && isWithin(piece, dash) && Math.abs(dash.y - bar.y) < 0.3,
-    );
-  return near.some(
-    (piece) =>
-      !isWithin(piece, bar) &&
-      !piece.isDash &&
-      overlapX(piece, row) > -0.7 &&
-      overlapY(piece, row) > 0.7 * piece.height &&
-      piece.height > 0.4 &&
-      !hasOwnBar(piece),
+  const nearest = inside.filter((piece) => gapOf(piece) < gap + 0.35);
+  // Under a bar an exponent can be all that comes close.
+  const bases = inside.filter(
+    (base) => side > 0 && gapOf(base) < gap + 0.85 && nearest.some((piece) => isExponentOf(piece, base)),
   );
+  return { pieces: [...nearest, ...bases], gap };
 }
 
 /** Whether the dash belongs to a symbol: it crosses a +, t or 7, or is half of an equals sign. */
@@ -53,7 +43,7 @@ function isPartOfSymbol(dash: Piece, near: readonly Piece[]): boolean {
   return near.some((piece) => {
     if (piece.isDash) {
       const isTwin = overlapX(piece, dash) > 0.6 * Math.max(piece.width, dash.width);
-      return isTwin && Math.abs(piece.y - dash.y) < 0.4;
+      return isTwin && Math.abs(piece.order - dash.order) === 1 && Math.abs(piece.y - dash.y) < 0.45;
     }
     const margin = 0.25 * piece.height;
     const isCrossed = piece.minY + margin < dash.y && dash.y < piece.maxY - margin;
@@ -61,44 +51,49 @@ function isPartOfSymbol(dash: Piece, near: readonly Piece[]): boolean {
   });
 }
 
-/** Adds the rest of the term's row, such as the base of an exponent that was all that came near the bar. */
-function completed(term: Term, bar: Piece, side: 1 | -1, find: FindPieces): Piece[] {
-  const members = new Set(term.pieces);
-  for (const member of members) {
-    for (const piece of find(grow(member, 1.2, 0.3))) {
-      const depth = side * (piece.y - dashY(bar, piece.x));
-      if (!isWithin(piece, bar) || depth < 0 || depth > MAX_TERM_DEPTH || piece === bar) continue;
-      const isLevel = overlapY(piece, member) > 0.5 * Math.min(piece.height, member.height);
-      if (isLevel || (Math.abs(piece.order - member.order) === 1 && overlapX(piece, member) < 0.2))
-        members.add(piece);
-    }
-  }
-  return [...members];
+/**
+ * Counts the symbols beside the bar whose row goes on from the term with no bar of their own.
+ * A numerator ends where its bar ends; a neighbouring line does not.
+ */
+function overrun(term: Term, bar: Piece, side: 1 | -1, around: readonly Piece[], groups: Groups): number {
+  const rows = new Set(term.pieces.map((piece) => groups.of(piece)));
+  const bars = around.filter((dash) => dash.isDash && dash.width > BAR_MIN_WIDTH);
+  return around.filter((piece) => {
+    if (isWithin(piece, bar) || !rows.has(groups.of(piece))) return false;
+    const gap = side * ((side > 0 ? piece.minY : piece.maxY) - dashY(bar, piece.x));
+    if (gap < term.gap - 0.25 || gap > term.gap + 0.6 || side * (piece.y - bar.y) < 0.3) return false;
+    return !bars.some((dash) => dash !== piece && isWithin(piece, dash) && Math.abs(dash.y - bar.y) < 0.35);
+  }).length;
 }
 
-function writtenTogether(above: Term, below: Term): boolean {
-  return above.pieces.some((a) => below.pieces.some((b) => Math.abs(a.order - b.order) <= 3));
-}
+const stepsBetween = (first: readonly Piece[], second: readonly Piece[]): number =>
+  Math.min(...first.map((a) => Math.min(...second.map((b) => Math.abs(a.order - b.order)))));
 
-/** Joins each fraction bar with what stands over and under it. */
+/** Joins each fraction bar with the rows over and under it. */
 export function joinFractions(pieces: readonly Piece[], find: FindPieces, groups: Groups): void {
-  const dashes = pieces.filter((piece) => piece.isDash && piece.width > BAR_MIN_WIDTH);
-  for (const bar of dashes.sort((a, b) => a.width - b.width)) {
-    const near = find(grow(bar, 0.8, MAX_GAP + 0.6)).filter((piece) => piece !== bar);
+  const fractions: [Piece, Piece[]][] = [];
+  for (const bar of pieces.filter((piece) => piece.isDash && piece.width > BAR_MIN_WIDTH)) {
+    if (bar.width > BAR_MAX_WIDTH) continue;
+    const near = find(grow(bar, 0.2, TERM_DEPTH)).filter((piece) => piece !== bar);
     if (isPartOfSymbol(bar, near)) continue;
     const above = termOf(bar, near, -1);
     const below = termOf(bar, near, 1);
     if (!above || !below) continue;
+    const around = find(grow(bar, SURROUNDINGS, TERM_DEPTH));
+    const overruns = [overrun(above, bar, -1, around, groups), overrun(below, bar, 1, around, groups)];
+    const steps = Math.max(stepsBetween([bar], above.pieces), stepsBetween([bar], below.pieces));
+    const writtenTogether = Math.min(steps, stepsBetween(above.pieces, below.pieces)) <= 3;
+    const takesExponent = around.some(
+      (base) => !isWithin(base, bar) && base.y > bar.y + 1 && below.pieces.some((piece) => isExponentOf(piece, base)),
+    );
     const doubt =
+      (takesExponent ? 0.5 : 0) +
       above.gap +
       below.gap +
-      (runsPast(above, bar, near) ? 0.6 : 0) +
-      (runsPast(below, bar, near) ? 0.6 : 0) -
-      (writtenTogether(above, below) ? 0.4 : 0) -
-      (bar.width > LONG_BAR_WIDTH ? 0.3 : 0);
-    if (doubt > MAX_DOUBT) continue;
-    for (const piece of [...completed(above, bar, -1, find), ...completed(below, bar, 1, find)]) {
-      groups.join(bar, piece);
-    }
+      overruns.reduce((sum, count) => sum + 0.35 * Math.min(count, 3), 0) -
+      (writtenTogether ? 0.4 : 0) -
+      (bar.width > LONG_BAR_WIDTH ? 0.5 : 0);
+    if (doubt <= MAX_DOUBT) fractions.push([bar, [...above.pieces, ...below.pieces]]);
   }
+  for (const [bar, terms] of fractions) groups.joinAround(bar, terms);
 }

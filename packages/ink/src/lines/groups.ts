@@ -1,31 +1,39 @@
 import type { Piece } from './pieces';
 
+interface Span {
+  top: number;
+  bottom: number;
+}
+
 /** Pieces known to share a line. */
 export interface Group {
   pieces: Piece[];
   /** For each narrow column that the group has symbols in, the top and bottom of their middles. */
-  columns: Map<number, { top: number; bottom: number }>;
+  columns: Map<number, Span>;
 }
 
-const COLUMN_WIDTH = 0.4;
+const COLUMN_WIDTH = 0.35;
 const SYMBOL_MIN_HEIGHT = 0.4;
 const SYMBOL_MAX_SIZE = 1.8;
 /** Symbols whose middles are this far apart vertically are one above the other. */
 const STACKED_DISTANCE = 0.85;
 
+function cover(group: Group, column: number, span: Span): void {
+  const { top, bottom } = group.columns.get(column) ?? span;
+  group.columns.set(column, { top: Math.min(top, span.top), bottom: Math.max(bottom, span.bottom) });
+}
+
+function coverAcross(group: Group, left: number, right: number, span: Span): void {
+  const last = Math.round(right / COLUMN_WIDTH);
+  for (let column = Math.round(left / COLUMN_WIDTH); column <= last; column++) cover(group, column, span);
+}
+
 function groupOfOne(piece: Piece): Group {
-  const columns: Group['columns'] = new Map();
-  const isSymbol =
-    !piece.isDash &&
-    piece.height > SYMBOL_MIN_HEIGHT &&
-    Math.max(piece.width, piece.height) < SYMBOL_MAX_SIZE;
-  if (isSymbol) {
-    const last = Math.round(piece.maxX / COLUMN_WIDTH);
-    for (let column = Math.round(piece.minX / COLUMN_WIDTH); column <= last; column++) {
-      columns.set(column, { top: piece.y, bottom: piece.y });
-    }
-  }
-  return { pieces: [piece], columns };
+  const group: Group = { pieces: [piece], columns: new Map() };
+  const { x, y, width, height } = piece;
+  const isSymbol = !piece.isDash && height > SYMBOL_MIN_HEIGHT && Math.max(width, height) < SYMBOL_MAX_SIZE;
+  if (isSymbol) coverAcross(group, x - width / 4, x + width / 4, { top: y, bottom: y });
+  return group;
 }
 
 /** Disjoint sets of pieces. The smaller set always moves into the larger, so all joins take n log n. */
@@ -63,13 +71,20 @@ export class Groups {
       large.pieces.push(piece);
       this.byOrder[piece.order] = large;
     }
-    for (const [column, span] of small.columns) {
-      const other = large.columns.get(column) ?? span;
-      large.columns.set(column, {
-        top: Math.min(span.top, other.top),
-        bottom: Math.max(span.bottom, other.bottom),
-      });
+    for (const [column, span] of small.columns) cover(large, column, span);
+  }
+
+  /** Joins a fraction, whose two storeys then count as one along the whole bar. */
+  joinAround(bar: Piece, terms: readonly Piece[]): void {
+    for (const piece of terms) this.join(bar, piece);
+    const group = this.of(bar);
+    const span = { top: bar.y, bottom: bar.y };
+    for (let x = bar.minX; x <= bar.maxX; x += COLUMN_WIDTH) {
+      const { top, bottom } = group.columns.get(Math.round(x / COLUMN_WIDTH)) ?? span;
+      span.top = Math.min(span.top, top);
+      span.bottom = Math.max(span.bottom, bottom);
     }
+    coverAcross(group, bar.minX, bar.maxX, span);
   }
 
   private bySize(a: Piece, b: Piece): [Group, Group] {

@@ -7,9 +7,9 @@ export interface Extent {
   maxY: number;
 }
 
-/** A pen stroke reduced to what line finding needs, measured in digit heights on a levelled page. */
+/** A pen stroke reduced to what line finding needs. The rules measure in digit heights, on a levelled page. */
 export interface Piece extends Extent {
-  /** Position among the pen strokes, which is also the order of writing. */
+  /** Position in the order of writing. */
   order: number;
   x: number;
   y: number;
@@ -20,6 +20,8 @@ export interface Piece extends Extent {
   rightY: number;
   /** A straight, roughly level stroke: a minus, a fraction bar, half of an equals sign. */
   isDash: boolean;
+  /** The side that both ends of the stroke point to, as a bracket's do. */
+  opensTo: 'left' | 'right' | undefined;
 }
 
 const DASH_MAX_SLOPE = 0.45;
@@ -41,6 +43,13 @@ export function extentOf(parts: readonly Extent[]): Extent {
     all.maxY = Math.max(all.maxY, part.maxY);
   }
   return all;
+}
+
+/** Whether `raised` stands where an exponent of `base` would. */
+export function isExponentOf(raised: Extent, base: Piece): boolean {
+  const space = raised.minX - base.maxX;
+  const isAbove = raised.minY < base.minY && raised.maxY < base.y + 0.1 && base.minY - raised.maxY < 0.6;
+  return !base.isDash && space > -0.25 && space < 0.7 && isAbove;
 }
 
 /** Where a dash passes at `x`. */
@@ -74,9 +83,13 @@ export function measure({ points }: Stroke, order: number, unit: number, slant: 
   const isDash =
     height < DASH_MAX_SLOPE * width &&
     height - rise < DASH_MAX_THICKNESS + 0.02 * width &&
-    rise < DASH_MAX_THICKNESS + 0.12 * width;
+    rise < DASH_MAX_THICKNESS + 0.3 * width;
   const [x, y] = [(minX + maxX) / 2, (minY + maxY) / 2];
-  return { order, minX, minY, maxX, maxY, x, y, width, height, leftY, rightY, isDash };
+  const last = points.length - POINT_STRIDE;
+  const startsRight = points[0]! * cos + points[1]! * sin > x;
+  const endsRight = points[last]! * cos + points[last + 1]! * sin > x;
+  const opensTo = startsRight !== endsRight ? undefined : startsRight ? 'right' : 'left';
+  return { opensTo, order, minX, minY, maxX, maxY, x, y, width, height, leftY, rightY, isDash };
 }
 
 export function quantile(values: readonly number[], share: number): number | undefined {
@@ -90,5 +103,5 @@ export function digitHeight(pieces: readonly Piece[]): number {
   const rough = quantile(heights, 0.75) ?? 0;
   const usual = heights.filter((height) => height > 0.4 * rough);
   const widths = pieces.map((piece) => piece.width);
-  return quantile(usual, 0.55) ?? (quantile(widths, 0.5) || 1);
+  return quantile(usual, 0.65) ?? (quantile(widths, 0.5) || 1);
 }
