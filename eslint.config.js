@@ -51,6 +51,7 @@ export default defineConfig(
       globals: { process: 'readonly', console: 'readonly', URL: 'readonly', __dirname: 'readonly' },
     },
   },
+  { files: ['mobile/*.js'], languageOptions: { sourceType: 'commonjs' } },
   { files: ['mobile/src/**', 'server/src/**', 'packages/**'], rules: { 'no-console': 'error' } },
   {
     files: TESTS,

@@ -3,17 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../lib/theme';
 import { useFormFactor } from '../lib/useFormFactor';
 
-const BUTTON_WIDTH = 136;
-
 /** Buttons of equal width, which stack when there is no room for them side by side. */
-export function ButtonRow({ children }: PropsWithChildren): ReactElement {
+export function ButtonRow({
+  minWidth = 136,
+  children,
+}: PropsWithChildren<{ minWidth?: number }>): ReactElement {
   const { textZoom } = useFormFactor();
   return (
     <View style={styles.row}>
       {Children.map(
         children,
-        (child) =>
-          child && <View style={[styles.cell, { flexBasis: BUTTON_WIDTH * textZoom }]}>{child}</View>,
+        (child) => child && <View style={[styles.cell, { flexBasis: minWidth * textZoom }]}>{child}</View>,
       )}
     </View>
   );

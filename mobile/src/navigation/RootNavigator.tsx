@@ -4,9 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { tryPurge } from '../api/purge';
 import { useWhenReachable } from '../app/useWhenReachable';
+import { LocalStoreSheet } from '../billing/LocalStoreSheet';
 import { colors } from '../lib/theme';
 import { CaptureScreen } from '../screens/capture/CaptureScreen';
 import { NotebookScreen } from '../screens/notebook/NotebookScreen';
+import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { linking, type StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -20,14 +22,21 @@ const inNotebook = (sessionId: string): InitialState => ({
   routes: [{ name: 'Tabs' }, { name: 'Notebook', params: { sessionId } }],
 });
 
-export function RootNavigator({ welcomeSessionId }: { welcomeSessionId?: string }): ReactElement {
+const AT_WORKSPACE: InitialState = { routes: [{ name: 'Tabs' }] };
+
+interface Props {
+  welcomeSessionId?: string;
+  afterCrash?: boolean;
+}
+
+export function RootNavigator({ welcomeSessionId, afterCrash }: Props): ReactElement {
   const { t } = useTranslation();
   useWhenReachable(tryPurge);
   return (
     <NavigationContainer
       theme={theme}
       linking={linking}
-      initialState={welcomeSessionId ? inNotebook(welcomeSessionId) : undefined}
+      initialState={afterCrash ? AT_WORKSPACE : welcomeSessionId ? inNotebook(welcomeSessionId) : undefined}
       documentTitle={{ formatter: () => t('appName') }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -39,8 +48,9 @@ export function RootNavigator({ welcomeSessionId }: { welcomeSessionId?: string 
 
         {/* StudySet */}
 
-        {/* Paywall */}
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
       </Stack.Navigator>
+      <LocalStoreSheet />
     </NavigationContainer>
   );
 }

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useFormFactor } from '../lib/useFormFactor';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { WorkspaceScreen } from '../screens/workspace/WorkspaceScreen';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
@@ -19,7 +20,7 @@ export function TabNavigator(): ReactElement {
 
       <Tabs.Screen name="Practice" component={View} />
 
-      <Tabs.Screen name="Settings" component={View} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );
 }

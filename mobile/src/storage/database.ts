@@ -1,4 +1,9 @@
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import {
+  backupDatabaseAsync,
+  deserializeDatabaseAsync,
+  openDatabaseAsync,
+  type SQLiteDatabase,
+} from 'expo-sqlite';
 
 export type SqlValue = string | number | null | Uint8Array;
 
@@ -15,7 +20,11 @@ export interface Database extends Queries {
   transaction<Result>(work: (tx: Queries) => Promise<Result>): Promise<Result>;
   /** A consistent copy of the whole database file. */
   serialize(): Promise<Uint8Array>;
+  /** Replaces the whole database with a serialized one, in one transaction. */
+  replaceWith(bytes: Uint8Array): Promise<void>;
 }
+
+const OWN_CONNECTION = { useNewConnection: true };
 
 function queriesOn(sqlite: SQLiteDatabase): Queries {
   return {
@@ -27,7 +36,7 @@ function queriesOn(sqlite: SQLiteDatabase): Queries {
 }
 
 /** Runs calls one at a time, since expo-sqlite lets other statements into an open transaction. */
-export function queuedDatabase(open: () => Promise<SQLiteDatabase>): Database {
+function queuedDatabase(open: () => Promise<SQLiteDatabase>): Database {
   let connection: SQLiteDatabase | undefined;
   let tail: Promise<unknown> = Promise.resolve();
 
@@ -54,6 +63,13 @@ export function queuedDatabase(open: () => Promise<SQLiteDatabase>): Database {
     all: (sql, params) => inTurn((queries) => queries.all(sql, params)),
     first: (sql, params) => inTurn((queries) => queries.first(sql, params)),
     serialize: () => inTurn((_queries, sqlite) => sqlite.serializeAsync()),
+    replaceWith: (bytes) =>
+      inTurn(async (_queries, destDatabase) => {
+        const sourceDatabase = await deserializeDatabaseAsync(bytes, OWN_CONNECTION);
+        await backupDatabaseAsync({ sourceDatabase, destDatabase }).finally(() =>
+          sourceDatabase.closeAsync(),
+        );
+      }),
     transaction: (work) =>
       inTurn(async (tx) => {
         await tx.exec('BEGIN');
@@ -71,3 +87,12 @@ export function queuedDatabase(open: () => Promise<SQLiteDatabase>): Database {
 }
 
 export const database: Database = queuedDatabase(() => openDatabaseAsync('workspace.db'));
+
+/** Opens a serialized database in memory, apart from the workspace, for as long as `work` takes. */
+export async function withCopy<Result>(
+  bytes: Uint8Array,
+  work: (copy: Database) => Promise<Result>,
+): Promise<Result> {
+  const sqlite = await deserializeDatabaseAsync(bytes, OWN_CONNECTION);
+  return work(queuedDatabase(async () => sqlite)).finally(() => sqlite.closeAsync());
+}

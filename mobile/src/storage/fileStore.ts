@@ -15,3 +15,11 @@ export interface FileStore {
 
 export const sessionFolder = (sessionId: string): string => `sessions/${sessionId}`;
 export const sourceFolder = (sourceId: string): string => `sources/${sourceId}`;
+
+/** Whether a relative path stays within the folder that it starts from. */
+export function staysInside(path: string): boolean {
+  return (
+    !/[\\\0]|^\w+:|%(2e|2f|5c)/i.test(path) &&
+    path.split('/').every((part) => !['', '.', '..'].includes(part))
+  );
+}

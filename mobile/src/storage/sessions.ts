@@ -1,7 +1,7 @@
 import type { Subject } from '@whiteboard/contract';
 import { newId } from '../lib/ids';
 import { queryClient } from '../lib/queryClient';
-import { database } from './database';
+import { database, type Queries } from './database';
 import { files } from './files';
 import { sessionFolder } from './fileStore';
 import { toSearchText } from './searchText';
@@ -92,4 +92,8 @@ export async function deleteSession(id: string): Promise<void> {
   await database.run('DELETE FROM sessions WHERE id = ?', [id]);
   void sessionsChanged();
   await files.remove(sessionFolder(id));
+}
+
+export async function countSessions(queries: Queries): Promise<number> {
+  return (await queries.first<{ count: number }>('SELECT count(*) AS count FROM sessions'))?.count ?? 0;
 }

@@ -29,6 +29,10 @@ function wrap(sqlite: Sqlite.Database) {
   const all = (sql: string, params: Params = []) =>
     Array.from(sqlite.prepare(sql).all(bind(params)), plainRow);
   return {
+    adopt(bytes: Uint8Array) {
+      sqlite.close();
+      sqlite = new Sqlite(Buffer.from(bytes));
+    },
     execAsync: asAsync((sql: string) => void sqlite.exec(sql)),
     runAsync: asAsync((sql: string, params: Params = []) => sqlite.prepare(sql).run(bind(params))),
     getAllAsync: asAsync(all),
@@ -40,3 +44,9 @@ function wrap(sqlite: Sqlite.Database) {
 
 export const openDatabaseAsync = asAsync(() => wrap(new Sqlite(':memory:')));
 export const deserializeDatabaseAsync = asAsync((bytes: Uint8Array) => wrap(new Sqlite(Buffer.from(bytes))));
+
+type Wrapped = ReturnType<typeof wrap>;
+
+export async function backupDatabaseAsync(options: { sourceDatabase: Wrapped; destDatabase: Wrapped }) {
+  options.destDatabase.adopt(await options.sourceDatabase.serializeAsync());
+}

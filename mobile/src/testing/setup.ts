@@ -9,7 +9,11 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => ({
+  randomUUID: require('node:crypto').randomUUID,
+  CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+  digest: (name: string, bytes: Uint8Array) => require('node:crypto').webcrypto.subtle.digest(name, bytes),
+}));
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),
   addNetworkStateListener: jest.fn(() => ({ remove() {} })),

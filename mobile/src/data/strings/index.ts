@@ -3,3 +3,5 @@ export { common } from './common';
 export { notebook } from './notebook';
 export { problem } from './problem';
 export { workspace } from './workspace';
+export { plans } from './plans';
+export { settings } from './settings';

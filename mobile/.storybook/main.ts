@@ -1,0 +1,30 @@
+import type { StorybookConfig } from '@storybook/react-native-web-vite';
+
+const config: StorybookConfig = {
+  stories: ['../src/**/*.stories.tsx'],
+  framework: {
+    name: '@storybook/react-native-web-vite',
+    options: {
+      modulesToTranspile: ['@gorhom'],
+      pluginReactOptions: { babel: { plugins: ['react-native-worklets/plugin'] } },
+    },
+  },
+  core: { disableTelemetry: true },
+  viteFinal: (vite) => ({
+    ...vite,
+    plugins: [
+      ...(vite.plugins ?? []),
+      {
+        name: 'mathjax-font',
+        enforce: 'pre',
+        resolveId(name, importer) {
+          return name.startsWith('#default-font/')
+            ? this.resolve(name.replace('#default-font/', '@mathjax/mathjax-tex-font/js/'), importer)
+            : null;
+        },
+      },
+    ],
+  }),
+};
+
+export default config;

@@ -1,0 +1,70 @@
+export const settings = {
+  title: 'Settings',
+  ai: {
+    title: 'AI tutor',
+    toggle: 'AI permission',
+    on: 'What you ask about is sent when you ask. Turning this off cancels requests and deletes what our service holds.',
+    off: 'Nothing is sent to any AI. The whiteboard works as usual.',
+    purgeOwed:
+      'Your work is still to be deleted from our service. This will happen as soon as it can be reached.',
+  },
+  plan: {
+    title: 'Plan and allowance',
+    name: '{{plan}} plan',
+    checks: 'Tutor checks',
+    creations: 'Creations',
+    resets: 'Resets {{date}}',
+    unknown: 'Your usage shows here once you have allowed the AI tutor.',
+    upgrade: 'Upgrade',
+  },
+  account: {
+    title: 'Account',
+    status: { new: 'Not signed in', signed_in: 'Signed in', signed_out: 'Signed out' },
+    about: 'Accounts are anonymous and belong to this device. The whiteboard never needs one.',
+    signOut: 'Sign out',
+    erase: 'Erase account',
+    eraseTitle: 'Erase your account?',
+    eraseMessage:
+      'This deletes your account and all that our service holds for it, and turns AI permission off. Work on this device stays. It does not cancel a subscription.',
+    erased: 'Your account has been erased.',
+  },
+  data: {
+    title: 'Your data',
+    about: 'Your work is stored only on this device. A backup holds all of it, with each page as a picture.',
+    export: 'Export backup',
+    exporting: 'Exporting backup',
+    exportFailed: 'The backup could not be made. Check that this device has free space, and try again.',
+    restore: 'Restore from backup',
+    restoreTitle: 'Replace your workspace?',
+    sessions_one: '{{count}} session',
+    sessions_other: '{{count}} sessions',
+    restoreMessage:
+      'The backup from {{date}} holds {{incoming}}. It replaces everything now on this device: {{current}}, with all ink, feedback, sources and study sets.',
+    restoreConfirm: 'Replace',
+    restored: 'Your backup has been restored.',
+    restoreFailed: 'The backup could not be restored. Your workspace is unchanged.',
+    refused: {
+      notABackup: 'That file is not a Study Whiteboard backup. Your workspace is unchanged.',
+      damaged: 'That file is damaged or is not a backup. Your workspace is unchanged.',
+      newer:
+        'That backup is from a newer version of the app. Update the app to restore it. Your workspace is unchanged.',
+      unsafe: 'That backup has paths that lead outside its folder. Your workspace is unchanged.',
+      tooLarge: 'That backup holds more than 2 GB. Your workspace is unchanged.',
+    },
+    delete: 'Delete local data',
+    deleteTitle: 'Delete local data?',
+    deleteMessage:
+      'Every session, page, source and study set on this device will be deleted, and our service will delete your uploaded sources. This cannot be undone.',
+    deleteField: 'Type {{word}} to confirm',
+    deleted: 'Local data has been deleted.',
+    deleteFailed: 'Not everything could be deleted. Try again.',
+  },
+  version: 'Version {{version}}',
+  crash: {
+    title: 'Something went wrong',
+    saving: 'Saving your ink…',
+    saved: 'Your ink is saved.',
+    unsaved: 'Your latest ink is not saved yet. Keep the app open, and it will be tried again.',
+    back: 'Back to Workspace',
+  },
+} as const;

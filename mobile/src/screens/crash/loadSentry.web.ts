@@ -1,0 +1,5 @@
+import type * as Sentry from '@sentry/react-native';
+
+export function loadSentry(): Promise<typeof Sentry> {
+  return import('@sentry/react-native');
+}
