@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { copyFileSync, existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join, relative } from 'node:path';
+import { compressWebBuild } from './compressWebBuild';
 import { QUIET_EXPO, ROOT, sh } from './shell';
 
 const MOBILE = join(ROOT, 'mobile');
@@ -45,5 +46,6 @@ export async function buildWeb(): Promise<void> {
     createRequire(import.meta.url).resolve('canvaskit-wasm/bin/full/canvaskit.wasm'),
     join(MOBILE, 'dist/canvaskit.wasm'),
   );
+  await compressWebBuild(join(MOBILE, 'dist'));
   writeFileSync(STAMP, digest);
 }
