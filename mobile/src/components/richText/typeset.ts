@@ -41,11 +41,13 @@ const converter = mathjax.document('', {
 
 function draw(latex: string, display: boolean): Drawing | undefined {
   if (latex.length > LARGEST.characters || REFUSED.test(latex)) return undefined;
-  // A numbered equation asks for the width of a page, which a picture does not have.
-  const unnumbered = latex
+  const prepared = latex
+    // A numbered equation asks for the width of a page, which a picture does not have.
     .replace(/\\tag\*?\{([^{}]*)\}/g, '\\qquad\\text{($1)}')
-    .replace(/\\label\{[^{}]*\}/g, '');
-  const root = adaptor.firstChild(converter.convert(unnumbered, { display }) as LiteElement) as LiteElement;
+    .replace(/\\label\{[^{}]*\}/g, '')
+    // TeX would put a space after a thousands comma.
+    .replace(/(\d),(?=\d{3}(?!\d))(?![^{}]* [^{}]*\})/g, '$1{,}');
+  const root = adaptor.firstChild(converter.convert(prepared, { display }) as LiteElement) as LiteElement;
   const viewBox = String(adaptor.getAttribute(root, 'viewBox'));
   const [, top = 0, width = 0, height = 0] = viewBox.split(' ').map((units) => Number(units) / UNITS_PER_EM);
   if (!(width > 0 && width <= LARGEST.width && height > 0 && height <= LARGEST.height)) return undefined;

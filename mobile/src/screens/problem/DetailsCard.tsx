@@ -6,11 +6,13 @@ import { Card } from '../../components/Card';
 import { ChipGroup } from '../../components/ChipGroup';
 import { TextField } from '../../components/TextField';
 import { subjectOptions } from '../../data/subjectOptions';
+import { useFormFactor } from '../../lib/useFormFactor';
 import type { ProblemForm } from './useProblemForm';
 
 /** The title and the subject. Each follows its suggestion until the student changes it. */
 export function DetailsCard({ form: { fields, suggested } }: { form: ProblemForm }): ReactElement {
   const { t } = useTranslation('problem');
+  const { isTablet } = useFormFactor();
   const {
     field: { ref: titleRef, value: title, onChange: setTitle },
     fieldState,
@@ -32,7 +34,7 @@ export function DetailsCard({ form: { fields, suggested } }: { form: ProblemForm
       </AppText>
       <ChipGroup
         label={t('subject')}
-        options={subjectOptions()}
+        options={subjectOptions().map((option) => (isTablet ? option : { ...option, icon: undefined }))}
         value={subject.value ?? suggested.subject}
         onChange={subject.onChange}
       />

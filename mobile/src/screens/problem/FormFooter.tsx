@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
-import { colors, radius, space } from '../../lib/theme';
+import { colors, fonts, radius, space } from '../../lib/theme';
 import { useFormFactor } from '../../lib/useFormFactor';
 import { MATHS_KEYS, type MathsKey } from './mathsKeys';
 
@@ -49,7 +49,7 @@ export function FormFooter({ onKey, onSubmit, ...button }: Props): ReactElement 
                 onPress={() => onKey(key)}
                 style={styles.key}
               >
-                <AppText variant="heading">{key.face}</AppText>
+                <AppText variant="title" style={styles.face}>{key.face}</AppText>
               </Touchable>
             ))}
           </View>
@@ -75,6 +75,7 @@ const styles = StyleSheet.create({
   oneRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: space.md },
   beside: { minWidth: 200 },
   keys: { flexDirection: 'row', gap: 6 },
+  face: { fontFamily: fonts.regular },
   key: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -17,7 +17,7 @@ const FIELD_HEIGHT = { phone: 116, tablet: 180 };
 /** The problem's field, with its counter and its live preview. */
 export function TextCard({ form, caret }: { form: ProblemForm; caret: Caret }): ReactElement {
   const { t } = useTranslation('problem');
-  const { isTablet } = useFormFactor();
+  const { isTablet, textZoom } = useFormFactor();
   const {
     field: { ref, value, onChange },
     fieldState,
@@ -39,7 +39,7 @@ export function TextCard({ form, caret }: { form: ProblemForm; caret: Caret }): 
         autoCorrect={false}
         spellCheck={false}
         smartInsertDelete={false}
-        style={{ height: FIELD_HEIGHT[isTablet ? 'tablet' : 'phone'] }}
+        style={{ height: FIELD_HEIGHT[isTablet ? 'tablet' : 'phone'] * Math.min(textZoom, 1.5) }}
         {...caret.inputProps}
       />
       <View style={styles.notes}>

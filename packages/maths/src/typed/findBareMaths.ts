@@ -31,8 +31,10 @@ const LIKELY_MATHS = [
   /^-?\d*(?:[a-zA-Z]'*|[a-z]{2,6}\d{0,2})\((?!s\))/,
 ];
 const NOT_MATHS =
-  /^(?:\(?[a-h]\)|\([ivx]{1,4}\)|[A-Za-z]\+\+|[a-z]\.[a-z]|[a-z]{2,}_[a-z]{2,}.*|<\/?\w+\/?>.*)$/;
+  /^(?:\(?[a-h]\)|\([ivx]{1,4}\)|[A-Za-z]\+\+|[a-z]\.[a-z]|w\/o?|[a-z]{2,}_[a-z]{2,}.*|<\/?\w+\/?>.*)$/;
 const NUMBERED = /^(?:question|problem|exercise|example|part|step|line|page)$/i;
+/** After one of these a dash is a minus sign. */
+const INSTRUCTION = /^(?:solve|simplify|evaluate|calculate|compute|expand|factori[sz]e)$/i;
 const LONGEST_CHUNK = 400;
 
 function roleOf(text: string): Role {
@@ -55,7 +57,7 @@ function roleOf(text: string): Role {
 /** Leaves out the quotes, emphasis marks and punctuation around a stretch. */
 function trimmed(typed: string): [from: number, to: number] {
   if (OPERATOR.test(typed)) return [0, typed.length];
-  const from = /^(?:["“‘'*]|\([a-h]\)(?=\w))*/.exec(typed)?.[0].length ?? 0;
+  const from = /^(?:["“‘'*]|\([a-h]\)(?=\w)|[A-Za-z]{4,12}:(?=[\w(-]))*/.exec(typed)?.[0].length ?? 0;
   let to = typed.length;
   while (to > from && /[.,;:?"”*]/.test(typed.charAt(to - 1))) to--;
   if (from > 0 && /['’]/.test(typed.charAt(to - 1))) to--;
@@ -69,7 +71,7 @@ function chunksOf(text: string): Chunk[] {
     const start = match.index + from;
     const end = match.index + to;
     const plain = toKeyboardForm(text.slice(start, end));
-    const parted = /[\S\n]/.test(text.slice(previousEnd, start));
+    const parted = /[\S\n]| {3}/.test(text.slice(previousEnd, start));
     previousEnd = end;
     return { start, end, text: plain, role: roleOf(plain), parted };
   });
@@ -102,6 +104,12 @@ function continues(
   if (isEnglish(chunk)) return next?.role === 'operator' && !next.parted && next.text !== '-';
   // The bracket of "x = 3 (2 marks)" is not a factor.
   return !/^\(\d+$/.test(chunk.text) || next?.role === 'operator';
+}
+
+/** In "for x 2x = 4" and "In 2020 x = 5", what came first is not a factor. */
+function standsAlone(run: readonly Chunk[], chunk: Chunk): boolean {
+  const only = run.length === 1 ? (run[0]?.text ?? '') : '';
+  return /^[A-Za-z]$/.test(only) ? /^\d/.test(chunk.text) : /^(?:19|20)\d\d$/.test(only) && /^[a-z]$/.test(chunk.text);
 }
 
 function isMaths(run: readonly Chunk[]): boolean {
@@ -139,11 +147,13 @@ export function findBareMaths(text: string): Found[] {
   let depth = 0;
   chunks.forEach((chunk, at) => {
     const before = run[run.length - 1];
-    if (!before || !continues(before, chunk, chunks[at + 1], text.slice(before.end, chunk.start), depth)) {
+    if (!before || standsAlone(run, chunk) || !continues(before, chunk, chunks[at + 1], text.slice(before.end, chunk.start), depth)) {
       run = [];
       depth = 0;
       const isLabel = /^\d+\)$/.test(chunk.text) || NUMBERED.test(chunks[at - 1]?.text ?? '');
-      const isMinusSign = text[chunk.start] === '−';
+      const instructed = !chunk.parted && INSTRUCTION.test(chunks[at - 1]?.text ?? '');
+      if (instructed && /^-?[\d.]+(?:[-/]+[\d.]+)+$/.test(chunk.text)) chunk.role = 'formula';
+      const isMinusSign = text[chunk.start] === '−' || (instructed && chunk.text === '-');
       if (chunk.role === 'prose' || (chunk.role === 'operator' && !isMinusSign)) return;
       if (isLabel && /^[\d.]+\)?$/.test(chunk.text)) return;
       runs.push(run);

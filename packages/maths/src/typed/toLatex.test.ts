@@ -39,6 +39,8 @@ describe('toLatex', () => {
       1.6e-19                   {1.6\times 10^{-19}}
       5kg * 2m/s²               5\,\mathrm{kg}\times 2\,\mathrm{m/s^{2}}
       100 m / 5 s               \frac{100\,\mathrm{m}}{5\,\mathrm{s}}
+      9.81 m/s2                 9.81\,\mathrm{m/s^{2}}
+      lim x->0 sin(x)/x         \lim_{x\to 0}\frac{\sin(x)}{x}
       F = 2mg                   F=2mg
       v = u + at                v=u+at
       30° + 20%                 30^{\circ}+20\%

@@ -5,6 +5,7 @@ import { tokenise, type Doubt, type Token } from './tokens';
 import { toKeyboardForm } from './unicode';
 
 const CLOSERS: Record<string, string> = { '(': ')', '[': ']', '{': '}', '|': '|', '\\{': '\\}' };
+const TYPED_LIMIT = /\blim ?\(?([a-z]) ?(?:->|→) ?(-?[\w∞.]+[+-]?)\)?(?= )/g;
 const DEEPEST = 40;
 
 interface OpenGroup {
@@ -30,7 +31,7 @@ export function readingsOf(line: string): string[] {
 }
 
 function read(line: string, doubt: Doubt): string {
-  const text = withoutDelimiters(toKeyboardForm(line)).trim();
+  const text = withoutDelimiters(toKeyboardForm(line)).replace(TYPED_LIMIT, 'lim_{$1->$2} ').trim();
   if (text.includes('\\begin')) return text;
   return nest(tokenise(text, doubt), doubt, !text.includes('\\'));
 }

@@ -30,15 +30,16 @@ export function tokenise(text: string, doubt: Doubt): Token[] {
 class Scanner {
   private readonly tokens: Token[] = [];
   private readonly hasCertainUnit: boolean;
+  private readonly hasVariables: boolean;
   private at = 0;
   private spaced = false;
   private lettersAreUnits: boolean | undefined;
-  private isArithmetic: boolean | undefined;
 
   constructor(
     private readonly text: string,
     private readonly doubt: Doubt,
   ) {
+    this.hasVariables = /[a-wyzA-Z√]|x(?!\d)/.test(text);
     this.hasCertainUnit = [...text.matchAll(/\d ?(?=[^\d ])/g)].some(
       (match) => unitAt(text, match.index + match[0].length)?.certain,
     );
@@ -129,7 +130,7 @@ class Scanner {
     if (!afterValue) return false;
     if (this.spaced) return this.match(/[xX] (?:\d|\(-?[\d.]+[^A-Za-z)]{0,30}\))|x10\^/y) !== null;
     return (
-      this.match(/x10\^/y) !== null || (this.match(/x\d/y) !== null && !/[a-wyz]|x(?!\d)/.test(this.text))
+      this.match(/x10\^/y) !== null || (this.match(/x\d/y) !== null && !this.hasVariables)
     );
   }
 
@@ -201,8 +202,7 @@ class Scanner {
     if (typed === '!=') return !this.spaced && previous?.kind === 'number' && this.back(2)?.latex !== '^';
     if (typed !== '+-' || !previous || (previous.kind === 'sign' && previous.latex !== ')')) return false;
     if (this.text[this.at + 2] === ' ') return false;
-    this.isArithmetic ??= !/[A-Za-z√]/.test(this.text);
-    return this.doubt() !== this.isArithmetic;
+    return this.doubt() === this.hasVariables;
   }
 }
 

@@ -6,7 +6,7 @@ const NAMES = `
   .split(/\s+/);
 
 const NAME = `(?:${NAMES.join('|')})(?![A-Za-z_(])`;
-const FACTOR = String.raw`${NAME}(?:\^(?:-?\d|\{-?\d\}|\(-?\d\)))?`;
+const FACTOR = String.raw`${NAME}(?:\^(?:-?\d|\{-?\d\}|\(-?\d\))|(?<=/s|[/ck]m)[23])?`;
 const PRODUCT = `${FACTOR}(?:[ *·⋅]${FACTOR}){0,3}`;
 const UNIT = new RegExp(String.raw`${PRODUCT}(?:/(?:${FACTOR}|\(${PRODUCT}\))){0,2}(?!\d)`, 'y');
 
@@ -26,6 +26,8 @@ export function unitAt(text: string, index: number): Unit | undefined {
   const typed = UNIT.exec(text)?.[0];
   if (!typed) return undefined;
   const body = typed
+    // Text that is copied from a PDF loses its raised digits: m/s2.
+    .replace(/(?<=[sm])[23]/g, '^$&')
     .replace(/\^[{(]?(-?\d)(?:\}|(?<=\(-?\d)\))?/g, '^{$1}')
     .replace(/[ *·⋅]/g, '\\cdot ')
     .replace(/ohms?|Ω/g, '\\Omega ')
