@@ -112,9 +112,9 @@ test.describe('on a phone', () => {
     expect((await scroller.boundingBox())!.width).toBeLessThan(PHONE.width);
     expect(await scroller.evaluate((box) => box.scrollWidth)).toBeGreaterThan(2 * PHONE.width);
 
-    await button(page, 'Hide problem').click();
+    await button(page, 'Hide the problem').click();
     await expect(long).toBeHidden();
-    await button(page, 'Show problem').click();
+    await button(page, 'Show the problem').click();
     await expect(long).toBeVisible();
   });
 

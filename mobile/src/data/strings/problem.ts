@@ -24,8 +24,6 @@ export const problem = {
   discard: 'Discard',
   edit: 'Edit problem',
   add: 'Add the problem as text',
-  fold: 'Hide problem',
-  unfold: 'Show problem',
   hideKeyboard: 'Hide keyboard',
   mathsKeys: 'Maths keys',
   keys: {
