@@ -1,5 +1,6 @@
 // Where other features join the Notebook. All of them are inside its context.
 import type { PropsWithChildren, ReactElement } from 'react';
+import { OpenProblemEditor, ProblemCard } from '../problem/ProblemCard';
 
 export function Providers({ children }: PropsWithChildren): ReactElement {
   return <>{children}</>;
@@ -9,7 +10,7 @@ export function Providers({ children }: PropsWithChildren): ReactElement {
 export function Problem(): ReactElement {
   return (
     <>
-      {/* ProblemCard */}
+      <ProblemCard />
 
       {/* QuestionPanel */}
     </>
@@ -32,5 +33,11 @@ export function SidePanel(): ReactElement {
 
 /** Last on the screen. */
 export function Sheets(): ReactElement {
-  return <>{/* The tutor's sheet on a phone */}</>;
+  return (
+    <>
+      <OpenProblemEditor />
+
+      {/* The tutor's sheet on a phone */}
+    </>
+  );
 }

@@ -49,7 +49,9 @@ export function FormFooter({ onKey, onSubmit, ...button }: Props): ReactElement 
                 onPress={() => onKey(key)}
                 style={styles.key}
               >
-                <AppText variant="title" style={styles.face}>{key.face}</AppText>
+                <AppText variant="title" style={styles.face}>
+                  {key.face}
+                </AppText>
               </Touchable>
             ))}
           </View>

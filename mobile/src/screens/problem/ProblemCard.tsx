@@ -55,7 +55,13 @@ export function OpenProblemEditor(): ReactElement | null {
   const editing = useEditing(({ sessionId }) => sessionId === session.id);
   useEffect(() => closeEditor, []);
   if (!editing) return null;
-  return <ProblemEditor session={session} onTextChanged={() => notebook.markProblemEdited()} onClose={closeEditor} />;
+  return (
+    <ProblemEditor
+      session={session}
+      onTextChanged={() => notebook.markProblemEdited()}
+      onClose={closeEditor}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

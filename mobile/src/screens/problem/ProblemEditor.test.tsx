@@ -33,7 +33,11 @@ beforeEach(async () => {
 test('a new text counts as a change of the pages, and keeps the title and subject', async () => {
   await change('Problem', 'Find the velocity');
   await save();
-  expect(await readSession(id)).toMatchObject({ problemText: 'Find the velocity', title: 'Mine', subject: 'other' });
+  expect(await readSession(id)).toMatchObject({
+    problemText: 'Find the velocity',
+    title: 'Mine',
+    subject: 'other',
+  });
   expect(handlers.onTextChanged).toHaveBeenCalledTimes(1);
   expect(await readDraft(id)).toBeNull();
 });

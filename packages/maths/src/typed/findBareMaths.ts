@@ -109,7 +109,9 @@ function continues(
 /** In "for x 2x = 4" and "In 2020 x = 5", what came first is not a factor. */
 function standsAlone(run: readonly Chunk[], chunk: Chunk): boolean {
   const only = run.length === 1 ? (run[0]?.text ?? '') : '';
-  return /^[A-Za-z]$/.test(only) ? /^\d/.test(chunk.text) : /^(?:19|20)\d\d$/.test(only) && /^[a-z]$/.test(chunk.text);
+  return /^[A-Za-z]$/.test(only)
+    ? /^\d/.test(chunk.text)
+    : /^(?:19|20)\d\d$/.test(only) && /^[a-z]$/.test(chunk.text);
 }
 
 function isMaths(run: readonly Chunk[]): boolean {
@@ -147,7 +149,11 @@ export function findBareMaths(text: string): Found[] {
   let depth = 0;
   chunks.forEach((chunk, at) => {
     const before = run[run.length - 1];
-    if (!before || standsAlone(run, chunk) || !continues(before, chunk, chunks[at + 1], text.slice(before.end, chunk.start), depth)) {
+    if (
+      !before ||
+      standsAlone(run, chunk) ||
+      !continues(before, chunk, chunks[at + 1], text.slice(before.end, chunk.start), depth)
+    ) {
       run = [];
       depth = 0;
       const isLabel = /^\d+\)$/.test(chunk.text) || NUMBERED.test(chunks[at - 1]?.text ?? '');

@@ -129,9 +129,7 @@ class Scanner {
     const afterValue = previous?.kind === 'number' || previous?.kind === 'unit' || previous?.latex === ')';
     if (!afterValue) return false;
     if (this.spaced) return this.match(/[xX] (?:\d|\(-?[\d.]+[^A-Za-z)]{0,30}\))|x10\^/y) !== null;
-    return (
-      this.match(/x10\^/y) !== null || (this.match(/x\d/y) !== null && !this.hasVariables)
-    );
+    return this.match(/x10\^/y) !== null || (this.match(/x\d/y) !== null && !this.hasVariables);
   }
 
   private letters(): boolean {
