@@ -87,6 +87,7 @@ export type FollowUpReply = z.infer<typeof followUpReplySchema>;
 
 /** The app's own copy of a set, sent again for free when the server no longer knows it. */
 export const restoreSetRequestSchema = z.object({
+  setId: idSchema.optional().describe('The id of the request that made the set, by which it is deleted'),
   sourceId: idSchema,
   difficulty: difficultySchema,
   questions: z.array(questionSchema).min(1).max(500),

@@ -31,11 +31,15 @@ function checkRecipient({ settings: { recipient } }: Services, request: FastifyR
   throw new ApiError('recipient_changed', `This server now sends work to ${recipient}.`, { recipient });
 }
 
+/** Names a request among the stored replies of its student. */
+export const requestKeyOf = (request: FastifyRequest, id: string): string =>
+  JSON.stringify([request.routeOptions.url, request.params, id]);
+
 function claimFor({ settings, now }: Services, request: FastifyRequest, id: string, kind: CreditKind): Claim {
   const { plan, meterId, resetAt } = standingOf(request.student, now());
   return {
     lockerId: request.student.lockerId,
-    requestKey: JSON.stringify([request.routeOptions.url, request.params, id]),
+    requestKey: requestKeyOf(request, id),
     kind,
     meterId,
     limit: settings.allowances[plan][kind],
