@@ -1,6 +1,5 @@
 import { buildServerBundle } from '../../scripts/buildServer';
-import { prepareDump } from './databases';
 
 export default async function setup() {
-  await Promise.all([buildServerBundle(), prepareDump()]);
+  await buildServerBundle();
 }

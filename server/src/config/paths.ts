@@ -9,6 +9,7 @@ const serverDir = join(here, basename(here) === 'dist' ? '..' : '../..');
 const rootDir = dirname(serverDir);
 
 export const BUNDLE_DIR = join(serverDir, 'dist');
+export const EMPTY_DATABASE = join(BUNDLE_DIR, 'empty-database.tar.gz');
 export const MIGRATIONS_DIR = join(serverDir, 'migrations');
 export const WEB_DIR = join(rootDir, 'mobile/dist');
 

@@ -15,8 +15,9 @@ function toApiError(error: FastifyError): ApiError {
     return new ApiError('invalid_request', faults.join('; '));
   }
   if (error.statusCode === 413) return new ApiError('too_large', 'The request is too large.');
-  // Only Fastify's own errors: a status on any other may be the model provider's.
-  if (String(error.code).startsWith('FST_') && error.statusCode && error.statusCode < 500) {
+  // Only Fastify's errors and the file server's, which it marks as exposed: any other status may be the provider's.
+  const isFromFramework = String(error.code).startsWith('FST_') || (error as { expose?: boolean }).expose;
+  if (isFromFramework && error.statusCode && error.statusCode < 500) {
     return new ApiError('invalid_request', error.message, { status: error.statusCode });
   }
   if (isOrphanedWrite(error)) return cancelled();
