@@ -13,10 +13,26 @@ export interface RunningServer {
   stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
+/** A command that starts the server, such as npx. */
+interface Launcher {
+  command: string;
+  args: string[];
+  cwd?: string;
+}
+
+const CHECKOUT: Launcher = { command: process.execPath, args: [join(ROOT, 'server/dist/main.js')] };
+
 /** Starts the built server on a free port with a throwaway database, and none of the caller's own settings. */
-export async function launchServer(settings: Record<string, string> = {}): Promise<RunningServer> {
+export async function launchServer(
+  settings: Record<string, string> = {},
+  launcher?: Launcher,
+): Promise<RunningServer> {
   const dataDir = mkdtempSync(join(tmpdir(), 'whiteboard-server-'));
-  const child = spawn(process.execPath, [join(ROOT, 'server/dist/main.js')], {
+  const { command, args, cwd } = launcher ?? CHECKOUT;
+  const child = spawn(command, args, {
+    cwd,
+    // A launcher's children are stopped with it, as a process group.
+    detached: launcher !== undefined,
     env: { PATH: process.env.PATH, PORT: '0', DATA_DIR: dataDir, ...settings },
   });
   const exited = once(child, 'exit').then(() => rmSync(dataDir, { recursive: true, force: true }));
@@ -37,7 +53,8 @@ export async function launchServer(settings: Record<string, string> = {}): Promi
     pid: child.pid ?? 0,
     output: () => output,
     stop(signal = 'SIGKILL') {
-      child.kill(signal);
+      if (launcher && child.pid) process.kill(-child.pid, signal);
+      else child.kill(signal);
       return exited;
     },
   };
