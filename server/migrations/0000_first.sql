@@ -65,11 +65,45 @@ CREATE TABLE "purchases" (
 	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "questions" (
+	"locker_id" uuid NOT NULL,
+	"id" text NOT NULL,
+	"source_id" text NOT NULL,
+	"set_id" text,
+	"request_key" text,
+	"difficulty" text NOT NULL,
+	"content" text NOT NULL,
+	CONSTRAINT "questions_locker_id_id_pk" PRIMARY KEY("locker_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "source_chunks" (
+	"source_id" text NOT NULL,
+	"part" text NOT NULL,
+	"position" integer NOT NULL,
+	"content" "bytea" NOT NULL,
+	CONSTRAINT "source_chunks_source_id_part_position_pk" PRIMARY KEY("source_id","part","position")
+);
+--> statement-breakpoint
+CREATE TABLE "sources" (
+	"id" text PRIMARY KEY NOT NULL,
+	"locker_id" uuid NOT NULL,
+	"pages" integer,
+	"stored_bytes" integer NOT NULL,
+	"complete" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "accounts" ADD CONSTRAINT "accounts_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lockers" ADD CONSTRAINT "lockers_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reservations" ADD CONSTRAINT "reservations_locker_id_lockers_id_fk" FOREIGN KEY ("locker_id") REFERENCES "public"."lockers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stored_replies" ADD CONSTRAINT "stored_replies_locker_id_lockers_id_fk" FOREIGN KEY ("locker_id") REFERENCES "public"."lockers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "questions" ADD CONSTRAINT "questions_locker_id_lockers_id_fk" FOREIGN KEY ("locker_id") REFERENCES "public"."lockers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "questions" ADD CONSTRAINT "questions_source_id_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."sources"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "source_chunks" ADD CONSTRAINT "source_chunks_source_id_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."sources"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sources" ADD CONSTRAINT "sources_locker_id_lockers_id_fk" FOREIGN KEY ("locker_id") REFERENCES "public"."lockers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sign_ins_account_id_index" ON "sign_ins" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "reservations_meter_id_index" ON "reservations" USING btree ("meter_id");--> statement-breakpoint
-CREATE INDEX "stored_replies_created_at_index" ON "stored_replies" USING btree ("created_at");
+CREATE INDEX "stored_replies_created_at_index" ON "stored_replies" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "questions_source" ON "questions" USING btree ("source_id");--> statement-breakpoint
+CREATE INDEX "sources_locker" ON "sources" USING btree ("locker_id");

@@ -10,10 +10,12 @@ import { guardApi, guardServer } from './http/guards';
 import { describeApi } from './http/openApi';
 import { serveWebApp } from './http/webApp';
 import { planRoutes } from './plans/routes';
+import { practiceRoutes } from './practice/routes';
 import type { Routes, Services } from './services';
+import { sourceRoutes } from './sources/routes';
 
 /** Every route of these needs a session. */
-export const STUDENT_ROUTES: Routes[] = [accountRoutes, planRoutes];
+export const STUDENT_ROUTES: Routes[] = [accountRoutes, planRoutes, sourceRoutes, practiceRoutes];
 
 const LONGEST_ID = 128;
 const UPLOAD_TIMEOUT_MS = 120_000;

@@ -126,14 +126,19 @@ const ACCENTS = pairs('´¨ˆ˜¯˙ˇ˘˚\u20D7', '\u0301\u0308\u0302\u0303\u030
 const LIGATURE_WORDS =
   /differ|offer|[ea]ffect|suffer|effort|buffer|coffee|st[aiu]ff|off$|offset|uffman|diffus|efficien|sufficien|suffic|difficult|offic|traffic|suffix|affin|uffl|defin|first|fi[nr]d|field|figur|final|finit|specifi|ifie[ds]|ificat|file|fixed|flow|flux|reflect|fluid|influen/i;
 
+/** Stands for a glyph of a text font that has no text, until `restoreLigatures` has had its turn. */
+export const LOST_GLYPH = '\uFFFC';
+
 /** Some PDFs give no text for a ligature. It is put back where that makes a common word. */
 export function restoreLigatures(text: string): string {
-  return text.replace(/(?<!\p{L})\p{L}*\uFFFD\p{L}*/gu, (word) => {
-    const spellings = LIGATURES.map((ligature) => word.replace(DAMAGE, ligature));
+  if (!text.includes(LOST_GLYPH)) return text;
+  const restored = text.replace(/(?<!\p{L})\p{L}*\uFFFC\p{L}*/gu, (word) => {
+    const spellings = LIGATURES.map((ligature) => word.replace(LOST_GLYPH, ligature));
     return (
       (!LIGATURE_WORDS.test(word) && spellings.find((spelling) => LIGATURE_WORDS.test(spelling))) || word
     );
   });
+  return restored.replaceAll(LOST_GLYPH, DAMAGE);
 }
 
 /** Joins what a typesetter draws as two glyphs, and opens ligatures and styled maths letters. */

@@ -1,6 +1,6 @@
 import { lineJoint } from '../language';
-import { DAMAGE, isDamaged } from '../passage';
-import { composeGlyphs, restoreLigatures, scriptText } from './glyphs';
+import { DAMAGE } from '../passage';
+import { composeGlyphs, LOST_GLYPH, restoreLigatures, scriptText } from './glyphs';
 import type { Bar, Run } from './pageContent';
 
 export interface Line {
@@ -134,7 +134,7 @@ function rowText(row: Row, bars: Bar[]): string {
     // The slant of a maths letter leaves a gap before punctuation.
     const closes = previous?.font.maths && gap < 0.3 && /^ ?[)\],.[]/.test(run.text);
     const spaced = run.text.startsWith(' ') ? !scripts || gap > 0.04 : gap > 0.17;
-    const word = (isDamaged(run.text) && !run.font.maths ? restoreLigatures(run.text) : run.text).trimStart();
+    const word = (run.font.maths ? run.text : run.text.replaceAll(DAMAGE, LOST_GLYPH)).trimStart();
     text += scripts + (spaced && !closes && text ? lineJoint(text, word) : '');
     const stacked = Math.abs(rise) > 0.25 && !hangs(run) && !/^[\u20D7´¨ˆ˜¯˙ˇ˘˚•]$/.test(word);
     text += stacked ? DAMAGE + word : word;
@@ -142,7 +142,7 @@ function rowText(row: Row, bars: Bar[]): string {
     previous = run;
     index++;
   }
-  return composeGlyphs(text + scripts).replace(/ {2,}/g, ' ');
+  return composeGlyphs(restoreLigatures(text + scripts)).replace(/ {2,}/g, ' ');
 }
 
 /** Consecutive runs in bold or italics, when the rest of the row is plain. */

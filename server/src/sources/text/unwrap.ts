@@ -54,7 +54,11 @@ function breaksBetween(previous: string, line: string, { width, spaced }: Wrappi
 
 /** Whether a line on its own reads as a heading. */
 export function isTitle(text: string): boolean {
-  if (text.length > 120 || !/^[#\d. ]*[\p{Lu}\p{Lo}]/u.test(text) || /[=<>]|[,;:]$|: file /.test(text))
+  if (
+    text.length > 120 ||
+    !/^[#\d. ]*[\p{Lu}\p{Lo}]/u.test(text) ||
+    /[=<>+]|^(?:Answer|Solution|Ans|A|Q)[.:] |[,;:]$|: file /.test(text)
+  )
     return false;
   if (/^#+ /.test(text)) return true;
   if (endsSentence(text) || !/\p{L}{3}|\p{Lo}{2}/u.test(text)) return false;

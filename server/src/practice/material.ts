@@ -1,0 +1,94 @@
+import type { PageRange, Reference } from '@whiteboard/contract';
+import { BLOCK_LABEL } from '../sources/language';
+import { withoutDamageMarks, type ParsedSource, type Passage } from '../sources/passage';
+import type { SavedQuestion } from './asked';
+import { findQuote } from './quotes';
+
+/** A passage that a question may come from. */
+export interface StudyPassage extends Passage {
+  /** Its place among all of the source's passages. */
+  index: number;
+  heading?: string;
+}
+
+const CONTEXT_LENGTH = 3000;
+/** A PDF passage shorter than this is shown with its neighbours on the page. */
+const SHORT_PASSAGE = 300;
+const NEARBY_PASSAGES = 300;
+const HEADING_LENGTH = 300;
+const NUMBERED_HEADING = /^\d{1,2}(?:\.\d{1,2}){0,3}\.? \S/u;
+/** What is studied of a very long source for one request, in characters, and in how many stretches. */
+const SAMPLE = { length: 1_500_000, stretches: 100 };
+
+/** The labels in a PDF's figures are as large as headings. Where sections are numbered, only those count. */
+function sectionHeadings({ passages, pages }: ParsedSource): Set<Passage> {
+  const headings = passages.filter(({ kind, text }) => kind === 'heading' && !BLOCK_LABEL.test(text));
+  const numbered = headings.filter(({ text, apparatus }) => !apparatus && NUMBERED_HEADING.test(text));
+  return new Set(pages && numbered.length >= 3 ? numbered : headings);
+}
+
+export function studyPassages(source: ParsedSource, range?: PageRange): StudyPassage[] {
+  const headings = sectionHeadings(source);
+  let heading: string | undefined;
+  return source.passages.flatMap((passage, index) => {
+    if (headings.has(passage))
+      heading = passage.apparatus ? undefined : passage.text.slice(0, HEADING_LENGTH);
+    const outside = range && passage.page && (passage.page < range.from || passage.page > range.to);
+    return passage.apparatus || outside ? [] : [{ ...passage, index, heading }];
+  });
+}
+
+/** Stretches from all over a source that is too long to weigh whole. Each `turn` takes other ones. */
+export function sampleOf(passages: StudyPassage[], turn: number): StudyPassage[] {
+  const total = passages.reduce((sum, { text }) => sum + text.length + 20, 0);
+  const stretch = SAMPLE.length / SAMPLE.stretches;
+  const period = Math.ceil(total / SAMPLE.length);
+  let offset = 0;
+  return passages.filter(({ text }) => {
+    const taken = Math.floor(offset / stretch) % period === turn % period;
+    offset += text.length + 20;
+    return taken;
+  });
+}
+
+/** The passages near one, which is all that a follow-up needs. */
+export function surroundings(passages: StudyPassage[], centre: StudyPassage): StudyPassage[] {
+  const at = passages.indexOf(centre);
+  return passages.slice(Math.max(0, at - NEARBY_PASSAGES), at + NEARBY_PASSAGES);
+}
+
+function contextOf({ passages }: ParsedSource, passage: StudyPassage, excerpt: string): string {
+  const text = withoutDamageMarks(passage.text);
+  if (text.length > CONTEXT_LENGTH) {
+    const from = Math.max(0, text.indexOf(excerpt) - CONTEXT_LENGTH / 3);
+    return text.slice(from, from + CONTEXT_LENGTH + excerpt.length);
+  }
+  if (!passage.page || text.length > SHORT_PASSAGE) return text;
+  return passages
+    .slice(Math.max(0, passage.index - 2), passage.index + 3)
+    .filter((other) => other.page === passage.page && other.text.length < CONTEXT_LENGTH / 2)
+    .map((other) => withoutDamageMarks(other.text))
+    .join('\n\n');
+}
+
+/** The page or paragraph comes from the passage alone, never from whoever wrote the question. */
+export function referenceTo(source: ParsedSource, passage: StudyPassage, excerpt: string): Reference {
+  const { page, paragraph, heading } = passage;
+  const place = page ? { page, printedPage: source.printedPages?.[page] } : { paragraph };
+  return { ...place, heading, excerpt, context: contextOf(source, passage, excerpt) };
+}
+
+/** The passage that a saved reference quotes, or failing that one at its page or paragraph. */
+export function passageAt(
+  passages: StudyPassage[],
+  reference: SavedQuestion,
+): { passage?: StudyPassage; excerpt?: string } {
+  const there = passages.filter(({ page, paragraph }) =>
+    page ? page === reference.page : paragraph !== undefined && paragraph === reference.paragraph,
+  );
+  for (const passage of there) {
+    const excerpt = findQuote(withoutDamageMarks(passage.text), reference.excerpt);
+    if (excerpt) return { passage, excerpt };
+  }
+  return { passage: there[0] };
+}
