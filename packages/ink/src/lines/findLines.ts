@@ -45,7 +45,11 @@ export function findLines(strokes: readonly Stroke[]): InkLine[] {
     const { lines, slant } = groupIntoLines(partStrokes, digitHeight(part));
     return lines.map((positions) => {
       const members = positions.map((at) => part[at]!).sort(byOrder);
-      return { members, begun: members[0]!.order, ...extentOf(members.map((piece) => levelled(piece, slant))) };
+      return {
+        members,
+        begun: members[0]!.order,
+        ...extentOf(members.map((piece) => levelled(piece, slant))),
+      };
     });
   });
 

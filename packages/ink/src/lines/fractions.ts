@@ -27,9 +27,12 @@ function isWithin(piece: Piece, bar: Piece): boolean {
 function termOf(bar: Piece, near: readonly Piece[], side: 1 | -1): Term | undefined {
   const gapOf = (piece: Piece): number => side * ((side > 0 ? piece.minY : piece.maxY) - dashY(bar, piece.x));
   const inside = near.filter((piece) => isWithin(piece, bar) && gapOf(piece) > -0.25 * piece.height);
-  const gap = Math.max(0, Math.min(...inside.filter((piece) => !piece.isDash && piece.height > 0.25).map(gapOf)));
+  const gap = Math.max(
+    0,
+    Math.min(...inside.filter((piece) => !piece.isDash && piece.height > 0.25).map(gapOf)),
+  );
   if (gap > MAX_GAP) return undefined;
-  const nearest = inside.filter((piece) => gapOf(piece) < gap + 0.35);
+  const nearest = inside.filter((piece) => gapOf(piece) < gap + (bar.width > LONG_BAR_WIDTH ? 0.6 : 0.35));
   // Under a bar an exponent can be all that comes close.
   const bases = inside.filter(
     (base) => side > 0 && gapOf(base) < gap + 0.85 && nearest.some((piece) => isExponentOf(piece, base)),
@@ -84,7 +87,10 @@ export function joinFractions(pieces: readonly Piece[], find: FindPieces, groups
     const steps = Math.max(stepsBetween([bar], above.pieces), stepsBetween([bar], below.pieces));
     const writtenTogether = Math.min(steps, stepsBetween(above.pieces, below.pieces)) <= 3;
     const takesExponent = around.some(
-      (base) => !isWithin(base, bar) && base.y > bar.y + 1 && below.pieces.some((piece) => isExponentOf(piece, base)),
+      (base) =>
+        !isWithin(base, bar) &&
+        base.y > bar.y + 1 &&
+        below.pieces.some((piece) => piece.height < 0.85 && isExponentOf(piece, base)),
     );
     const doubt =
       (takesExponent ? 0.5 : 0) +

@@ -23,7 +23,10 @@ function group(strokes: readonly Stroke[], unit: number, slant: number): Piece[]
 }
 
 /** Groups strokes written at one size into lines, as positions in `strokes`, and says how the writing slants. */
-export function groupIntoLines(strokes: readonly Stroke[], unit: number): { lines: number[][]; slant: number } {
+export function groupIntoLines(
+  strokes: readonly Stroke[],
+  unit: number,
+): { lines: number[][]; slant: number } {
   const asWritten = group(strokes, unit, 0);
   const slant = slantOf(asWritten);
   const lines = slant !== 0 ? group(strokes, unit, slant) : asWritten;

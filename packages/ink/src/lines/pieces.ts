@@ -103,5 +103,5 @@ export function digitHeight(pieces: readonly Piece[]): number {
   const rough = quantile(heights, 0.75) ?? 0;
   const usual = heights.filter((height) => height > 0.4 * rough);
   const widths = pieces.map((piece) => piece.width);
-  return quantile(usual, 0.65) ?? (quantile(widths, 0.5) || 1);
+  return quantile(usual, 0.75) ?? (quantile(widths, 0.5) || 1);
 }

@@ -6,7 +6,8 @@ interface Placed extends Extent {
   begun: number;
 }
 
-const begun = (lines: readonly Placed[]): number => lines.reduce((first, line) => Math.min(first, line.begun), Infinity);
+const begun = (lines: readonly Placed[]): number =>
+  lines.reduce((first, line) => Math.min(first, line.begun), Infinity);
 
 /** What lies right of a gutter is a new column, unless it is only an earlier line that was indented. */
 function columnsOf<T extends Placed>(lines: readonly T[], gutter: number): T[][] {

@@ -4,10 +4,12 @@ import { dashY, grow, isExponentOf, overlapX, overlapY, type Piece } from './pie
 
 /** The widest space inside a line. Anything further off is another column. */
 const MAX_SPACE = 2;
-/** The same, where the pen went straight on from one stroke to the next. */
+/** The same, between strokes that were written close together in time. */
 const MAX_WRITTEN_SPACE = 3;
 const MAX_RISE = 0.35;
 const STROKES_PER_SYMBOL = 3;
+/** Enough strokes to reach over an exponent or a small fraction. */
+const RECENT_STROKES = 7;
 /** A taller stroke is a drawing, or a rule between columns. */
 const MAX_SYMBOL_HEIGHT = 8;
 /** Links up to this cost are safe before fractions are known. */
@@ -39,9 +41,11 @@ function linkCost(a: Piece, b: Piece): number | undefined {
   const rise = Math.max(0, -overlapY(a, b));
   const offset = Math.abs(middleNear(a, b) - middleNear(b, a));
   const cost = 0.4 * space + offset + rise;
-  if (steps <= STROKES_PER_SYMBOL && isExponentOf(b, a)) return steps === 1 ? Math.min(cost, SURE_COST) : cost;
+  if (steps <= STROKES_PER_SYMBOL && isExponentOf(b, a))
+    return steps === 1 ? Math.min(cost, SURE_COST) : cost;
   if (steps === 1 && isStepInLine(a, b, space, rise)) return cost - 0.4;
-  if (space > (steps <= STROKES_PER_SYMBOL ? MAX_WRITTEN_SPACE : MAX_SPACE) || rise > MAX_RISE) return undefined;
+  if (space > (steps <= RECENT_STROKES && b.x > a.x ? MAX_WRITTEN_SPACE : MAX_SPACE) || rise > MAX_RISE)
+    return undefined;
   const shared = overlapY(a, b) / Math.min(a.height, b.height);
   if (offset < 0.55 || shared > 0.6) return cost;
   return shared > 0.25 && space < 1 ? cost + 1 : undefined;
@@ -55,8 +59,9 @@ export function findLinks(pieces: readonly Piece[], find: FindPieces): { sure: L
     if (cost !== undefined) links.push({ a, b, cost });
   };
   for (const [at, a] of pieces.entries()) {
-    for (const b of pieces.slice(at + 1, at + 1 + STROKES_PER_SYMBOL)) consider(a, b);
-    for (const b of find(grow(a, MAX_SPACE, MAX_RISE))) if (b.order > a.order + STROKES_PER_SYMBOL) consider(a, b);
+    for (const b of pieces.slice(at + 1, at + 1 + RECENT_STROKES)) consider(a, b);
+    for (const b of find(grow(a, MAX_SPACE, MAX_RISE)))
+      if (b.order > a.order + RECENT_STROKES) consider(a, b);
   }
   links.sort((first, second) => first.cost - second.cost);
   return {

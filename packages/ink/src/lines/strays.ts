@@ -10,7 +10,9 @@ const MAX_EXPONENT_HEIGHT = 1.05;
 
 function hasEqualsSign(pieces: readonly Piece[]): boolean {
   const dashes = pieces.filter((piece) => piece.isDash && piece.width > 0.3);
-  return pieces.length > 2 && dashes.some((a) => dashes.some((b) => a !== b && overlapX(a, b) > 0.6 * a.width));
+  return (
+    pieces.length > 2 && dashes.some((a) => dashes.some((b) => a !== b && overlapX(a, b) > 0.6 * a.width))
+  );
 }
 
 /** Gives dots, accents, exponents and limits that no row took to the line they are closest to. */
