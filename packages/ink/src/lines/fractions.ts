@@ -40,7 +40,7 @@ function termOf(bar: Piece, near: readonly Piece[], side: 1 | -1): Term | undefi
   return { pieces: [...nearest, ...bases], gap };
 }
 
-/** Whether the dash belongs to a symbol: it crosses a +, t or 7, or is half of an equals sign. */
+/** Whether the dash belongs to a symbol: it caps a 5 or T, crosses a +, t or 7, or is half of an equals sign. */
 function isPartOfSymbol(dash: Piece, near: readonly Piece[]): boolean {
   if (dash.width > LONG_BAR_WIDTH) return false;
   return near.some((piece) => {
@@ -48,6 +48,8 @@ function isPartOfSymbol(dash: Piece, near: readonly Piece[]): boolean {
       const isTwin = overlapX(piece, dash) > 0.6 * Math.max(piece.width, dash.width);
       return isTwin && Math.abs(piece.order - dash.order) === 1 && Math.abs(piece.y - dash.y) < 0.45;
     }
+    const isCapped = piece.order === dash.order - 1 && Math.abs(piece.minY - dash.y) < 0.08;
+    if (isCapped && dash.width < 1 && overlapX(piece, dash) > 0) return true;
     const margin = 0.25 * piece.height;
     const isCrossed = piece.minY + margin < dash.y && dash.y < piece.maxY - margin;
     return isCrossed && piece.height < 1.5 && Math.abs(piece.x - dash.x) < 0.35 * dash.width;
@@ -61,6 +63,10 @@ function isPartOfSymbol(dash: Piece, near: readonly Piece[]): boolean {
 function overrun(term: Term, bar: Piece, side: 1 | -1, around: readonly Piece[], groups: Groups): number {
   const rows = new Set(term.pieces.map((piece) => groups.of(piece)));
   const bars = around.filter((dash) => dash.isDash && dash.width > BAR_MIN_WIDTH);
+  const isNested = bars.some(
+    (outer) => outer.width > bar.width + 0.2 && isWithin(bar, outer) && side * (outer.y - bar.y) > 0.5,
+  );
+  if (isNested) return 0;
   return around.filter((piece) => {
     if (isWithin(piece, bar) || !rows.has(groups.of(piece))) return false;
     const gap = side * ((side > 0 ? piece.minY : piece.maxY) - dashY(bar, piece.x));
@@ -88,9 +94,7 @@ export function joinFractions(pieces: readonly Piece[], find: FindPieces, groups
     const writtenTogether = Math.min(steps, stepsBetween(above.pieces, below.pieces)) <= 3;
     const takesExponent = around.some(
       (base) =>
-        !isWithin(base, bar) &&
-        base.y > bar.y + 1 &&
-        below.pieces.some((piece) => piece.height < 0.85 && isExponentOf(piece, base)),
+        !isWithin(base, bar) && base.y > bar.y + 1 && below.pieces.some((piece) => isExponentOf(piece, base)),
     );
     const doubt =
       (takesExponent ? 0.5 : 0) +
