@@ -85,3 +85,32 @@ export const lineBetween = ([x0, y0]: Sample, [x1, y1]: Sample, steps = 8): Samp
     x0! + ((x1! - x0!) * i) / steps,
     y0! + ((y1! - y0!) * i) / steps,
   ]);
+
+/** A tool, colour or width, by its name. On a phone, colours and widths are behind the options button. */
+export const chooseTool = (page: Page, name: string) =>
+  page.getByRole('radio', { name, exact: true }).click();
+
+/** Writes thousands of strokes in seconds, anywhere on the page, with events made inside the browser. */
+export async function fillPage(page: Page, strokes: readonly (readonly Sample[])[]) {
+  const onScreen = await screenMapping(page);
+  for (let start = 0; start < strokes.length; start += 1000) {
+    const batch = strokes.slice(start, start + 1000).map((stroke) => stroke.map(onScreen));
+    await whiteboard(page).evaluate((element, json) => {
+      for (const stroke of JSON.parse(json) as number[][][]) {
+        const samples = stroke.map(([clientX, clientY, pressure = 0.5]) => ({
+          pointerId: 1,
+          pointerType: 'pen',
+          clientX,
+          clientY,
+          pressure,
+        }));
+        const coalescedEvents = samples.slice(1).map((sample) => new PointerEvent('pointermove', sample));
+        element.dispatchEvent(new PointerEvent('pointerdown', samples[0]));
+        if (samples.length > 1)
+          element.dispatchEvent(new PointerEvent('pointermove', { ...samples.at(-1), coalescedEvents }));
+        element.dispatchEvent(new PointerEvent('pointerup', samples.at(-1)));
+      }
+    }, JSON.stringify(batch));
+  }
+  await twoFrames(page);
+}

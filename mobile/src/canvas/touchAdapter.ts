@@ -77,7 +77,9 @@ export function touchGesture(sink: TouchSink): PanGesture {
     releaseHeld();
   }
 
-  return Gesture.Pan()
+  // Not one chain: Babel would make worklets of the callbacks, each with its own copy of the state above.
+  const pan = Gesture.Pan();
+  return pan
     .withTestId('whiteboard')
     .runOnJS(true)
     .minDistance(0)

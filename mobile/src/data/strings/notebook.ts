@@ -55,8 +55,8 @@ export const notebook = {
     leftUnsaved: 'Your latest ink is not saved yet. Keep the app open while it tries again.',
   },
   guide: {
-    write: '1. Write your working on the page, one step to a line.',
-    ask: '2. Tap Tutor when you want a hint or a check.',
+    write: '1. Write your steps on the page.',
+    ask: '2. Tap Tutor for a hint or check.',
     dismiss: 'Dismiss the guide',
   },
   missing: 'This session no longer exists',
