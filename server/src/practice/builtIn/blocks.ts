@@ -90,7 +90,7 @@ function listDrafts(passages: StudyPassage[], at: number, lead: StudyPassage): D
     ({ kind, text }) =>
       kind === 'prose' &&
       text.length < MAX_ITEM_LENGTH * (introduces ? 2 : 1) &&
-      (LIST_MARK.test(text) || (!introduces && !endsSentence(text))),
+      (LIST_MARK.test(text) || (!introduces && !endsSentence(text) && !text.endsWith(':'))),
   );
   const points = items
     .map(({ text }) => text.replace(LIST_MARK, ''))

@@ -72,7 +72,7 @@ export function stripMargins(pages: LinedPage[], bodySize: number): Record<numbe
   const isRunning = (line: Line, index: number): boolean =>
     PAGE_NUMBER.test(line.text) ||
     edgeNumbers(line).includes(printed[index] ?? NaN) ||
-    (repeats.get(keyOf(line)) ?? 0) >= (pages.length > 3 ? 3 : 2);
+    (repeats.get(keyOf(line)) ?? 0) >= (pages.length > 3 && line.size > 0.95 * bodySize ? 3 : 2);
 
   // A short section's header appears only once, but at the height where the others do.
   const running = tally(

@@ -1,4 +1,5 @@
 import { isUtf8 } from 'node:buffer';
+import { stripVTControlCharacters } from 'node:util';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { SourceRefusal } from '../refusal';
 
@@ -10,7 +11,7 @@ const GARBLED =
 export function decodeText(file: Uint8Array): string {
   const text = legacyHookDecode(file, isUtf8(file) ? 'utf-8' : 'windows-1252');
   if (GARBLED.test(text)) throw new SourceRefusal('encoding');
-  return text
+  return stripVTControlCharacters(text)
     .replace(/\r\n?|[\f\v\u0085\u2028\u2029]/g, '\n')
     .replace(/[\u00A0\u202F]/g, ' ')
     .replace(/[^\P{Cc}\n\t]|[\uFEFF\u200B\u00AD]/gu, '')
