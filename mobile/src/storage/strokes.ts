@@ -13,7 +13,7 @@ export interface StoredInk {
 interface StrokeRow {
   position: number;
   createdRevision: number;
-  ink: unknown;
+  inkHex: string;
 }
 
 /** Keeps a statement under the 999 parameters that every build of SQLite allows. */
@@ -24,18 +24,30 @@ function* inBatches<Item>(items: readonly Item[]): Generator<Item[]> {
     yield items.slice(start, start + ROWS_PER_STATEMENT);
 }
 
+/** For SQLite's own hex, where 0 to 9 have the codes 48 to 57, and A to F 65 to 70. */
+function bytesOfHex(hex: string): Uint8Array {
+  const bytes = new Uint8Array(hex.length / 2);
+  for (let i = 0, at = 0; at < hex.length; i++) {
+    const high = hex.charCodeAt(at++);
+    const low = hex.charCodeAt(at++);
+    bytes[i] = (high - (high > 57 ? 55 : 48)) * 16 + low - (low > 57 ? 55 : 48);
+  }
+  return bytes;
+}
+
 export async function loadStrokes(pageId: string): Promise<StoredInk> {
+  // In a browser expo-sqlite returns blobs as views of memory that the next row overwrites.
   const rows = await database.all<StrokeRow>(
-    `SELECT position, createdRevision, ink FROM strokes
+    `SELECT position, createdRevision, hex(ink) AS inkHex FROM strokes
      WHERE inkKey = (SELECT inkKey FROM pages WHERE id = ?) ORDER BY position`,
     [pageId],
   );
   const strokes: PageStroke[] = [];
   let nextOrder = 0;
-  for (const { position, createdRevision, ink } of rows) {
+  for (const { position, createdRevision, inkHex } of rows) {
     if (!Number.isSafeInteger(position)) continue;
     nextOrder = position + 1;
-    const stroke = ink instanceof Uint8Array ? decodeStroke(ink) : undefined;
+    const stroke = decodeStroke(bytesOfHex(inkHex));
     if (stroke) strokes.push({ ...stroke, order: position, createdRevision });
   }
   return { strokes, damaged: rows.length - strokes.length, nextOrder };
