@@ -1,8 +1,16 @@
-import type { SourcePageReply } from '@whiteboard/contract';
+import type { SourceKind, SourcePageReply } from '@whiteboard/contract';
 import { ApiError } from '../http/ApiError';
 import { WorkerLimitError, WorkerPool } from '../workers/WorkerPool';
 import { SourceRefusal, type RefusalCause } from './refusal';
-import type { DrawTask, Reading, ReadTask, SourceOutcome } from './sources.worker';
+import type { JobName, Jobs, Reading, SourceOutcome, SourceTask } from './sources.worker';
+
+/** How many threads read one PDF. Each more would cost the memory of another copy of PDFium. */
+const SHARES = 2;
+
+export interface Upload {
+  file: Uint8Array;
+  kind: SourceKind;
+}
 
 export function refuseSource(cause: RefusalCause): ApiError {
   const { code, message } = new SourceRefusal(cause);
@@ -11,36 +19,43 @@ export function refuseSource(cause: RefusalCause): ApiError {
 
 /** Opens students' files in worker threads, within a time and a memory limit. */
 export class SourceReader {
-  private readonly workers = new WorkerPool<ReadTask | DrawTask, SourceOutcome>({
+  private readonly workers = new WorkerPool<SourceTask, SourceOutcome>({
     name: 'sources',
     timeLimitMs: 30_000,
     memoryMb: 640,
-    threads: 2,
     // Each waiting task holds a whole file.
-    maxWaiting: 24,
+    maxWaiting: 48,
   });
 
   warm(): void {
-    this.workers.warm();
+    this.workers.warm(SHARES);
   }
 
-  read(task: ReadTask, signal: AbortSignal): Promise<Reading> {
-    return this.run(task, signal);
+  async read({ file, kind }: Upload, signal: AbortSignal): Promise<Reading> {
+    if (kind !== 'pdf') return this.run('readWhole', [file, kind], signal);
+    const shares = Array.from({ length: SHARES }, (_, index) =>
+      this.run('readShare', [file, { index, of: SHARES }], signal),
+    );
+    return this.run('assemble', [await Promise.all(shares)], signal);
   }
 
-  draw(task: DrawTask, signal: AbortSignal): Promise<SourcePageReply> {
-    return this.run(task, signal);
+  draw(file: Uint8Array, page: number, signal: AbortSignal): Promise<SourcePageReply> {
+    return this.run('draw', [file, page], signal);
   }
 
   close(): Promise<void> {
     return this.workers.close();
   }
 
-  private async run<Result>(task: ReadTask | DrawTask, signal: AbortSignal): Promise<Result> {
-    const outcome = await this.workers.run(task, signal).catch((error: unknown) => {
+  private async run<Name extends JobName>(
+    name: Name,
+    args: Parameters<Jobs[Name]>,
+    signal: AbortSignal,
+  ): Promise<Awaited<ReturnType<Jobs[Name]>>> {
+    const outcome = await this.workers.run({ name, args }, signal).catch((error: unknown) => {
       throw error instanceof WorkerLimitError ? refuseSource('tooComplex') : error;
     });
     if ('refused' in outcome) throw refuseSource(outcome.refused);
-    return outcome as Result;
+    return outcome.result as Awaited<ReturnType<Jobs[Name]>>;
   }
 }

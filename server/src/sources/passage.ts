@@ -15,8 +15,6 @@ export interface Passage {
 
 export interface ParsedSource {
   passages: Passage[];
-  /** Whether the passages' text is Markdown rather than plain. */
-  markdown: boolean;
   pages?: number;
   paragraphs?: number;
   skippedPages?: number[];

@@ -1,7 +1,7 @@
 import type { SourceKind } from '@whiteboard/contract';
 import { markApparatus } from './apparatus';
 import type { ParsedSource } from './passage';
-import { readPdf } from './pdf/readPdf';
+import { assemblePdf, readPages } from './pdf/readPdf';
 import { SourceRefusal } from './refusal';
 import { decodeText } from './text/decode';
 import { markdownPassages } from './text/markdown';
@@ -19,6 +19,8 @@ const OTHER_FORMATS = [
 ];
 
 function readText(file: Uint8Array, markdown: boolean): ParsedSource {
+  const opening = Buffer.from(file.subarray(0, 8)).toString('latin1');
+  if (OTHER_FORMATS.some((magic) => opening.startsWith(magic))) throw new SourceRefusal('wrongContent');
   const text = decodeText(file);
   const passages = markdown ? markdownPassages(text) : plainTextPassages(text);
   if (!passages.some((passage) => /[\p{L}\p{N}]/u.test(passage.text))) throw new SourceRefusal('blank');
@@ -27,18 +29,13 @@ function readText(file: Uint8Array, markdown: boolean): ParsedSource {
     for (const passage of passages) passage.kind = 'prose';
   let paragraphs = 0;
   for (const passage of passages) if (passage.kind !== 'heading') passage.paragraph = ++paragraphs;
-  return { passages, markdown, paragraphs };
+  markApparatus(passages);
+  return { passages, paragraphs };
 }
 
 /** Divides a file into passages, or throws a `SourceRefusal`. It can take seconds: call it in a worker. */
 export async function readSource(file: Uint8Array, kind: SourceKind): Promise<ParsedSource> {
-  const opening = Buffer.from(file.subarray(0, 1024)).toString('latin1');
-  if (file.length === 0) throw new SourceRefusal(kind === 'pdf' ? 'damaged' : 'blank');
-  const mislabelled =
-    kind === 'pdf' ? !opening.includes('%PDF-') : OTHER_FORMATS.some((magic) => opening.startsWith(magic));
-  if (mislabelled) throw new SourceRefusal('wrongContent');
-
-  const source = kind === 'pdf' ? await readPdf(file) : readText(file, kind === 'md');
-  markApparatus(source.passages, source.pages);
-  return source;
+  return kind === 'pdf'
+    ? assemblePdf([await readPages(file, { index: 0, of: 1 })])
+    : readText(file, kind === 'md');
 }

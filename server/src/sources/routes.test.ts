@@ -65,7 +65,9 @@ describe('POST /sources', () => {
     ['unsupported_type', 'not of the type', 'page.pdf', async () => '<html>Sign in</html>'],
     ['unsupported_type', 'not of the type', 'renamed.txt', () => makeTextPdf(1)],
   ])('answers %s, saying "%s", to %s and charges nothing', async (code, words, name, make) => {
+    const kept = await server.services.db.$count(sources);
     const { body } = await upload(student, name, await make());
+    expect(await server.services.db.$count(sources)).toBe(kept);
     expect(body).toEqual({ code, message: expect.stringContaining(words) });
     expect((await student.entitlement()).creationsUsed).toBe(0);
   });
@@ -131,7 +133,7 @@ describe('a stored source', () => {
     const file = Buffer.from(Array.from({ length: 512 * 1024 }, (_, index) => index % 251));
     const id = await saveSource(
       db,
-      { lockerId, createdAt: new Date(), passages: file.subarray(1), file },
+      { lockerId, createdAt: new Date(), file, reading: Promise.resolve({ passages: file.subarray(1) }) },
       new AbortController().signal,
     );
     expect(file.equals(await readPart(db, id, 'file'))).toBe(true);

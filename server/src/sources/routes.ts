@@ -13,8 +13,7 @@ import { ApiError } from '../http/ApiError';
 import { withDeadline } from '../http/deadline';
 import { forgetQuestions } from '../practice/store';
 import type { Routes } from '../services';
-import { refuseSource, SourceReader } from './SourceReader';
-import type { ReadTask } from './sources.worker';
+import { refuseSource, SourceReader, type Upload } from './SourceReader';
 import { deleteAbandonedSources, deleteSource, findSource, readPart, saveSource } from './store';
 
 /** Room for the multipart boundaries and headers around the file. */
@@ -23,7 +22,7 @@ const ENVELOPE_BYTES = 64 * 1024;
 const notAnUpload = (cause?: unknown): ApiError =>
   new ApiError('invalid_request', 'file: send the source as the multipart field "file"', { cause });
 
-async function receiveFile(request: FastifyRequest): Promise<ReadTask> {
+async function receiveFile(request: FastifyRequest): Promise<Upload> {
   if (Number(request.headers['content-length']) > LIMITS.sourceBytes + ENVELOPE_BYTES)
     throw refuseSource('tooLarge');
   const malformed = (cause: unknown): never => {
@@ -65,16 +64,15 @@ export const sourceRoutes: Routes = async (app, { services }) => {
     async (request, reply) => {
       const upload = await receiveFile(request);
       return withDeadline(services, reply, async (signal) => {
-        const { passages, ...counts } = await reader.read(upload, signal);
+        const reading = reader.read(upload, signal);
         const file = upload.kind === 'pdf' ? upload.file : undefined;
-        const source = {
-          lockerId: request.student.lockerId,
-          createdAt: now(),
-          pages: counts.pages,
-          passages,
-          file,
-        };
-        return { remoteId: await saveSource(db, source, signal), ...counts };
+        const remoteId = await saveSource(
+          db,
+          { lockerId: request.student.lockerId, createdAt: now(), file, reading },
+          signal,
+        );
+        const { passages, ...counts } = await reading;
+        return { remoteId, ...counts };
       });
     },
   );
@@ -92,7 +90,7 @@ export const sourceRoutes: Routes = async (app, { services }) => {
       const { pages } = await findSource(db, student.lockerId, id);
       if (page > (pages ?? 0)) throw new ApiError('not_found', 'This source has no such page.');
       const file = await readPart(db, id, 'file');
-      return withDeadline(services, reply, (signal) => reader.draw({ file, page }, signal));
+      return withDeadline(services, reply, (signal) => reader.draw(file, page, signal));
     },
   );
 

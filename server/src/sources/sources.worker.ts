@@ -1,33 +1,42 @@
-import type { SourceKind, SourcePageReply, SourceReply } from '@whiteboard/contract';
+import type { SourceKind, SourceReply } from '@whiteboard/contract';
 import { packSource } from './packing';
+import type { ParsedSource } from './passage';
 import { compilePdfium } from './pdf/pdfium';
+import { assemblePdf, readPages, type Share } from './pdf/readPdf';
 import { renderPage } from './pdf/renderPage';
 import { readSource } from './readSource';
 import { SourceRefusal, type RefusalCause } from './refusal';
 
-export interface ReadTask {
-  file: Uint8Array;
-  kind: SourceKind;
-}
 export type Reading = Omit<SourceReply, 'remoteId'> & { passages: Uint8Array };
 
-export interface DrawTask {
-  file: Uint8Array;
-  page: number;
+function toReading(source: ParsedSource): Reading {
+  const skippedPages = source.skippedPages?.length ? source.skippedPages : undefined;
+  return { passages: packSource(source), pages: source.pages, paragraphs: source.paragraphs, skippedPages };
 }
 
-export type SourceOutcome = Reading | SourcePageReply | { refused: RefusalCause };
+/** A share's pages travel as one string, which the main thread can pass on without rebuilding them. */
+const jobs = {
+  readWhole: async (file: Uint8Array, kind: SourceKind) => toReading(await readSource(file, kind)),
+  readShare: async (file: Uint8Array, share: Share) => JSON.stringify(await readPages(file, share)),
+  assemble: async (shares: string[]) => toReading(assemblePdf(shares.map((share) => JSON.parse(share)))),
+  draw: renderPage,
+};
+
+export type Jobs = typeof jobs;
+export type JobName = keyof Jobs;
+export interface SourceTask {
+  name: JobName;
+  args: unknown[];
+}
+export type SourceOutcome = { result: unknown } | { refused: RefusalCause };
 
 export async function ready(): Promise<void> {
   await compilePdfium();
 }
 
-export default async function work(task: ReadTask | DrawTask): Promise<SourceOutcome> {
+export default async function work({ name, args }: SourceTask): Promise<SourceOutcome> {
   try {
-    if ('page' in task) return await renderPage(task.file, task.page);
-    const source = await readSource(task.file, task.kind);
-    const skippedPages = source.skippedPages?.length ? source.skippedPages : undefined;
-    return { passages: packSource(source), pages: source.pages, paragraphs: source.paragraphs, skippedPages };
+    return { result: await Reflect.apply(jobs[name], undefined, args) };
   } catch (error) {
     if (error instanceof SourceRefusal) return { refused: error.reason };
     if (error instanceof WebAssembly.RuntimeError) return { refused: 'damaged' };

@@ -86,23 +86,27 @@ async function makeRoom(db: Database, lockerId: string): Promise<void> {
 interface NewSource {
   lockerId: string;
   createdAt: Date;
-  pages?: number;
-  passages: Uint8Array;
   file?: Uint8Array;
+  /** The file is written while it is still being read, and taken out again if reading refuses it. */
+  reading: Promise<{ pages?: number; passages: Uint8Array }>;
 }
 
 export async function saveSource(
   db: Database,
-  { passages, file, ...fields }: NewSource,
+  { file, reading, ...fields }: NewSource,
   signal: AbortSignal,
 ): Promise<string> {
   const id = randomUUID();
-  await db.insert(sources).values({ ...fields, id, storedBytes: passages.length + (file?.length ?? 0) });
+  const refusal = new AbortController();
+  reading.catch((error: unknown) => refusal.abort(error));
+  await db.insert(sources).values({ ...fields, id, storedBytes: 0 });
   try {
+    if (file) await writePart(db, id, 'file', file, AbortSignal.any([signal, refusal.signal]));
+    const { pages, passages } = await reading;
     await writePart(db, id, 'passages', passages, signal);
-    if (file) await writePart(db, id, 'file', file, signal);
     signal.throwIfAborted();
-    await db.update(sources).set({ complete: true }).where(eq(sources.id, id));
+    const storedBytes = passages.length + (file?.length ?? 0);
+    await db.update(sources).set({ pages, storedBytes, complete: true }).where(eq(sources.id, id));
   } catch (error) {
     await deleteSource(db, id);
     throw error;

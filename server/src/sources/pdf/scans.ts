@@ -37,7 +37,7 @@ const textOf = (page: LinedPage): string => page.lines.map((line) => line.text).
 /** A font without a usable character map leaves a page as unreadable as a scan. */
 function isGarbled(page: LinedPage): boolean {
   const text = textOf(page);
-  return text.length > 200 && text.replace(/[\p{L}\p{N}\s.=+−()]/gu, '').length > 0.55 * text.length;
+  return text.length > 200 && (text.match(/[^\p{L}\p{N}\s.=+−()]/gu)?.length ?? 0) > 0.55 * text.length;
 }
 
 /** Empties the pages that are scans, and gives their numbers. A sound recognition layer is kept as text. */
