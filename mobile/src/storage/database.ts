@@ -42,7 +42,8 @@ function queuedDatabase(open: () => Promise<SQLiteDatabase>): Database {
 
   async function connect(): Promise<SQLiteDatabase> {
     const sqlite = await open();
-    await sqlite.execAsync('PRAGMA foreign_keys = ON');
+    // A search that outgrows the default cache of 2 MB reads the disk on every key, which a browser does slowly.
+    await sqlite.execAsync('PRAGMA foreign_keys = ON; PRAGMA cache_size = -32768');
     return sqlite;
   }
 

@@ -1,9 +1,9 @@
 /**
- * The form in which text is stored for search and looked for. Case, accents, and the ways of writing a
+ * The distinct words of a text, as they are stored for search and looked for. Case, accents, and the ways of writing a
  * power do not count, so "x^2+3" finds "x² + 3". SQLite by itself folds the case of ASCII letters only.
  */
-export function toSearchText(text: string): string {
-  return text
+export function searchWordsOf(text: string): string[] {
+  const words = text
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f^{}$\\]/g, '')
@@ -12,5 +12,6 @@ export function toSearchText(text: string): string {
     .replace(/[“”]/g, '"')
     .replace(/[\s\0]+/g, ' ')
     .replace(/ ?([-+*/=<>]) ?/g, '$1')
-    .trim();
+    .split(' ');
+  return [...new Set(words)].filter(Boolean);
 }

@@ -1,6 +1,6 @@
 import type { Subject } from '@whiteboard/contract';
 import { database } from './database';
-import { toSearchText } from './searchText';
+import { searchWordsOf } from './searchText';
 import type { Session } from './sessions';
 
 export interface SessionSummary extends Pick<Session, 'id' | 'title' | 'subject' | 'origin' | 'updatedAt'> {
@@ -20,7 +20,7 @@ const MOST_SEARCH_WORDS = 20;
 
 /** One batch of the sessions that hold every word of the search, the last edited first. */
 export function listSessions({ search, subject }: SessionFilter, offset = 0): Promise<SessionSummary[]> {
-  const words = toSearchText(search).split(' ').filter(Boolean).slice(0, MOST_SEARCH_WORDS);
+  const words = searchWordsOf(search).slice(0, MOST_SEARCH_WORDS);
   const conditions = [...(subject ? ['subject = ?'] : []), ...words.map(() => 'instr(searchText, ?)')];
   return database.all<SessionSummary>(
     `SELECT id, title, subject, origin, updatedAt, substr(problemText, 1, ${OPENING_LENGTH}) AS opening,

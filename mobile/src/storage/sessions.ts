@@ -4,7 +4,7 @@ import { queryClient } from '../lib/queryClient';
 import { database, type Queries } from './database';
 import { files } from './files';
 import { sessionFolder } from './fileStore';
-import { toSearchText } from './searchText';
+import { searchWordsOf } from './searchText';
 
 export type SessionOrigin = 'typed' | 'camera' | 'image' | 'drawn' | 'practice' | 'welcome';
 
@@ -34,7 +34,7 @@ export function sessionsChanged(): Promise<void> {
 }
 
 function searchTextOf({ title, problemText }: { title: string; problemText?: string | null }): string {
-  return toSearchText(`${title} ${problemText ?? ''}`);
+  return searchWordsOf(`${title} ${problemText ?? ''}`).join(' ');
 }
 
 /** Creates a session with its first page, and returns its id. */

@@ -3,12 +3,13 @@ export const notebookTables = `
     id TEXT PRIMARY KEY,
     title TEXT NOT NULL,
     subject TEXT NOT NULL,
+    -- Before the text, so that a search need not read past it.
+    searchText TEXT NOT NULL DEFAULT '',
     problemText TEXT,
     origin TEXT NOT NULL,
     questionId TEXT,
     createdAt INTEGER NOT NULL,
-    updatedAt INTEGER NOT NULL,
-    searchText TEXT NOT NULL DEFAULT ''
+    updatedAt INTEGER NOT NULL
   );
   CREATE INDEX sessionsByEdit ON sessions (updatedAt DESC);
   CREATE INDEX sessionsByQuestion ON sessions (questionId);
