@@ -38,8 +38,17 @@ export async function postSource(
   });
 }
 
-export function getSourcePage(remoteId: string, page: number, signal?: AbortSignal): Promise<SourcePageReply> {
-  return callAi({ method: 'GET', path: `/sources/${remoteId}/pages/${page}`, reply: sourcePageReplySchema, signal });
+export function getSourcePage(
+  remoteId: string,
+  page: number,
+  signal?: AbortSignal,
+): Promise<SourcePageReply> {
+  return callAi({
+    method: 'GET',
+    path: `/sources/${remoteId}/pages/${page}`,
+    reply: sourcePageReplySchema,
+    signal,
+  });
 }
 
 export function postSet(body: SetRequest, signal?: AbortSignal): Promise<SetReply> {
@@ -61,5 +70,10 @@ export function postFollowUp(
 }
 
 export function postAnswer(answer: string, answerKey: string): Promise<AnswerCheckReply> {
-  return callAi({ method: 'POST', path: '/answers/check', body: { answer, answerKey }, reply: answerCheckReplySchema });
+  return callAi({
+    method: 'POST',
+    path: '/answers/check',
+    body: { answer, answerKey },
+    reply: answerCheckReplySchema,
+  });
 }

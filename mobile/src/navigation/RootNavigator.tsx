@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, type InitialState } from '@react-nav
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { tryOwedDeletions } from '../api/owedDeletions';
 import { tryPurge } from '../api/purge';
 import { useWhenReachable } from '../app/useWhenReachable';
 import { LocalStoreSheet } from '../billing/LocalStoreSheet';
@@ -9,6 +10,7 @@ import { colors } from '../lib/theme';
 import { CaptureScreen } from '../screens/capture/CaptureScreen';
 import { NotebookScreen } from '../screens/notebook/NotebookScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
+import { StudySetScreen } from '../screens/practice/StudySetScreen';
 import { linking, type StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -32,6 +34,7 @@ interface Props {
 export function RootNavigator({ welcomeSessionId, afterCrash }: Props): ReactElement {
   const { t } = useTranslation();
   useWhenReachable(tryPurge);
+  useWhenReachable(tryOwedDeletions);
   return (
     <NavigationContainer
       theme={theme}
@@ -46,7 +49,7 @@ export function RootNavigator({ welcomeSessionId, afterCrash }: Props): ReactEle
         {/* Without the back gesture, which would take any stroke that starts near the edge. */}
         <Stack.Screen name="Notebook" component={NotebookScreen} options={{ gestureEnabled: false }} />
 
-        {/* StudySet */}
+        <Stack.Screen name="StudySet" component={StudySetScreen} />
 
         <Stack.Screen name="Paywall" component={PaywallScreen} />
       </Stack.Navigator>

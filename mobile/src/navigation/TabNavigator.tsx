@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useFormFactor } from '../lib/useFormFactor';
+import { PracticeScreen } from '../screens/practice/PracticeScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { WorkspaceScreen } from '../screens/workspace/WorkspaceScreen';
 import type { TabRoutes } from './routes';
@@ -18,7 +18,7 @@ export function TabNavigator(): ReactElement {
     >
       <Tabs.Screen name="Workspace" component={WorkspaceScreen} />
 
-      <Tabs.Screen name="Practice" component={View} />
+      <Tabs.Screen name="Practice" component={PracticeScreen} />
 
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>

@@ -2,9 +2,12 @@ import type { Database } from './database';
 import { draftTables } from './schema/drafts';
 import { entitlementTables } from './schema/entitlement';
 import { notebookTables } from './schema/notebook';
+import { practiceTables } from './schema/practice';
 
 /** Entry N takes the database from version N to N + 1. A released entry never changes. */
-export const MIGRATIONS: readonly string[] = [[notebookTables, draftTables, entitlementTables].join('')];
+export const MIGRATIONS: readonly string[] = [
+  [notebookTables, draftTables, entitlementTables, practiceTables].join(''),
+];
 
 export class NewerDatabaseError extends Error {}
 

@@ -82,7 +82,9 @@ export async function readSet(setId: string): Promise<OpenSet | null> {
   const set = await database.first<StudySet>('SELECT * FROM studySets WHERE id = ?', [setId]);
   const source = set && (await readSource(set.sourceId));
   if (!set || !source) return null;
-  const rows = await database.all<QuestionRow>(`${SELECT_QUESTIONS} WHERE setId = ? ORDER BY number`, [setId]);
+  const rows = await database.all<QuestionRow>(`${SELECT_QUESTIONS} WHERE setId = ? ORDER BY number`, [
+    setId,
+  ]);
   return { set, source, questions: rows.map(toQuestion) };
 }
 
@@ -157,7 +159,16 @@ export async function saveSet(
     await tx.run(
       `INSERT INTO studySets (id, sourceId, number, difficulty, firstPage, lastPage, notice, createdAt)
        VALUES (?, ?, (SELECT coalesce(max(number), 0) + 1 FROM studySets WHERE sourceId = ?), ?, ?, ?, ?, ?)`,
-      [id, sourceId, sourceId, difficulty, pageRange?.from ?? null, pageRange?.to ?? null, notice ?? null, Date.now()],
+      [
+        id,
+        sourceId,
+        sourceId,
+        difficulty,
+        pageRange?.from ?? null,
+        pageRange?.to ?? null,
+        notice ?? null,
+        Date.now(),
+      ],
     );
     for (const question of questions) {
       await appendQuestion(tx, question, { setId: id, parentQuestionId: null, relation: 'original', engine });

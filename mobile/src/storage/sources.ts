@@ -33,10 +33,15 @@ export function practiceChanged(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: PRACTICE_KEY });
 }
 
-const toSource = (row: SourceRow): Source => ({ ...row, skippedPages: JSON.parse(row.skippedPages) as number[] });
+const toSource = (row: SourceRow): Source => ({
+  ...row,
+  skippedPages: JSON.parse(row.skippedPages) as number[],
+});
 
 export async function listSources(): Promise<Source[]> {
-  return (await database.all<SourceRow>('SELECT * FROM sources ORDER BY createdAt DESC, rowid DESC')).map(toSource);
+  return (await database.all<SourceRow>('SELECT * FROM sources ORDER BY createdAt DESC, rowid DESC')).map(
+    toSource,
+  );
 }
 
 export async function readSource(id: string): Promise<Source | null> {
@@ -62,7 +67,10 @@ export async function keepSource({ uri, filename, kind, sizeBytes }: PickedFile)
 }
 
 /** A source that was read once stays usable, however sending it again goes. */
-export async function markUpload(id: string, failure?: { code: FailureCode; message?: string }): Promise<void> {
+export async function markUpload(
+  id: string,
+  failure?: { code: FailureCode; message?: string },
+): Promise<void> {
   await database.run(
     "UPDATE sources SET uploadState = ?, errorCode = ?, errorMessage = ? WHERE id = ? AND uploadState <> 'parsed'",
     [failure ? 'failed' : 'uploading', failure?.code ?? null, failure?.message ?? null, id],
@@ -74,7 +82,13 @@ export async function markUpload(id: string, failure?: { code: FailureCode; mess
 export async function markParsed(id: string, reply: SourceReply): Promise<boolean> {
   const changed = await database.run(
     "UPDATE sources SET uploadState = 'parsed', remoteId = ?, pages = ?, paragraphs = ?, skippedPages = ? WHERE id = ?",
-    [reply.remoteId, reply.pages ?? null, reply.paragraphs ?? null, JSON.stringify(reply.skippedPages ?? []), id],
+    [
+      reply.remoteId,
+      reply.pages ?? null,
+      reply.paragraphs ?? null,
+      JSON.stringify(reply.skippedPages ?? []),
+      id,
+    ],
   );
   await practiceChanged();
   return changed > 0;

@@ -1,6 +1,8 @@
 // Where other features join the Notebook. All of them are inside its context.
 import type { PropsWithChildren, ReactElement } from 'react';
+import { QuestionPanel } from '../practice/QuestionPanel';
 import { OpenProblemEditor, ProblemCard } from '../problem/ProblemCard';
+import { useNotebookSession } from './NotebookContext';
 
 export function Providers({ children }: PropsWithChildren): ReactElement {
   return <>{children}</>;
@@ -8,11 +10,12 @@ export function Providers({ children }: PropsWithChildren): ReactElement {
 
 /** In a scrolling column beside the page, or a strip above it. */
 export function Problem(): ReactElement {
+  const { questionId } = useNotebookSession();
   return (
     <>
       <ProblemCard />
 
-      {/* QuestionPanel */}
+      {questionId !== null && <QuestionPanel questionId={questionId} />}
     </>
   );
 }

@@ -39,7 +39,8 @@ export function AnswerDialog({ questionId, answerKey, answer, onAnswer, onClose 
   const typed = answer.trim();
   const tooLong = typed.length > LIMITS.lineLength;
   const canCheck = typed !== '' && !tooLong;
-  const submit = (): void => void (canCheck && requestConsent().then((allowed) => allowed && check.mutate(typed)));
+  const submit = (): void =>
+    void (canCheck && requestConsent().then((allowed) => allowed && check.mutate(typed)));
   const verdict = check.data?.verdict;
 
   return (

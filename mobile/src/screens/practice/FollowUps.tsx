@@ -15,13 +15,20 @@ import { useCreation } from './useCreation';
 
 const RELATIONS: readonly FollowUp[] = ['similar', 'next'];
 
-export function FollowUps({ question, sourceId }: { question: SavedQuestion; sourceId: string }): ReactElement {
+export function FollowUps({
+  question,
+  sourceId,
+}: {
+  question: SavedQuestion;
+  sourceId: string;
+}): ReactElement {
   const { t } = useTranslation(['practice', 'common']);
   const navigation = useNavigation();
   const balance = useAllowance('creations');
   const creation = useCreation(
     (relation: FollowUp, signal) => generateFollowUp(question, relation, signal),
-    async (id) => navigation.dispatch(StackActions.replace('Notebook', { sessionId: await sessionForQuestion(id) })),
+    async (id) =>
+      navigation.dispatch(StackActions.replace('Notebook', { sessionId: await sessionForQuestion(id) })),
   );
   const { input, waiting, error, refusal, dismiss } = creation;
 
@@ -52,7 +59,13 @@ export function FollowUps({ question, sourceId }: { question: SavedQuestion; sou
           title={t(`followUp.${input}`)}
           maxWidth={460}
           onClose={dismiss}
-          actions={<Button kind="secondary" label={t(waiting ? 'common:cancel' : 'common:close')} onPress={dismiss} />}
+          actions={
+            <Button
+              kind="secondary"
+              label={t(waiting ? 'common:cancel' : 'common:close')}
+              onPress={dismiss}
+            />
+          }
         >
           {waiting ? (
             <Waiting sourceId={sourceId} message={t(`followUp.waiting.${input}`)} />

@@ -40,14 +40,14 @@ export function GenerateDialog({ entry: { source, unanswered }, onClose }: Props
   );
 
   const title = t('generate.title');
-  if (creation.waiting) {
+  if (creation.waiting && creation.input) {
     return (
       <PracticeDialog
         title={title}
         onClose={creation.dismiss}
         actions={<Button kind="secondary" label={t('common:cancel')} onPress={creation.dismiss} />}
       >
-        <Waiting sourceId={source.id} message={t('generate.waiting', { count: creation.input?.count })} />
+        <Waiting sourceId={source.id} message={t('generate.waiting', { count: creation.input.count })} />
       </PracticeDialog>
     );
   }
@@ -84,5 +84,11 @@ export function GenerateDialog({ entry: { source, unanswered }, onClose }: Props
 }
 
 const styles = StyleSheet.create({
-  cost: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
+  cost: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
 });

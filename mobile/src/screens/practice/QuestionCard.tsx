@@ -28,7 +28,9 @@ export function QuestionCard({ question, parentNumber, onOpen, onReference }: Pr
         <AppText role="heading" variant="itemTitle">
           {title}
         </AppText>
-        {relation !== 'original' && <Pill text={t(`question.${relation}`, { number: parentNumber })} />}
+        {relation !== 'original' && parentNumber !== undefined && (
+          <Pill text={t(`question.${relation}`, { number: parentNumber })} />
+        )}
       </View>
       <RichText text={prompt} />
       <View style={[styles.row, styles.footer]}>

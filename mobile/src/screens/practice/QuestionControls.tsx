@@ -12,7 +12,13 @@ import type { SavedQuestion } from '../../storage/practice';
 import { useMarkSolved } from './queries';
 import { referenceLabel } from './references';
 
-export function ReferenceButton({ question, onPress }: { question: SavedQuestion; onPress: () => void }): ReactElement {
+export function ReferenceButton({
+  question,
+  onPress,
+}: {
+  question: SavedQuestion;
+  onPress: () => void;
+}): ReactElement {
   const { t } = useTranslation('practice');
   return (
     <Button

@@ -17,7 +17,7 @@ export function QuestionPanel({ questionId }: { questionId: string }): ReactElem
   const [dialog, setDialog] = useState<'reference' | 'answer'>();
   const [answer, setAnswer] = useState('');
   if (!linked) return null;
-  const { question, sourceId } = linked;
+  const { question, source } = linked;
   const { answerKey, number, reference } = question;
   const close = (): void => setDialog(undefined);
 
@@ -30,10 +30,16 @@ export function QuestionPanel({ questionId }: { questionId: string }): ReactElem
           <Button compact label={t('answer.title')} style={styles.grow} onPress={() => setDialog('answer')} />
         )}
       </View>
-      <FollowUps question={question} sourceId={sourceId} />
-      {dialog === 'reference' && <ReferenceDialog sourceId={sourceId} reference={reference} onClose={close} />}
+      <FollowUps question={question} sourceId={source.id} />
+      {dialog === 'reference' && <ReferenceDialog source={source} reference={reference} onClose={close} />}
       {dialog === 'answer' && answerKey !== null && (
-        <AnswerDialog questionId={questionId} answerKey={answerKey} answer={answer} onAnswer={setAnswer} onClose={close} />
+        <AnswerDialog
+          questionId={questionId}
+          answerKey={answerKey}
+          answer={answer}
+          onAnswer={setAnswer}
+          onClose={close}
+        />
       )}
     </Card>
   );
@@ -41,6 +47,12 @@ export function QuestionPanel({ questionId }: { questionId: string }): ReactElem
 
 const styles = StyleSheet.create({
   card: { gap: space.sm, padding: space.md, borderRadius: radius.card },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
   grow: { flexGrow: 1 },
 });

@@ -5,39 +5,39 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Image, ScrollView, StyleSheet, View } from 'react-native';
 import { failureCodeOf } from '../../api/failure';
 import { requestConsent } from '../../app/consent';
-import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { FailureNotice } from '../../components/FailureNotice';
-import { colors, radius, space } from '../../lib/theme';
+import { colors, radius } from '../../lib/theme';
+import type { Source } from '../../storage/sources';
 import { loadPagePicture } from './pagePicture';
+import { Passage } from './Passage';
 import { PracticeDialog } from './PracticeDialog';
-import { aroundExcerpt, referenceLabel } from './references';
+import { referenceLabel } from './references';
 
 const ENLARGED_WIDTH = 1000;
 
 interface Props {
-  sourceId: string;
+  source: Source;
   reference: Reference;
   onClose: () => void;
 }
 
-export function ReferenceDialog({ sourceId, reference, onClose }: Props): ReactElement {
+export function ReferenceDialog({ source, reference, onClose }: Props): ReactElement {
   const { t } = useTranslation(['practice', 'common']);
   const [enlarged, setEnlarged] = useState(false);
-  const { page, heading, excerpt } = reference;
-  const { before, after } = aroundExcerpt(reference);
+  const { page } = reference;
   const picture = useQuery({
-    queryKey: ['sourcePage', sourceId, page],
-    queryFn: ({ signal }) => loadPagePicture(sourceId, page ?? 1, signal),
+    queryKey: ['sourcePage', source.id, page],
+    queryFn: ({ signal }) => loadPagePicture(source.id, page ?? 1, signal),
     enabled: page !== undefined,
     gcTime: 0,
   });
-  const fetchAgain = (): void => void requestConsent().then((allowed) => allowed && picture.refetch());
+  const fetchAgain = (): void => void requestConsent().then((allowed) => allowed && void picture.refetch());
 
   function pageView(): ReactElement | null {
-    if (picture.data) {
+    if (picture.data && page !== undefined) {
       const { uri, aspectRatio } = picture.data;
       const image = (
         <Image
@@ -59,9 +59,11 @@ export function ReferenceDialog({ sourceId, reference, onClose }: Props): ReactE
         </View>
       );
     }
-    if (picture.isFetching) return <ActivityIndicator aria-label={t('common:loading')} color={colors.strong} />;
+    if (picture.isFetching)
+      return <ActivityIndicator aria-label={t('common:loading')} color={colors.strong} />;
     if (!picture.isError) return null;
-    if (failureCodeOf(picture.error) !== 'no_consent') return <FailureNotice error={picture.error} onRetry={fetchAgain} />;
+    if (failureCodeOf(picture.error) !== 'no_consent')
+      return <FailureNotice error={picture.error} onRetry={fetchAgain} />;
     const action = <Button compact kind="secondary" label={t('reference.showPage')} onPress={fetchAgain} />;
     return <Banner tone="neutral" message={t('reference.needsConsent')} action={action} />;
   }
@@ -84,25 +86,12 @@ export function ReferenceDialog({ sourceId, reference, onClose }: Props): ReactE
         </ButtonRow>
       }
     >
-      {!enlarged && (
-        <View style={styles.passage}>
-          {!!heading && <AppText variant="heading">{heading}</AppText>}
-          <AppText selectable color="secondary">
-            {before}
-            <AppText testID="excerpt" style={styles.excerpt}>
-              {excerpt}
-            </AppText>
-            {after}
-          </AppText>
-        </View>
-      )}
+      {!enlarged && <Passage reference={reference} isMarkdown={source.kind === 'md'} />}
       {pageView()}
     </PracticeDialog>
   );
 }
 
 const styles = StyleSheet.create({
-  passage: { gap: space.sm },
-  excerpt: { backgroundColor: colors.highlight },
   page: { borderWidth: 1, borderColor: colors.border, borderRadius: radius.field, overflow: 'hidden' },
 });

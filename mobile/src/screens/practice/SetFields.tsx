@@ -57,9 +57,23 @@ export function SetFields({ control, pages }: { control: FormControl; pages: num
           {t('generate.countHeading', { min, max })}
         </AppText>
         <View style={styles.row}>
-          <IconButton active icon={Minus} label={t('generate.fewer')} disabled={current <= min} style={styles.step} onPress={() => step(-1)} />
+          <IconButton
+            active
+            icon={Minus}
+            label={t('generate.fewer')}
+            disabled={current <= min}
+            style={styles.step}
+            onPress={() => step(-1)}
+          />
           <NumberField control={control} name="count" />
-          <IconButton active icon={Plus} label={t('generate.more')} disabled={current >= max} style={styles.step} onPress={() => step(1)} />
+          <IconButton
+            active
+            icon={Plus}
+            label={t('generate.more')}
+            disabled={current >= max}
+            style={styles.step}
+            onPress={() => step(1)}
+          />
         </View>
       </View>
       <View style={styles.group}>

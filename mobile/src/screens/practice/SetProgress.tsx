@@ -5,7 +5,13 @@ import { AppText } from '../../components/AppText';
 import { colors, radius, space } from '../../lib/theme';
 
 /** A segment for each question, filled once it is solved. */
-export function SetProgress({ solved, large }: { solved: readonly boolean[]; large?: boolean }): ReactElement {
+export function SetProgress({
+  solved,
+  large,
+}: {
+  solved: readonly boolean[];
+  large?: boolean;
+}): ReactElement {
   const { t } = useTranslation('practice');
   const done = solved.filter(Boolean).length;
   return (
@@ -13,7 +19,10 @@ export function SetProgress({ solved, large }: { solved: readonly boolean[]; lar
       <AppText variant={large ? 'title' : 'caption'} color={large ? 'text' : 'secondary'}>
         {t('set.progress', { done, count: solved.length })}
       </AppText>
-      <View aria-hidden style={[styles.segments, { height: large ? 12 : 6, gap: solved.length > 30 ? 1 : 3 }]}>
+      <View
+        aria-hidden
+        style={[styles.segments, { height: large ? 12 : 6, gap: solved.length > 30 ? 1 : 3 }]}
+      >
         {solved.map((isSolved, index) => (
           <View key={index} style={[styles.segment, isSolved && styles.filled]} />
         ))}

@@ -45,5 +45,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
   },
   main: { flex: 1, gap: space.xs },
-  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between', columnGap: space.sm },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
 });

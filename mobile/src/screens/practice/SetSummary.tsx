@@ -26,7 +26,9 @@ export function SetSummary({ set, source, questions, onOpen }: Props): ReactElem
       <SetProgress large solved={questions.map(({ solved }) => solved)} />
       <View style={styles.pills}>
         <Pill text={t(`difficulties.${set.difficulty}`)} />
-        {set.firstPage !== null && <Pill text={t('set.pages', { from: set.firstPage, to: set.lastPage })} />}
+        {set.firstPage !== null && set.lastPage !== null && (
+          <Pill text={t('set.pages', { from: set.firstPage, to: set.lastPage })} />
+        )}
         {engines.map((engine) => (
           <Pill key={engine} tone="neutral" text={t(`common:engines.${engine}`)} />
         ))}

@@ -41,7 +41,7 @@ function summaryOf({ kind, pages, paragraphs, sizeBytes }: Source): string {
     pages && i18n.t('practice:source.pages', { count: pages }),
     !pages && paragraphs && i18n.t('practice:source.paragraphs', { count: paragraphs }),
     kilobytes >= KILOBYTE
-      ? i18n.t('practice:source.megabytes', { size: (kilobytes / KILOBYTE).toFixed(1) })
+      ? i18n.t('practice:source.megabytes', { size: Math.round((10 * kilobytes) / KILOBYTE) / 10 })
       : kilobytes && i18n.t('practice:source.kilobytes', { size: kilobytes }),
   ]
     .filter(Boolean)
@@ -74,7 +74,12 @@ export const SourceCard = memo(function SourceCard({ entry, spent, onAction }: P
       return (
         <>
           <UploadProgress share={share} />
-          <Button compact kind="secondary" label={t('common:cancel')} onPress={() => cancelUpload(source.id)} />
+          <Button
+            compact
+            kind="secondary"
+            label={t('common:cancel')}
+            onPress={() => cancelUpload(source.id)}
+          />
         </>
       );
     }
@@ -84,7 +89,14 @@ export const SourceCard = memo(function SourceCard({ entry, spent, onAction }: P
         <AppText variant="caption" color="muted" style={styles.grow}>
           {t('source.added', { date: formatDay(source.createdAt) })}
         </AppText>
-        <Button compact kind="secondary" icon={Sparkles} label={t('generate.title')} disabled={spent} onPress={generate} />
+        <Button
+          compact
+          kind="secondary"
+          icon={Sparkles}
+          label={t('generate.title')}
+          disabled={spent}
+          onPress={generate}
+        />
       </>
     );
   }

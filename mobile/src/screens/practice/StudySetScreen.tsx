@@ -62,7 +62,10 @@ export function StudySetScreen({ route, navigation }: RouteProps<'StudySet'>): R
     >
       <View style={styles.columns}>
         {isWide && (
-          <ScrollView style={styles.side} contentContainerStyle={[styles.sideContent, { paddingLeft: gutter }]}>
+          <ScrollView
+            style={styles.side}
+            contentContainerStyle={[styles.sideContent, { paddingLeft: gutter }]}
+          >
             {summary}
           </ScrollView>
         )}
@@ -79,11 +82,17 @@ export function StudySetScreen({ route, navigation }: RouteProps<'StudySet'>): R
               />
             )}
             ListHeaderComponent={isWide ? null : summary}
-            contentContainerStyle={{ paddingLeft: isWide ? space.sm : gutter, paddingRight: gutter, paddingVertical: space.xs }}
+            contentContainerStyle={{
+              paddingLeft: isWide ? space.sm : gutter,
+              paddingRight: gutter,
+              paddingVertical: space.xs,
+            }}
           />
         </View>
       </View>
-      {reference && <ReferenceDialog sourceId={source.id} reference={reference} onClose={() => setReference(undefined)} />}
+      {reference && (
+        <ReferenceDialog source={source} reference={reference} onClose={() => setReference(undefined)} />
+      )}
       {deleting && (
         <DeleteDialog
           title={t('set.deleteTitle')}

@@ -30,14 +30,19 @@ async function charged(requestId: string, work: () => Promise<Creation>): Promis
     if ('refusal' in creation) await releaseRequestId(requestId);
     return creation;
   } catch (error) {
-    if (['limit_reached', 'invalid_request'].includes(failureCodeOf(error))) await releaseRequestId(requestId);
+    if (['limit_reached', 'invalid_request'].includes(failureCodeOf(error)))
+      await releaseRequestId(requestId);
     throw error;
   } finally {
     await practiceChanged();
   }
 }
 
-export async function generateSet(sourceId: string, options: SetOptions, signal?: AbortSignal): Promise<Creation> {
+export async function generateSet(
+  sourceId: string,
+  options: SetOptions,
+  signal?: AbortSignal,
+): Promise<Creation> {
   const id = await claimRequestId(sourceId, sourceId, options);
   return charged(id, async () => {
     const ask = (remoteId: string) => postSet({ ...options, id, sourceId: remoteId }, signal);

@@ -12,11 +12,22 @@ export interface PagePicture {
 const PNG_SIZE_OFFSET = 16;
 
 /** A PDF's page as a picture. It is fetched once and then kept with the source, for use offline. */
-export async function loadPagePicture(sourceId: string, page: number, signal?: AbortSignal): Promise<PagePicture> {
+export async function loadPagePicture(
+  sourceId: string,
+  page: number,
+  signal?: AbortSignal,
+): Promise<PagePicture> {
   const path = `${sourceFolder(sourceId)}/page-${page}.png`;
   if (!(await files.exists(path))) {
-    const { image } = await withRemoteSource(sourceId, (remoteId) => getSourcePage(remoteId, page, signal), signal);
-    await files.write(path, Uint8Array.from(atob(image), (character) => character.charCodeAt(0)));
+    const { image } = await withRemoteSource(
+      sourceId,
+      (remoteId) => getSourcePage(remoteId, page, signal),
+      signal,
+    );
+    await files.write(
+      path,
+      Uint8Array.from(atob(image), (character) => character.charCodeAt(0)),
+    );
   }
   const { buffer, byteOffset } = await files.read(path);
   const size = new DataView(buffer, byteOffset + PNG_SIZE_OFFSET);

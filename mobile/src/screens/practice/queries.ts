@@ -10,7 +10,7 @@ import {
   type SavedQuestion,
   type ShelvedSource,
 } from '../../storage/practice';
-import { PRACTICE_KEY } from '../../storage/sources';
+import { PRACTICE_KEY, type Source } from '../../storage/sources';
 
 export const reportUnsaved = (): void => notify(i18n.t('practice:notSaved'), 'danger');
 
@@ -23,18 +23,23 @@ export function useStudySet(setId: string): UseQueryResult<OpenSet | null> {
 }
 
 /** Undefined while loading, and once the question's set has been deleted. */
-export function useLinkedQuestion(questionId: string): { question: SavedQuestion; sourceId: string } | undefined {
+export function useLinkedQuestion(
+  questionId: string,
+): { question: SavedQuestion; source: Source } | undefined {
   const { data } = useQuery({
     queryKey: [...PRACTICE_KEY, 'question', questionId],
     async queryFn() {
       const question = await readQuestion(questionId);
       const saved = question && (await readSet(question.setId));
-      return question && saved && { question, sourceId: saved.source.id };
+      return question && saved && { question, source: saved.source };
     },
   });
   return data ?? undefined;
 }
 
 export function useMarkSolved(questionId: string): (solved: boolean) => void {
-  return useMutation({ mutationFn: (solved: boolean) => markSolved(questionId, solved), onError: reportUnsaved }).mutate;
+  return useMutation({
+    mutationFn: (solved: boolean) => markSolved(questionId, solved),
+    onError: reportUnsaved,
+  }).mutate;
 }

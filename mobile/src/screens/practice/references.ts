@@ -3,7 +3,7 @@ import { i18n } from '../../lib/i18n';
 
 const CONTEXT_EACH_SIDE = 500;
 
-export function referenceLabel({ page, printedPage, paragraph }: Reference): string {
+export function referenceLabel({ page, printedPage, paragraph = 1 }: Reference): string {
   if (page === undefined) return i18n.t('practice:reference.paragraph', { paragraph });
   return printedPage && printedPage !== String(page)
     ? i18n.t('practice:reference.printedPage', { page, printedPage })

@@ -13,12 +13,20 @@ export interface SetForm {
 export const DEFAULT_OPTIONS: SetOptions = { count: 10, difficulty: 'medium' };
 
 export function toSetForm({ count, difficulty, pageRange }: SetOptions): SetForm {
-  return { count: String(count), difficulty, from: String(pageRange?.from ?? ''), to: String(pageRange?.to ?? '') };
+  return {
+    count: String(count),
+    difficulty,
+    from: String(pageRange?.from ?? ''),
+    to: String(pageRange?.to ?? ''),
+  };
 }
 
 /** A blank page field means the source's first or last page. */
 export function setFormSchema(pages: number): z.ZodType<SetOptions, SetForm> {
-  const countError = i18n.t('practice:generate.countError', { min: LIMITS.minQuestions, max: LIMITS.maxQuestions });
+  const countError = i18n.t('practice:generate.countError', {
+    min: LIMITS.minQuestions,
+    max: LIMITS.maxQuestions,
+  });
   const page = z
     .string()
     .trim()
@@ -27,7 +35,9 @@ export function setFormSchema(pages: number): z.ZodType<SetOptions, SetForm> {
     });
   return z
     .object({
-      count: z.string().refine((text) => setRequestSchema.shape.count.safeParse(Number(text)).success, countError),
+      count: z
+        .string()
+        .refine((text) => setRequestSchema.shape.count.safeParse(Number(text)).success, countError),
       difficulty: difficultySchema,
       from: page,
       to: page,
