@@ -36,7 +36,8 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
-    '@sentry/react-native/expo',
+    // The plugin uploads source maps during a native build, which fails without a Sentry project.
+    ...(process.env.EXPO_PUBLIC_SENTRY_DSN ? ['@sentry/react-native/expo'] : []),
   ],
   extra: {
     // The consent sheet names the recipient before the app has ever called the server.

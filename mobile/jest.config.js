@@ -45,6 +45,7 @@ const project = (platform) => {
       '^#default-font/(.*)$': '@mathjax/mathjax-tex-font/js/$1',
       '^expo-sqlite$': '<rootDir>/src/testing/expoSqlite.ts',
       '^expo-file-system$': '<rootDir>/src/testing/expoFileSystem.ts',
+      '^react-native-zip-archive$': '<rootDir>/src/testing/zipArchive.ts',
     },
   };
 };

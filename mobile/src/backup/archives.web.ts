@@ -1,5 +1,6 @@
-import { unzipSync, Zip, ZipPassThrough } from 'fflate';
-import type { ArchiveReader, Archives } from './archiveTypes';
+import { Zip, ZipPassThrough } from 'fflate';
+import { unzip } from 'unzipit';
+import type { Archives } from './archiveTypes';
 
 const DOWNLOAD_START_MS = 60_000;
 
@@ -21,7 +22,7 @@ export const archives: Archives = {
       parts.push(new Blob([chunk as Uint8Array<ArrayBuffer>]));
     });
     return {
-      // Stored as it is: ink and images are packed already, and deflating the rest would treble the wait.
+      // Stored as it is: ink and images are packed already, and deflating the rest would take most of the time.
       async add(path, bytes) {
         const entry = new ZipPassThrough(path);
         zip.add(entry);
@@ -34,21 +35,13 @@ export const archives: Archives = {
     };
   },
   async open(uri) {
-    const zip = new Uint8Array(await (await fetch(uri)).arrayBuffer());
-    const entries: ArchiveReader['entries'] = [];
-    unzipSync(zip, {
-      filter({ name, originalSize }) {
-        if (!name.endsWith('/')) entries.push({ path: name, size: originalSize });
-        return false;
-      },
-    });
+    // Unlike fflate's reader, this one reads in place, and does not stall on a damaged entry.
+    const { entries } = await unzip(await (await fetch(uri)).blob());
     return {
-      entries,
-      async unpack(paths) {
-        const wanted = new Set(paths);
-        const contents = unzipSync(zip, { filter: ({ name }) => wanted.has(name) });
-        return async (path) => contents[path] ?? Promise.reject(new Error('No such entry'));
-      },
+      entries: Object.values(entries)
+        .filter(({ isDirectory }) => !isDirectory)
+        .map(({ name, size }) => ({ path: name, size })),
+      unpack: async () => async (path) => new Uint8Array(await entries[path]!.arrayBuffer()),
     };
   },
 };

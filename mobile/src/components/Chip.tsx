@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     borderRadius: radius.pill,
     borderWidth: 2,
-    borderColor: colors.inset,
+    borderColor: colors.border,
     backgroundColor: colors.inset,
   },
   chosen: { borderColor: colors.accent, backgroundColor: colors.tint },

@@ -49,6 +49,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   title: { padding: space.lg, borderBottomWidth: 1, borderBottomColor: colors.border },
-  body: { gap: space.lg, padding: space.xl },
-  actions: { paddingHorizontal: space.xl, paddingBottom: space.xl },
+  body: { gap: space.lg, padding: space.xl, paddingBottom: space.md },
+  actions: { padding: space.xl, paddingTop: space.sm },
 });

@@ -20,7 +20,7 @@ function scrubException({ type = '', mechanism, stacktrace }: Exception): Except
 /** Keeps only fields that cannot hold a student's work. An error's message can quote it, so that goes too. */
 export function scrubReport(event: ErrorEvent): ErrorEvent | null {
   const { event_id, timestamp, level, platform, release, environment, debug_meta, exception } = event;
-  if (!exception?.values) return null;
+  if (!exception?.values || (level !== 'error' && level !== 'fatal')) return null;
   return {
     type: undefined,
     event_id,
