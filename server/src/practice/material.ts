@@ -18,7 +18,7 @@ const NEARBY_PASSAGES = 300;
 const HEADING_LENGTH = 300;
 const NUMBERED_HEADING = /^\d{1,2}(?:\.\d{1,2}){0,3}\.? \S/u;
 /** What is studied of a very long source for one request, in characters, and in how many stretches. */
-const SAMPLE = { length: 1_500_000, stretches: 100 };
+const SAMPLE = { length: 700_000, stretches: 100 };
 
 /** The labels in a PDF's figures are as large as headings. Where sections are numbered, only those count. */
 function sectionHeadings({ passages, pages }: ParsedSource): Set<Passage> {

@@ -8,7 +8,7 @@ import { sourceChunks, sources } from './schema';
 export type StoredSource = typeof sources.$inferSelect;
 type Part = typeof sourceChunks.$inferSelect.part;
 
-const CHUNK_BYTES = 256 * 1024;
+const CHUNK_BYTES = 64 * 1024;
 /** Past either, a student's oldest sources make room. The app sends one again when it is next needed. */
 const KEPT = { sources: 100, bytes: 200 * 2 ** 20 };
 const ABANDONED_AFTER_MS = 60 * 60 * 1000;
@@ -22,7 +22,7 @@ export async function findSource(db: Database, lockerId: string, id: string): Pr
   return source;
 }
 
-/** Bytes travel as base64, because the embedded database's driver converts them one at a time. */
+/** Bytes travel as hex, because the embedded database's driver converts them one at a time. */
 async function writePart(
   db: Database,
   sourceId: string,
@@ -33,10 +33,10 @@ async function writePart(
   const buffer = Buffer.from(content.buffer, content.byteOffset, content.length);
   for (let position = 0; position * CHUNK_BYTES < buffer.length; position++) {
     signal.throwIfAborted();
-    const chunk = buffer.toString('base64', position * CHUNK_BYTES, (position + 1) * CHUNK_BYTES);
+    const chunk = buffer.toString('hex', position * CHUNK_BYTES, (position + 1) * CHUNK_BYTES);
     await db
       .insert(sourceChunks)
-      .values({ sourceId, part, position, content: sql`decode(${chunk}, 'base64')` });
+      .values({ sourceId, part, position, content: sql`decode(${chunk}, 'hex')` });
     await nextTurn();
   }
 }
@@ -46,7 +46,7 @@ export async function readPart(db: Database, sourceId: string, part: Part): Prom
   // Only the last chunk can be short.
   while ((chunks.at(-1)?.length ?? CHUNK_BYTES) === CHUNK_BYTES) {
     const [row] = await db
-      .select({ base64: sql<string>`encode(${sourceChunks.content}, 'base64')` })
+      .select({ hex: sql<string>`encode(${sourceChunks.content}, 'hex')` })
       .from(sourceChunks)
       .where(
         and(
@@ -56,7 +56,7 @@ export async function readPart(db: Database, sourceId: string, part: Part): Prom
         ),
       );
     if (!row) break;
-    chunks.push(Buffer.from(row.base64, 'base64'));
+    chunks.push(Buffer.from(row.hex, 'hex'));
     await nextTurn();
   }
   // Deleted while it was being read.
