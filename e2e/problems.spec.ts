@@ -9,6 +9,7 @@ import {
   startProblem,
   startSolving,
 } from './support/problems';
+import { EXPOSE_DATABASE, seedSessions } from './support/seedSessions';
 
 const RAMP =
   'A 2 kg block slides down a ramp with acceleration 3 m/s².\n(a) Find sqrt(2)/2 of the force. It costs $5 and $6.';
@@ -116,6 +117,19 @@ test.describe('on a phone', () => {
     await expect(long).toBeHidden();
     await button(page, 'Show the problem').click();
     await expect(long).toBeVisible();
+  });
+
+  test('a long list is read on as it is scrolled', async ({ page }) => {
+    await page.addInitScript(EXPOSE_DATABASE);
+    await launchApp(page);
+    await openTab(page, 'Workspace');
+    await seedSessions(page, 45, 100);
+    await page.reload();
+    await button(page, 'Estimate 44').hover();
+    await expect(async () => {
+      await page.mouse.wheel(0, 3000);
+      await expect(button(page, 'Quadratic 0')).toBeInViewport({ timeout: 500 });
+    }).toPass({ timeout: 60_000, intervals: [100] });
   });
 
   test('a problem can be started at 200% text', async ({ page }) => {

@@ -32,6 +32,11 @@ test('keeps the numbers of questions', () => {
   expect(screen.getByText('7. Second')).toBeTruthy();
 });
 
+test('breaks a line inside emphasis', () => {
+  render(<RichText text={'**First  \nsecond** third'} />);
+  expect(screen.getByText('second third')).toBeTruthy();
+});
+
 test('keeps the indentation of code', () => {
   render(<RichText text={'Trace:\ndef f(n):\n\treturn n*2*n'} />);
   expect(screen.getByText('def f(n):\n    return n*2*n', { normalizer: (text) => text })).toBeTruthy();

@@ -19,6 +19,13 @@ const markdownIt = MarkdownIt('zero').enable(
   'paragraph heading list blockquote hr table newline escape emphasis link'.split(' '),
 );
 markdownIt.validateLink = (url) => /^https?:\/\//i.test(url);
+// The library ends a paragraph at a hard break, and throws when that falls inside emphasis.
+markdownIt.core.ruler.push('soften_breaks', ({ tokens }) => {
+  for (const token of tokens.flatMap(({ children }) => children ?? [])) {
+    if (token.type === 'hardbreak') token.type = 'softbreak';
+  }
+  return true;
+});
 
 const styles = StyleSheet.create({
   stack: { flexShrink: 1, gap: space.sm },
@@ -45,7 +52,7 @@ const BOXES = {
   ...Object.fromEntries([1, 2, 3, 4, 5, 6].map((level) => [`heading${level}`, undefined])),
 };
 /** Drawn by the paragraph that holds them. */
-const INLINE = ['text', 'strong', 'em', 'link', 'softbreak', 'hardbreak'];
+const INLINE = ['inline', 'text', 'strong', 'em', 'link', 'softbreak'];
 
 /** Keyed by position, since the library's own keys are new each time and would remount every formula. */
 function rulesFor(embedded: readonly Embedded[], look: Look): RenderRules {
