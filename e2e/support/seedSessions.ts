@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { SUBJECTS } from '@whiteboard/contract';
-import { searchWordsOf } from '../../mobile/src/storage/searchText';
+import { searchWordsOf } from '@whiteboard/maths/typed';
 
 const TOPICS = ['Quadratic', 'Projectile', 'Cantilever', 'Recursion', 'Estimate'];
 const SENTENCE = 'Solve x^2 + 3x = 10 and explain each step, then check the result against the graph. ';

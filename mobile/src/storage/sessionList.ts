@@ -1,6 +1,6 @@
 import type { Subject } from '@whiteboard/contract';
+import { searchWordsOf } from '@whiteboard/maths/typed';
 import { database } from './database';
-import { searchWordsOf } from './searchText';
 import type { Session } from './sessions';
 
 export interface SessionSummary extends Pick<Session, 'id' | 'title' | 'subject' | 'origin' | 'updatedAt'> {

@@ -1,10 +1,10 @@
 import type { Subject } from '@whiteboard/contract';
+import { searchWordsOf } from '@whiteboard/maths/typed';
 import { newId } from '../lib/ids';
 import { queryClient } from '../lib/queryClient';
 import { database, type Queries } from './database';
 import { files } from './files';
 import { sessionFolder } from './fileStore';
-import { searchWordsOf } from './searchText';
 
 export type SessionOrigin = 'typed' | 'camera' | 'image' | 'drawn' | 'practice' | 'welcome';
 

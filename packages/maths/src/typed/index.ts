@@ -1,3 +1,4 @@
+export { searchWordsOf } from './searchWords';
 export type { Segment } from './segment';
 export { splitText } from './splitText';
 export { readingsOf, toLatex } from './toLatex';
