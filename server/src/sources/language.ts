@@ -9,6 +9,7 @@ const FUNCTION_WORDS = new Set(
 
 /** Scripts that are written without spaces between words. */
 export const UNSPACED = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}ー、。，．]/u;
+export const INDIC = /[\u0900-\u0DFF]/u;
 const WORD = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}]{1,2}|\p{L}[\p{L}\p{M}]+/gu;
 
 export const SENTENCE_END = /[.!?。．！？؟।]["'”’)\]*_]{0,3}[⁰¹²³⁴-⁹]{0,3}$/u;
@@ -45,5 +46,5 @@ export function isMostlySymbols(text: string): boolean {
   const sample = text.slice(0, 300);
   const words = sample.replace(/\b(?:sin|cos|tan|log|exp|lim|min|max|arg|det)\b/g, '');
   if (sample.includes('=') && !UNSPACED.test(sample)) return !/(?:^| )\p{L}{3,}[,:]?(?: |$)/u.test(words);
-  return !/\p{L}{3}.*\p{L}{3}|\p{L}{4}/u.test(words) && !UNSPACED.test(sample);
+  return !/\p{L}{3}.*\p{L}{3}|[\p{L}\p{M}]{4}/u.test(words) && !UNSPACED.test(sample);
 }

@@ -34,9 +34,7 @@ async function writePart(
   for (let position = 0; position * CHUNK_BYTES < buffer.length; position++) {
     signal.throwIfAborted();
     const chunk = buffer.toString('hex', position * CHUNK_BYTES, (position + 1) * CHUNK_BYTES);
-    await db
-      .insert(sourceChunks)
-      .values({ sourceId, part, position, content: sql`decode(${chunk}, 'hex')` });
+    await db.insert(sourceChunks).values({ sourceId, part, position, content: sql`decode(${chunk}, 'hex')` });
     await nextTurn();
   }
 }

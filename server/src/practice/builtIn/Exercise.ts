@@ -105,7 +105,8 @@ export class Exercise {
     const passage = passages.find(({ text }) => excerpt && text.includes(excerpt));
     if (!excerpt || !passage || !(passage.page ?? passage.paragraph)) return;
     const leansBack =
-      this.setting.length === 0 && /^[^.]*\b(?:this|these|your|the same|thereafter|earlier)\b/.test(prompt);
+      this.setting.length === 0 &&
+      /^[^.]*\b(?:this|these|your|the same|thereafter|earlier|(?<=^(?:Do|Did|Have|Are) )you)\b/.test(prompt);
     const worth = this.worth * (leansBack ? 0.2 : 1) * (prompt.length > 1000 ? 0.8 : 1);
     this.drafts.push({ kind: 'exercise', passage, excerpt, prompt, worth, group: this });
   }

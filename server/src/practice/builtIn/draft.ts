@@ -27,6 +27,7 @@ export function topicOf({ heading }: StudyPassage): string | undefined {
     !topic ||
     isAdministrative(topic) ||
     topic.length > 70 ||
+    /[!-~]{26}/.test(topic) ||
     /^(?:introduction|background|abstract|notes?|summary|overview|conclusions?|exercises|examples?|prospects|[ivx]+)$/i.test(
       topic,
     )

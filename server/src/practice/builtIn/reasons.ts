@@ -5,11 +5,12 @@ import { withTopic, type Draft } from './draft';
 import type { Terms } from './terms';
 
 const CLAIM_FIRST =
-  /^(?<claim>.{18,}?)(?<!\b(?:not|just|only|is|simply|partly|named|called)),? (?:because|(?<=, )since|due to the fact that) .{15,}$/;
+  /^(?<claim>.{18,}?)(?<!\b(?:not|just|only|is|simply|partly|named|called|has|have)),? (?:because|(?<=, )since|due to the fact that) .{15,}$/;
 const REASON_FIRST = /^(?:Because|Since) [^,]{15,}, (?<claim>[^,]{25,})$/;
 const REASON_FOLLOWS = /^(?:This|That) is (?:because|due to)|^The reason (?:for this )?is/;
 const CONTRAST = /^(?<claim>.{20,}?),? (?:whereas|while) (?<rest>.{20,})$/;
-const CONDITION = /^(?<condition>(?:If|When|Whenever) [^,]{15,160}), (?:then )?(?<outcome>[^,]{20,})\.$/;
+const CONDITION =
+  /^(?<condition>(?:If|When|Whenever) (?!it )[^,]{15,160}), (?:then )?(?<outcome>[^,]{20,})\.$/;
 
 const unstopped = (text: string): string => text.replace(/[,.]$/, '');
 
@@ -44,7 +45,8 @@ export function reasonDrafts(
   if (explanation) return why(text, explanation.text);
 
   const condition = CONDITION.exec(text)?.groups?.condition;
-  if (condition && statement.clarity > 0.6) return draft(condition, `${condition}, what follows?`, text, 0.6);
+  if (condition && statement.clarity > 0.6)
+    return draft(condition, `${condition}, what follows?`, text, 0.45);
   const contrast = CONTRAST.exec(text)?.groups?.claim;
   return contrast
     ? draft(contrast, `Complete the contrast: ${unstopped(contrast)}, whereas …`, text, 0.7)

@@ -1,4 +1,4 @@
-import { lineJoint } from '../language';
+import { INDIC, lineJoint } from '../language';
 import { DAMAGE } from '../passage';
 import { composeGlyphs, LOST_GLYPH, restoreLigatures, scriptText } from './glyphs';
 import type { Bar, Run } from './pageContent';
@@ -133,7 +133,9 @@ function rowText(row: Row, bars: Bar[]): string {
     }
     // The slant of a maths letter leaves a gap before punctuation.
     const closes = previous?.font.maths && gap < 0.3 && /^ ?[)\],.[]/.test(run.text);
-    const spaced = run.text.startsWith(' ') ? !scripts || gap > 0.04 : gap > 0.17;
+    const spaced = run.text.startsWith(' ')
+      ? !scripts || gap > 0.04
+      : gap > (INDIC.test(run.text) ? 0.6 : 0.17);
     const word = (run.font.maths ? run.text : run.text.replaceAll(DAMAGE, LOST_GLYPH)).trimStart();
     text += scripts + (spaced && !closes && text ? lineJoint(text, word) : '');
     const stacked = Math.abs(rise) > 0.25 && !hangs(run) && !/^[\u20D7´¨ˆ˜¯˙ˇ˘˚•]$/.test(word);

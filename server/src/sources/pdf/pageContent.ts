@@ -1,3 +1,4 @@
+import { INDIC } from '../language';
 import { describeFont, mappedGlyph, unmappedGlyph, type Font } from './glyphs';
 import type { PdfDocument } from './pdfium';
 
@@ -32,6 +33,9 @@ const OBJECT = { path: 2, image: 3, form: 5 };
 const QUARTER_TURN = Math.PI / 2;
 /** How PDFium writes a hyphen at the end of a line. */
 const LINE_END_HYPHENS = [0x02, 0xad, 0xfffe];
+/** PDFium reverses these two when right-to-left text has them as one glyph. */
+const LAM = 'ل';
+const ALEFS = /[اأإآ]/;
 const MAX_FORM_DEPTH = 4;
 /** A form with more parts than this is a drawn figure, not the wrapping of a scanned picture. */
 const MAX_WRAPPED_OBJECTS = 4;
@@ -46,6 +50,7 @@ interface Placed {
 const along = (x: number, y: number, turns: number): number => [x, y, -x, -y][turns & 3] ?? x;
 
 class RunReader {
+  private hasRealSpaces = false;
   private readonly fonts = new Map<number, Font>();
 
   constructor(
@@ -67,7 +72,7 @@ class RunReader {
         code === 0x20 ||
         ((code === 0x0d || code === 0x0a) && api.FPDFText_IsGenerated(this.textPage, index))
       ) {
-        if (code === 0x20) spaces++;
+        if (code === 0x20 && this.isWordGap(index, current)) spaces++;
         continue;
       }
       const object = api.FPDFText_GetTextObject(this.textPage, index);
@@ -78,12 +83,30 @@ class RunReader {
         placed.push(current);
       }
       const glyph = this.glyph(code, index, current.run.font);
-      current.run.text += spaces > 0 ? ` ${glyph}` : glyph;
+      const { run } = current;
+      if (glyph === LAM && ALEFS.test(run.text.slice(-1)) && this.sharesGlyph(last, index)) {
+        run.text = run.text.slice(0, -1) + glyph + run.text.slice(-1);
+      } else run.text += spaces > 0 ? ` ${glyph}` : glyph;
       spaces = 0;
       last = index;
     }
     if (current) this.extend(current, last);
     return placed;
+  }
+
+  /** PDFium takes the room that an Indic vowel sign needs for a space. A page with real spaces has no use for its guesses. */
+  private isWordGap(index: number, before?: Placed): boolean {
+    if (!INDIC.test(before?.run.text.slice(-1) ?? '')) return true;
+    const guessed = this.pdf.api.FPDFText_IsGenerated(this.textPage, index) === 1;
+    this.hasRealSpaces ||= !guessed;
+    return !guessed || !this.hasRealSpaces;
+  }
+
+  private sharesGlyph(first: number, second: number): boolean {
+    const { api, scratch } = this.pdf;
+    api.FPDFText_GetCharOrigin(this.textPage, first, scratch, scratch + 8);
+    api.FPDFText_GetCharOrigin(this.textPage, second, scratch + 16, scratch + 24);
+    return this.pdf.double(0) === this.pdf.double(2);
   }
 
   private glyph(code: number, index: number, font: Font): string {

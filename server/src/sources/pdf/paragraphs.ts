@@ -98,7 +98,12 @@ function continuesBlock(block: Block, line: Line, kind: PassageKind, leading: nu
   }
   if (kind !== block.kind || opensBlock(line.text)) return false;
   if (kind === 'formula' || kind === 'table') return Math.abs(step) < 2.2;
-  if (!close) return step < 0 && kind === 'prose' && full && !finished && startsInLowerCase(line.text);
+  if (!close) {
+    // The top of the next column, or a wider step: double spacing, or room for a tall formula.
+    const reaches =
+      step <= 0 ? last.right > block.right - 3 * em && last.text.length > 25 : full && step < 2.6;
+    return kind === 'prose' && reaches && !finished && startsInLowerCase(line.text);
+  }
   if (!finished)
     return (
       startsInLowerCase(line.text) || (kind === 'heading' && block.lines.length < 2 && !/^\d/.test(line.text))
