@@ -11,7 +11,7 @@ import type { Preview, Selection, ToolChoice, ToolGesture } from './tools';
 /** A touch that lands this soon after the pen lifts is the writing hand. */
 export const PALM_GRACE_MS = 400;
 /** A contact wider than this, in points, is no fingertip. */
-const PALM_SIZE = 90;
+const PALM_SIZE = 130;
 const TAP_SLOP = 6;
 
 /** What a platform's adapter reports, in points from the top left of the view. */
