@@ -9,8 +9,7 @@ const SEEDED = { seed: 31, numRuns: 300 };
 const onGrid = (limit: number) =>
   fc.integer({ min: -limit * 16, max: limit * 16 }).map((steps) => steps / 16 + 0);
 const pressure = fc.integer({ min: 0, max: 64 }).map((steps) => steps / 64);
-/** Small reaches stay near the limit of the short form; large ones need the long form. */
-const samples = fc.constantFrom(1, 3, 5000).chain((reach) =>
+const samples = fc.constantFrom(0, 1, 3, 30_000).chain((reach) =>
   fc.array(
     fc.tuple(onGrid(reach), onGrid(reach), reach === 1 ? fc.constantFrom(0.5, 0.375, 0.390625) : pressure),
     {
@@ -38,6 +37,12 @@ describe('the stroke codec', () => {
       fc.property(strokes, (stroke) => void expect(decodeStroke(encodeStroke(stroke))).toEqual(stroke)),
       SEEDED,
     );
+  });
+
+  it('gives back a still pen that jumps from one far corner to the other', () => {
+    const still = Array.from({ length: 200 }, () => [-30_000, -30_000]);
+    const stroke = strokeThrough([...still, [30_000, 30_000], ...still]);
+    expect(decodeStroke(encodeStroke(stroke))).toEqual(stroke);
   });
 
   it('refuses a stroke with a changed byte, or one cut short', () => {

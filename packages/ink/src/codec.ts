@@ -1,16 +1,17 @@
+import { clamp } from './box';
+import { GOLOMB_LIMIT, readGolombRun, unzigzag, writeGolombRun, zigzag } from './golomb';
 import { PRESSURE_STEPS, STEPS_PER_UNIT } from './stroke';
 import { POINT_STRIDE, type Stroke } from './types';
 
 /*
  * version, flags, id, colour (3 bytes), width, sample count, samples, checksum (2 bytes).
- * A sample is its change of velocity and of pressure. Handwriting is smooth, so that nearly always fits
- * two bytes (4 bits of pressure, 6 of x, 6 of y); otherwise a zero byte is followed by three varints.
+ * The first sample is stored whole. After it come each sample's change of velocity, which is small since
+ * handwriting is smooth, and then each one's change of pressure.
  */
 const VERSION = 1;
 const FLAG = { highlighter: 1, textId: 2 } as const;
-const ESCAPE = 0;
-const PRESSURE_BIAS = 8;
-const MOTION_BIAS = 32;
+/** Far off the page, and near enough that no change of velocity passes the coder's limit. */
+const FARTHEST_STEP = GOLOMB_LIMIT / 8;
 const CHECKSUM_BYTES = 2;
 const UUID_BYTES = 16;
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
@@ -24,7 +25,7 @@ function checksum(bytes: ArrayLike<number>, length: number): number {
 }
 
 function writeVarint(out: number[], signed: number) {
-  let rest = ((signed << 1) ^ (signed >> 31)) >>> 0;
+  let rest = zigzag(signed);
   for (; rest > 127; rest >>>= 7) out.push((rest & 127) | 128);
   out.push(rest);
 }
@@ -34,29 +35,25 @@ function writeHex(out: number[], hex: string) {
 }
 
 function writeSamples(out: number[], points: Float32Array) {
-  let [x, y, pressure, velocityX, velocityY] = [0, 0, 0, 0, 0];
-  for (let i = 0; i < points.length; i += POINT_STRIDE) {
-    const dx = Math.round(points[i]! * STEPS_PER_UNIT) - x;
-    const dy = Math.round(points[i + 1]! * STEPS_PER_UNIT) - y;
-    const dp = Math.round(points[i + 2]! * PRESSURE_STEPS) - pressure;
-    const ax = dx - velocityX;
-    const ay = dy - velocityY;
-    if (Math.abs(ax) < MOTION_BIAS && Math.abs(ay) < MOTION_BIAS && Math.abs(dp) < PRESSURE_BIAS) {
-      const word = ((dp + PRESSURE_BIAS) << 12) | ((ax + MOTION_BIAS) << 6) | (ay + MOTION_BIAS);
-      out.push(word >> 8, word & 255);
-    } else {
-      out.push(ESCAPE);
-      writeVarint(out, ax);
-      writeVarint(out, ay);
-      writeVarint(out, dp);
-    }
-    x += dx;
-    y += dy;
-    pressure += dp;
-    // The first sample is a position, not a movement.
-    velocityX = i === 0 ? 0 : dx;
-    velocityY = i === 0 ? 0 : dy;
+  const stepAt = (index: number) =>
+    clamp(Math.round(points[index]! * STEPS_PER_UNIT), -FARTHEST_STEP, FARTHEST_STEP);
+  const pressureAt = (index: number) => Math.round(points[index]! * PRESSURE_STEPS);
+  let [x, y, pressure, velocityX, velocityY] = [stepAt(0), stepAt(1), pressureAt(2), 0, 0];
+  for (const value of [x, y, pressure]) writeVarint(out, value);
+  const motion: number[] = [];
+  const presses: number[] = [];
+  for (let i = POINT_STRIDE; i < points.length; i += POINT_STRIDE) {
+    const dx = stepAt(i) - x;
+    const dy = stepAt(i + 1) - y;
+    const change = pressureAt(i + 2) - pressure;
+    motion.push(dx - velocityX, dy - velocityY);
+    presses.push(change);
+    x += velocityX = dx;
+    y += velocityY = dy;
+    pressure += change;
   }
+  writeGolombRun(out, motion);
+  writeGolombRun(out, presses);
 }
 
 /** Lossless for strokes on the grid of `snapToGrid` and `snapPressure`, as all drawn strokes are. */
@@ -81,7 +78,7 @@ export function encodeStroke({ id, tool, color, width, points }: Stroke): Uint8A
 /** Reads zeros past the end; the caller checks where it stopped. */
 class Reader {
   at = 0;
-  constructor(readonly bytes: Uint8Array) {}
+  constructor(private readonly bytes: Uint8Array) {}
 
   byte(): number {
     return this.bytes[this.at++] ?? 0;
@@ -93,7 +90,13 @@ class Reader {
       byte = this.byte();
       value |= (byte & 127) << shift;
     }
-    return (value >>> 1) ^ -(value & 1);
+    return unzigzag(value);
+  }
+
+  golombRun(count: number): Int32Array {
+    const values = new Int32Array(count);
+    this.at = readGolombRun(this.bytes, this.at, values);
+    return values;
   }
 
   hex(count: number): string {
@@ -111,25 +114,19 @@ class Reader {
 }
 
 function readSamples(reader: Reader, count: number): Float32Array {
-  const { bytes } = reader;
+  let [x, y, pressure, velocityX, velocityY] = [reader.varint(), reader.varint(), reader.varint(), 0, 0];
+  const motion = reader.golombRun(2 * (count - 1));
+  const presses = reader.golombRun(count - 1);
   const points = new Float32Array(count * POINT_STRIDE);
-  let [x, y, pressure, velocityX, velocityY] = [0, 0, 0, 0, 0];
-  for (let i = 0; i < points.length; i += POINT_STRIDE) {
-    const high = bytes[reader.at++]!;
-    if (high === ESCAPE) {
-      velocityX += reader.varint();
-      velocityY += reader.varint();
-      pressure += reader.varint();
-    } else {
-      const word = (high << 8) | bytes[reader.at++]!;
-      velocityX += ((word >> 6) & 63) - MOTION_BIAS;
-      velocityY += (word & 63) - MOTION_BIAS;
-      pressure += (word >> 12) - PRESSURE_BIAS;
+  for (let sample = 0, at = 0; sample < count; sample++) {
+    if (sample > 0) {
+      x += velocityX += motion[2 * sample - 2]!;
+      y += velocityY += motion[2 * sample - 1]!;
+      pressure += presses[sample - 1]!;
     }
-    points[i] = (x += velocityX) / STEPS_PER_UNIT;
-    points[i + 1] = (y += velocityY) / STEPS_PER_UNIT;
-    points[i + 2] = pressure / PRESSURE_STEPS;
-    if (i === 0) velocityX = velocityY = 0;
+    points[at++] = x / STEPS_PER_UNIT;
+    points[at++] = y / STEPS_PER_UNIT;
+    points[at++] = pressure / PRESSURE_STEPS;
   }
   return points;
 }
@@ -148,7 +145,7 @@ export function decodeStroke(bytes: Uint8Array): Stroke | undefined {
   const color = `#${reader.hex(3).toUpperCase()}`;
   const width = reader.varint() / STEPS_PER_UNIT;
   const count = reader.varint();
-  if (width <= 0 || count < 1 || count > end) return undefined;
+  if (width <= 0 || count < 1 || count > end * 8) return undefined;
   const points = readSamples(reader, count);
   const tool = flags & FLAG.highlighter ? 'highlighter' : 'pen';
   return reader.at === end ? { id, tool, color, width, points } : undefined;
