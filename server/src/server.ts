@@ -13,9 +13,18 @@ import { planRoutes } from './plans/routes';
 import { practiceRoutes } from './practice/routes';
 import type { Routes, Services } from './services';
 import { sourceRoutes } from './sources/routes';
+import { reportRoutes } from './tutor/reports';
+import { tutorRoutes } from './tutor/routes';
 
 /** Every route of these needs a session. */
-export const STUDENT_ROUTES: Routes[] = [accountRoutes, planRoutes, sourceRoutes, practiceRoutes];
+export const STUDENT_ROUTES: Routes[] = [
+  accountRoutes,
+  planRoutes,
+  sourceRoutes,
+  practiceRoutes,
+  tutorRoutes,
+  reportRoutes,
+];
 
 const LONGEST_ID = 128;
 const UPLOAD_TIMEOUT_MS = 120_000;

@@ -7,6 +7,7 @@ import type { Settings } from './config/settings';
 import type { Connection, Database } from './db/database';
 import { ApiError } from './http/ApiError';
 import { createProvider, type Provider } from './provider';
+import { MathsPool } from './tutor/mathsPool';
 import { Upkeep } from './upkeep';
 
 export interface Services {
@@ -19,6 +20,7 @@ export interface Services {
   upkeep: Upkeep;
   /** Absent when the built-in tutor answers. Its calls count towards the operator's daily cap. */
   provider?: Provider;
+  maths: MathsPool;
   close: () => Promise<void>;
 }
 
@@ -34,6 +36,7 @@ export async function createServices(
   const signer = await createSigner(db, settings.tokenSecret);
   const leases = new Leases(db, log);
   const upkeep = new Upkeep(db, log, now);
+  const maths = new MathsPool(log);
   async function countProviderCall() {
     if (await countToday(db, 'provider calls', settings.providerCallsPerDay, now())) return;
     log.warn('PROVIDER_CALLS_PER_DAY is reached');
@@ -47,11 +50,12 @@ export async function createServices(
     signer,
     leases,
     upkeep,
+    maths,
     provider: settings.provider && createProvider(settings.provider, countProviderCall),
     async close() {
       leases.close();
       upkeep.close();
-      await close();
+      await Promise.all([maths.close(), close()]);
     },
   };
 }

@@ -1,0 +1,50 @@
+import type { Engine, Refusal } from '@whiteboard/contract';
+
+const REFUSALS = {
+  inkNeedsModel: {
+    reason: 'cannot_read_ink',
+    refusal:
+      'The built-in tutor cannot read handwriting. Type each line, and it will check them and mark your ink.',
+  },
+  photoNeedsModel: {
+    reason: 'needs_model',
+    refusal: 'The built-in tutor cannot read photos. Type the problem and your working, and ask again.',
+  },
+  topicNeedsModel: {
+    reason: 'needs_model',
+    refusal:
+      'This problem needs an AI model, and this server has none. The built-in tutor helps with equations, inequalities, fractions, rearranging a formula and derivatives.',
+  },
+  stepsNeedModel: {
+    reason: 'needs_model',
+    refusal:
+      'Calculation could not decide any of these lines. Judging them needs an AI model, and this server has none.',
+  },
+  illegible: {
+    reason: 'cannot_read_ink',
+    refusal: 'I could not read the writing on this page. Type each line, or write it a little larger.',
+  },
+  noWorking: {
+    reason: 'nothing_to_check',
+    refusal: 'There is no working to check yet. Write a step or two, or ask for a hint.',
+  },
+  noProblem: {
+    reason: 'nothing_to_check',
+    refusal: 'There is nothing to go on yet. Type the problem or write it on the page, and ask again.',
+  },
+  undecided: {
+    reason: 'nothing_to_check',
+    refusal: 'I could not judge this working with any confidence. Add a step or two, and ask again.',
+  },
+  declined: { reason: 'declined', refusal: 'The AI model declined to help with this request.' },
+  wouldGiveAnswer: {
+    reason: 'declined',
+    refusal:
+      'I could not find a way to help without giving the answer away. Try the next step, then check it.',
+  },
+} as const satisfies Record<string, Refusal>;
+
+export const refusalOf = (cause: keyof typeof REFUSALS, engine: Engine): Refusal => ({
+  ...REFUSALS[cause],
+  engine,
+});

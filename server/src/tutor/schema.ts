@@ -1,0 +1,30 @@
+import type { ReportRequest } from '@whiteboard/contract';
+import { index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { lockerColumn } from '../accounts/schema';
+import { jsonText, moment } from '../db/columns';
+import type { Checked } from './recheck';
+
+/** What was read of a request, kept so that it can be checked again. Pictures are never stored. */
+export const tutorReadings = pgTable(
+  'tutor_readings',
+  {
+    lockerId: lockerColumn(),
+    requestId: text('request_id').notNull(),
+    checked: jsonText('checked').$type<Checked>().notNull(),
+    rechecks: integer('rechecks').notNull().default(0),
+    createdAt: moment('created_at').notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.lockerId, table.requestId] }), index().on(table.createdAt)],
+);
+
+export const feedbackReports = pgTable(
+  'feedback_reports',
+  {
+    lockerId: lockerColumn(),
+    requestId: text('request_id').notNull(),
+    reason: text('reason').$type<ReportRequest['reason']>().notNull(),
+    content: jsonText('content').$type<Pick<ReportRequest, 'feedback' | 'comment'>>().notNull(),
+    createdAt: moment('created_at').notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.lockerId, table.requestId] }), index().on(table.createdAt)],
+);
