@@ -93,6 +93,24 @@ CREATE TABLE "sources" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "feedback_reports" (
+	"locker_id" uuid NOT NULL,
+	"request_id" text NOT NULL,
+	"reason" text NOT NULL,
+	"content" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "feedback_reports_locker_id_request_id_pk" PRIMARY KEY("locker_id","request_id")
+);
+--> statement-breakpoint
+CREATE TABLE "tutor_readings" (
+	"locker_id" uuid NOT NULL,
+	"request_id" text NOT NULL,
+	"checked" text NOT NULL,
+	"rechecks" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "tutor_readings_locker_id_request_id_pk" PRIMARY KEY("locker_id","request_id")
+);
+--> statement-breakpoint
 ALTER TABLE "accounts" ADD CONSTRAINT "accounts_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lockers" ADD CONSTRAINT "lockers_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -102,8 +120,12 @@ ALTER TABLE "questions" ADD CONSTRAINT "questions_locker_id_lockers_id_fk" FOREI
 ALTER TABLE "questions" ADD CONSTRAINT "questions_source_id_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."sources"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "source_chunks" ADD CONSTRAINT "source_chunks_source_id_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."sources"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sources" ADD CONSTRAINT "sources_locker_id_lockers_id_fk" FOREIGN KEY ("locker_id") REFERENCES "public"."lockers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feedback_reports" ADD CONSTRAINT "feedback_reports_locker_id_lockers_id_fk" FOREIGN KEY ("locker_id") REFERENCES "public"."lockers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tutor_readings" ADD CONSTRAINT "tutor_readings_locker_id_lockers_id_fk" FOREIGN KEY ("locker_id") REFERENCES "public"."lockers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sign_ins_account_id_index" ON "sign_ins" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "reservations_meter_id_index" ON "reservations" USING btree ("meter_id");--> statement-breakpoint
 CREATE INDEX "stored_replies_created_at_index" ON "stored_replies" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "questions_source" ON "questions" USING btree ("source_id");--> statement-breakpoint
-CREATE INDEX "sources_locker" ON "sources" USING btree ("locker_id");
+CREATE INDEX "sources_locker" ON "sources" USING btree ("locker_id");--> statement-breakpoint
+CREATE INDEX "feedback_reports_created_at_index" ON "feedback_reports" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "tutor_readings_created_at_index" ON "tutor_readings" USING btree ("created_at");
