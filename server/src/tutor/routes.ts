@@ -5,6 +5,7 @@ import {
   recheckRequestSchema,
   tutorReplySchema,
   tutorRequestSchema,
+  type TutorReply,
 } from '@whiteboard/contract';
 import { charge } from '../allowance/charge';
 import { findAnswerKey } from '../practice/store';
@@ -23,7 +24,6 @@ const PICTURES_BYTES = Math.ceil(((LIMITS.pagesPerReview + 1) * LIMITS.imageByte
 export const tutorRoutes: Routes = async (app, { services }) => {
   const { db, maths, provider, now, upkeep } = services;
   upkeep.add(sweepReadings);
-  maths.warm();
 
   /** A question that the server no longer knows is tutored without its key. */
   const answerKeyOf = async (lockerId: string, { questionId }: Work): Promise<string | undefined> =>
@@ -41,7 +41,7 @@ export const tutorRoutes: Routes = async (app, { services }) => {
     },
     async ({ body, student: { lockerId } }, response) => {
       const given = { maths, work: workOf(body), pictures: picturesOf(body) };
-      return charge(services, response, {
+      return charge<TutorReply>(services, response, {
         id: body.id,
         kind: 'checks',
         async work(signal) {
