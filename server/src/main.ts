@@ -39,7 +39,9 @@ async function start(): Promise<void> {
 
   const { databaseUrl, dataDir, provider } = settings;
   const connection = await (databaseUrl ? openPostgres(databaseUrl, log) : openEmbedded(dataDir));
-  const app = await buildServer(await createServices(settings, connection, log));
+  const services = await createServices(settings, connection, log);
+  services.maths.warm();
+  const app = await buildServer(services);
   const address = await listen(app, settings);
 
   // Ctrl-C often arrives twice, from the terminal and from npm, and the second must not cut the first short.
