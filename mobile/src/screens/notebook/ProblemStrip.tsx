@@ -7,14 +7,17 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { space } from '../../lib/theme';
 import { useFormFactor } from '../../lib/useFormFactor';
+import { useNotebookSession } from './NotebookContext';
 import { Problem } from './slots';
 
-const SHARE_OF_WINDOW = 0.2;
+/** A practice question brings its controls with it. */
+const SHARE_OF_WINDOW = { problem: 0.2, question: 0.3 };
 
 /** The problem above the page. It scrolls and folds away, so that the page keeps most of the screen. */
 export function ProblemStrip(): ReactElement {
   const { t } = useTranslation('notebook');
   const { height } = useFormFactor();
+  const share = SHARE_OF_WINDOW[useNotebookSession().questionId === null ? 'problem' : 'question'];
   const [folded, setFolded] = useState(false);
   const [hasContent, setHasContent] = useState(false);
   return (
@@ -32,7 +35,7 @@ export function ProblemStrip(): ReactElement {
         <ScrollView
           tabIndex={hasContent ? 0 : -1}
           keyboardShouldPersistTaps="handled"
-          style={[styles.scroller, { maxHeight: height * SHARE_OF_WINDOW }]}
+          style={[styles.scroller, { maxHeight: height * share }]}
           contentContainerStyle={styles.content}
           onContentSizeChange={(_width, contentHeight) => setHasContent(contentHeight > 0)}
         >

@@ -56,7 +56,7 @@ export function PracticeScreen(): ReactElement {
 
   const header = (
     <View style={styles.header}>
-      <HeaderCard title={t('title')} action={!isEmpty && addButton(!isTablet)}>
+      <HeaderCard title={t('title')} action={!shelf.isPending && !isEmpty && addButton(!isTablet)}>
         <View style={styles.intro}>
           <AppText variant="small" color="secondary" style={styles.shrink}>
             {t('intro')}
@@ -94,7 +94,7 @@ export function PracticeScreen(): ReactElement {
         )}
         numColumns={width >= TWO_COLUMN_WIDTH * textZoom ? 2 : 1}
         ListHeaderComponent={header}
-        ListEmptyComponent={empty}
+        ListEmptyComponent={<View style={styles.cell}>{empty}</View>}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ padding: gutter - CELL_PADDING }}
       />

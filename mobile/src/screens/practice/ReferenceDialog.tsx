@@ -42,7 +42,7 @@ export function ReferenceDialog({ source, reference, onClose }: Props): ReactEle
       const image = (
         <Image
           accessible
-          alt={t('reference.picture', { page })}
+          aria-label={t('reference.picture', { page })}
           source={{ uri }}
           style={{ aspectRatio, width: enlarged ? ENLARGED_WIDTH : '100%' }}
         />

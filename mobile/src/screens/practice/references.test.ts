@@ -18,6 +18,10 @@ it('cuts a long passage at whole words', () => {
   expect(aroundExcerpt(passage)).toEqual({ before: 'a ', after: ' c' });
 });
 
+it('does not repeat the heading in the passage', () => {
+  expect(aroundExcerpt({ excerpt: 'b', context: 'Work\n\na b', heading: 'Work' }).before).toBe('a ');
+});
+
 it('writes runs of pages as ranges', () => {
   expect(pageList([2, 5, 6, 7, 9])).toBe('2, 5–7, 9');
 });

@@ -10,11 +10,12 @@ export function referenceLabel({ page, printedPage, paragraph = 1 }: Reference):
     : i18n.t('practice:reference.page', { page });
 }
 
-/** The passage around its excerpt, cut at a word where it is long. */
-export function aroundExcerpt({ context, excerpt }: Reference): { before: string; after: string } {
+/** The passage around its excerpt, without its heading, and cut at a word where it is long. */
+export function aroundExcerpt({ context, excerpt, heading }: Reference): { before: string; after: string } {
   const start = context.indexOf(excerpt);
   if (start < 0) return { before: '', after: '' };
   let before = context.slice(0, start);
+  if (heading && before.startsWith(`${heading}\n`)) before = before.slice(heading.length).trimStart();
   let after = context.slice(start + excerpt.length);
   if (before.length > CONTEXT_EACH_SIDE) {
     before = before.slice(-CONTEXT_EACH_SIDE);
