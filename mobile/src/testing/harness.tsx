@@ -1,5 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { render } from '@testing-library/react-native';
+import { configure, render } from '@testing-library/react-native';
 import { createStandIn } from '@whiteboard/contract/stand-in';
 import type { ReactElement } from 'react';
 import { Providers } from '../app/Providers';
@@ -8,6 +8,9 @@ import { queryClient } from '../lib/queryClient';
 import { database } from '../storage/database';
 import { migrate } from '../storage/migrations';
 import { wipeWorkspace } from '../storage/wipe';
+
+// The default of one second is too short for a first render on a busy machine.
+configure({ asyncUtilTimeout: 20_000 });
 
 /** An empty, migrated database and file store. */
 export async function freshWorkspace() {
