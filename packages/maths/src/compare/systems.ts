@@ -1,9 +1,9 @@
 import { differentiate } from '../expr/differentiate';
 import { evaluate, measure, type Point } from '../expr/evaluate';
-import { maths, print } from '../expr/print';
 import { vanishes } from '../expr/roots';
 import { isConstant, literalOf, variablesOf, type Expr } from '../expr/tree';
-import { lastSide, residualOf, subjectOf, type Part, type Statement } from '../read/statement';
+import { printPart } from '../read/printStatement';
+import { residualOf, subjectOf, type Part, type Statement } from '../read/statement';
 import { sidesAt } from './equations';
 import { FOLLOWS, HERE, ROUNDED, shownPoint, UNCHECKED, wrong, type Outcome } from './outcome';
 import { roundsTo, slackAfter, type Leeway } from './rounding';
@@ -69,8 +69,6 @@ export function solveSystem(equations: readonly Part[]): SystemSolutions {
   });
   return { points, linear, rank, determined: rank === variables.length };
 }
-
-const printPart = (part: Part): string => maths(`${print(part.sides[0])} = ${print(lastSide(part))}`);
 
 /** Values that fit the line and all but one of the equations. They are not the solution, so they give nothing away. */
 function systemMismatch(equations: readonly Part[], claim: Part): Outcome {

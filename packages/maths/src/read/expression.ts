@@ -1,5 +1,5 @@
 import { parse } from '@cortex-js/compute-engine/latex-syntax';
-import { hasConstant, literalOf, node, num, type Expr } from '../expr/tree';
+import { hasConstant, literalOf, node, num, operands, type Expr } from '../expr/tree';
 import { spend } from '../limits';
 import { takeAtom, type Atom, type Reader } from './atoms';
 import { juxtapose, type Factor } from './juxtaposition';
@@ -78,7 +78,15 @@ function convert(json: unknown, atoms: readonly Atom[], reader: Reader): Expr {
     if (addsPercentage && !hasConstant(start, 'percent') && reader.choose('percentage change')) {
       return node('mul', start, node(fold, num(1), change));
     }
-    return terms.reduce((left, right) => node(fold, left, right));
+    // The parser nests a + b - c as a + (b - c).
+    const append = (left: Expr, right: Expr, written: unknown): Expr =>
+      fold === 'add' &&
+      Array.isArray(written) &&
+      (right.op === 'sub' || right.op === 'add') &&
+      FOLDS.has(written[0])
+        ? node(right.op, append(left, right.args[0], written[1]), operands(right)[1])
+        : node(fold, left, right);
+    return terms.reduce((left, right, at) => append(left, right, args[at]));
   }
   switch (head) {
     case 'InvisibleOperator':

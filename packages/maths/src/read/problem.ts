@@ -37,6 +37,7 @@ const INSTRUCTION_WORDS = new Set(
 );
 const LETTER =
   /(?:\bfor|\bmake|\bfind(?: the values? of)?|respect to|\bexpress) ([A-Za-z])\b(?! [a-z]{2,} of)/i;
+const LONE_DERIVATIVE = /^(?:\\frac\{d[a-z]\}\{d[a-z]\}|[a-z]'(?:\([a-z]\))?)[.,]?$/;
 const PHYSICAL =
   /length|width|height|\bsides?\b|hypotenuse|triangle|radius|diameter|distance|speed|velocity|\btime|how (?:long|far|fast|many|much|high|old)|area|volume|\bmass|current|\bage\b|positive|\bmet(?:re|er)|seconds|\bfeet|foot\b|\bcm\b|deviation|magnitude|acute/i;
 const OTHER_ALGEBRA =
@@ -65,7 +66,9 @@ export function readProblemText(problem = ''): ProblemText {
   return {
     maths,
     prose,
-    task: TASKS.find(([, pattern]) => pattern.test(prose))?.[0],
+    task: maths.some(({ latex }) => LONE_DERIVATIVE.test(latex[0] ?? ''))
+      ? 'differentiate'
+      : TASKS.find(([, pattern]) => pattern.test(prose))?.[0],
     letter: LETTER.exec(prose)?.[1],
     direct,
     physical: !direct && PHYSICAL.test(prose),
