@@ -2,7 +2,9 @@ import type { PageRange, Reference } from '@whiteboard/contract';
 import { BLOCK_LABEL } from '../sources/language';
 import { withoutDamageMarks, type ParsedSource, type Passage } from '../sources/passage';
 import type { SavedQuestion } from './asked';
+import { isCalculation, NAMED_LABEL, unlabelled } from './builtIn/exerciseWording';
 import { findQuote } from './quotes';
+import { isAdministrative } from './sentences';
 
 /** A passage that a question may come from. */
 export interface StudyPassage extends Passage {
@@ -27,15 +29,29 @@ function sectionHeadings({ passages, pages }: ParsedSource): Set<Passage> {
   return new Set(pages && numbered.length >= 3 ? numbered : headings);
 }
 
+/** Leaves out the parts of a handout about deadlines and marks, unless that is all there is. */
+function withoutAdministration(passages: StudyPassage[]): StudyPassage[] {
+  let inside = false;
+  const rest = passages.filter(({ kind, text }) => {
+    const title = text.slice(0, 60);
+    if (isAdministrative(title)) inside = true;
+    else if (inside)
+      inside = !(kind === 'heading' || NAMED_LABEL.test(title) || isCalculation(unlabelled(text)));
+    return !inside;
+  });
+  return rest.some(({ kind }) => kind === 'prose') ? rest : passages;
+}
+
 export function studyPassages(source: ParsedSource, range?: PageRange): StudyPassage[] {
   const headings = sectionHeadings(source);
   let heading: string | undefined;
-  return source.passages.flatMap((passage, index) => {
+  const studied = source.passages.flatMap((passage, index) => {
     if (headings.has(passage))
       heading = passage.apparatus ? undefined : passage.text.slice(0, HEADING_LENGTH);
     const outside = range && passage.page && (passage.page < range.from || passage.page > range.to);
     return passage.apparatus || outside ? [] : [{ ...passage, index, heading }];
   });
+  return withoutAdministration(studied);
 }
 
 /** Stretches from all over a source that is too long to weigh whole. Each `turn` takes other ones. */

@@ -35,7 +35,7 @@ const CHATTY =
   /\b(?:I|[Ww]e|[Oo]ur|us|[Yy]ou|[Yy]our|[Mm]y|me|[Ll]et|[Pp]lease|[Ss]uppose|[Ii]magine|perhaps|probably|hopefully|might|[Cc]urrently)\b|[!?]/;
 
 const ADMINISTRATIVE =
-  /\b(?:practicalities|extra credits?|grading|office hours|announcements|logistics|due)\b(?! to)/i;
+  /^(?:course |class )?(?:practicalities|grading|office hours|announcements|logistics)(?:$|[:.]| about| policy)|\bextra credits?\b/i;
 
 /** Whether a title opens a part about running the course. */
 export const isAdministrative = (title: string): boolean => ADMINISTRATIVE.test(title);

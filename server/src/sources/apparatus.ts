@@ -1,8 +1,9 @@
 import { endsSentence, wordsOf } from './language';
 import type { Passage } from './passage';
+import { isTitle } from './text/unwrap';
 
 const APPARATUS_TITLE =
-  /^(?:[\dA-Z]{1,2}\.? )?(?:(?:table of |brief )?contents|list of (?:figures|tables)|(?:subject |author )?index|(?:selected )?bibliography|references(?: and .{1,30})?|works cited|(?:further|recommended) reading|see also|external links|acknowledge?ments?|contributors|about the authors?|(?:conclusions? and )acknowledge?ments?|preface|foreword|dedication|colophon|copyright|(?:.{0,40} )?licen[cs]e|keywords|(?:image )?(?:sources|credits)|inhalt(?:sverzeichnis)?|literatur(?:verzeichnis)?|table des matières|bibliographie|références|índice|bibliografía|referencias|содержание|литература|目次|目录|索引|参考文献|.{0,6}謝辞):?$/i;
+  /^(?:[\dA-Z]{1,2}\.? )?(?:(?:table of |brief )?contents|list of (?:figures|tables)|(?:subject |author )?index|(?:selected )?bibliography|references(?: and .{1,30})?|works cited|(?:further|recommended) reading|see also|external links|acknowledge?ments?|contributors|about the authors?|(?:conclusions? and )acknowledge?ments?|preface|foreword|dedication|colophon|copyright|(?:.{0,40} )?licen[cs]e|keywords|(?:image )?(?:sources|credits)|inhalt(?:sverzeichnis)?|literatur(?:verzeichnis)?|table des matières|bibliographie|références|índice|bibliografía|referencias|содержание|литература|目次|目录|索引|参考文献.{0,12}|.{0,6}謝辞):?$/i;
 const LEGAL =
   /©|\bcopyright\b|all rights reserved|creative commons|\blicen[cs]ed? (?:under|agreement)|\bISBN\b|project gutenberg|transcriber|permission is (?:hereby )?granted|without (?:any )?warranty|\bdoi:/i;
 /** Dots that lead to a page number, a numbered citation, or an author followed by initials. */
@@ -40,9 +41,18 @@ function endOfSection(passages: Passage[], start: number): number {
   const title = passages[start]?.text ?? '';
   if (/contents|inhalt|matières|índice|содержание|目次|目录/i.test(title))
     return endOfContents(passages, start);
+  if (/^keywords/i.test(title)) return start + 2;
   for (let index = start + 1; index < passages.length; index++) {
     const passage = passages[index];
     if (!passage) break;
+    // Where the title itself is in plain type, so is the one that ends its section.
+    if (
+      passages[start]?.kind !== 'heading' &&
+      isTitle(passage.text) &&
+      !LISTING.test(passage.text) &&
+      passages.slice(index + 1, index + 2).some(isRunningText)
+    )
+      return index;
     // An index has a heading for each letter, and a section about array indices is no index.
     if (
       /index|索引/i.test(title)

@@ -1,5 +1,5 @@
 import type { StudyPassage } from '../material';
-import { isAdministrative } from '../sentences';
+import { isHousekeeping } from '../sentences';
 
 export type DraftKind = 'exercise' | 'proof' | 'reason' | 'definition' | 'naming' | 'recall' | 'blank';
 
@@ -25,7 +25,7 @@ export function topicOf({ heading }: StudyPassage): string | undefined {
     .replace(/[*_`]/g, '');
   if (
     !topic ||
-    isAdministrative(topic) ||
+    isHousekeeping(topic) ||
     topic.length > 70 ||
     /[!-~]{26}/.test(topic) ||
     /^(?:introduction|background|abstract|notes?|summary|overview|conclusions?|exercises|examples?|prospects|[ivx]+)$/i.test(

@@ -79,6 +79,16 @@ describe('the kinds of question', () => {
     expect(await pairsFrom([OSMOSIS], 'hard', 1)).toEqual([[expect.stringMatching(/^Explain/), OSMOSIS]]);
   });
 
+  it('makes five from a sheet of nothing but formulas', async () => {
+    expect(await pairsFrom(['F = ma', 'p = mv', '$$E = mc^2$$', '3x + 1 = 7', 'V = IR'])).toEqual([
+      ['Complete the formula: F = …', 'ma'],
+      ['Complete the formula: p = …', 'mv'],
+      ['Complete the formula: $E =$ …', '$mc^2$'],
+      ['Solve 3x + 1 = 7.', undefined],
+      ['Complete the formula: V = …', 'IR'],
+    ]);
+  });
+
   it('makes five from a little text in a script without spaces', async () => {
     const questions = await questionsFrom([
       '対称行列は必ず実数の固有値を持つ。直交行列の逆行列は転置行列に等しい。',

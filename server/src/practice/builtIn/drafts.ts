@@ -1,12 +1,12 @@
 import type { Difficulty } from '@whiteboard/contract';
 import type { StudyPassage } from '../material';
-import { asStatement, isAdministrative, sentencesOf } from '../sentences';
+import { asStatement, sentencesOf } from '../sentences';
 import { blankDrafts } from './blanks';
 import { blockDrafts } from './blocks';
 import { definitionDrafts, entryDrafts } from './definitions';
 import type { Draft, DraftKind } from './draft';
 import { findExercises } from './exercises';
-import { isCalculation, isTask, NAMED_LABEL, unlabelled } from './exerciseWording';
+import { isTask } from './exerciseWording';
 import { reasonDrafts } from './reasons';
 import { Terms } from './terms';
 
@@ -18,18 +18,6 @@ const FIT: Record<Difficulty, Record<DraftKind, number>> = {
 };
 
 const ASIDE = /^(?:[¹²³⁴-⁹*†^—]|["“”].*["”]$|(?:Fig(?:ure|\.)|Table)\b|Proof\b)/;
-
-/** Leaves out the parts of a handout about deadlines and marks, unless that is all there is. */
-function withoutAdministration(passages: StudyPassage[]): StudyPassage[] {
-  let inside = false;
-  const rest = passages.filter(({ kind, text }) => {
-    const title = text.slice(0, 60);
-    if (isAdministrative(title)) inside = true;
-    else if (kind === 'heading' || NAMED_LABEL.test(title) || isCalculation(unlabelled(text))) inside = false;
-    return !inside;
-  });
-  return rest.some(({ kind }) => kind === 'prose') ? rest : passages;
-}
 
 function sentenceDrafts(passage: StudyPassage, terms: Terms, difficulty: Difficulty): Draft[] {
   const sentences = sentencesOf(passage.text);
@@ -47,8 +35,7 @@ function sentenceDrafts(passage: StudyPassage, terms: Terms, difficulty: Difficu
 }
 
 /** Every question that the passages allow, in their order, with its worth at this difficulty. */
-export function draftQuestions(all: StudyPassage[], difficulty: Difficulty): Draft[] {
-  const passages = withoutAdministration(all);
+export function draftQuestions(passages: StudyPassage[], difficulty: Difficulty): Draft[] {
   const terms = new Terms(passages);
   const exercises = findExercises(passages);
   const fromSentences = passages

@@ -31,7 +31,7 @@ export function similarDraft(
     const likeness =
       (sameTerm ? 3 : 1) * (kind === original?.kind ? 2 : 1) * (passage.heading === from.heading ? 2 : 1);
     const distance = Math.abs(passage.index - from.index) / REACH.similar;
-    return (worth * likeness * (asked.hasExcerpt(excerpt) ? 0.3 : 1)) / (1 + distance);
+    return (worth * likeness * (asked.hasExcerpt(excerpt) ? 0.08 : 1)) / (1 + distance);
   });
 }
 

@@ -1,4 +1,4 @@
-import { wordsOf } from '../../sources/language';
+import { LIST_MARK, wordsOf } from '../../sources/language';
 import { isDamaged } from '../../sources/passage';
 import type { StudyPassage } from '../material';
 import { asStatement, sentencesOf, tidy } from '../sentences';
@@ -9,6 +9,7 @@ const LEADS_IN = /(?: (?:is|are|as|by|equals|that)|:)$/;
 /** "Kinetic energy: E = ½mv²" */
 const NAMED_FORMULA = /^(?:[-•] )?(?<name>\p{Lu}[\p{L}’' -]{3,50}): (?<formula>[^:]{0,30}=.{1,120})$/u;
 const MAX_FORMULA_LENGTH = 200;
+const BARE_FORMULA_WORTH = 0.08;
 const EQUATION_NUMBER = /\s\(\d{1,2}(?:\.\d{1,3})?\)$/;
 
 /** One equation that relates quantities, not a line of arithmetic or a chain of working. */
@@ -17,7 +18,27 @@ const isLaw = (formula: string): boolean =>
   !isDamaged(formula) &&
   /^[^=]*\p{L}[^=]*(?:=|≈)[^=]*\p{L}[^=]*$/u.test(formula.replace(/_\{[^{}]*\}/g, ''));
 
+/** An equation with nothing to say what it is, which is all that a formula sheet has. */
+function bareFormulaDrafts(passage: StudyPassage): Draft[] {
+  if (isDamaged(passage.text) || passage.text.length > MAX_FORMULA_LENGTH) return [];
+  const formula = passage.text
+    .replace(LIST_MARK, '')
+    .replace(EQUATION_NUMBER, '')
+    .replace(/^\$+ ?| ?\$*[.,]?$/g, '');
+  const [left, right, ...more] = formula.split('=').map((side) => side.trim());
+  if (!left || !right || more.length > 0) return [];
+  const shown = (maths: string): string => (passage.text.includes('$') ? `$${maths}$` : maths);
+  const shared = { passage, excerpt: passage.text, worth: BARE_FORMULA_WORTH };
+  const unknowns = new Set(formula.match(/\p{L}/gu));
+  if (unknowns.size === 1 && /\p{L}.*[-+−]|[-+−\d].*\p{L}/u.test(left) && /^[-−]?[\d.]+$/.test(right)) {
+    return [{ ...shared, kind: 'exercise', prompt: `Solve ${shown(formula)}.` }];
+  }
+  const prompt = withTopic(passage, `Complete the formula: ${shown(`${left} =`)} …`);
+  return [{ ...shared, kind: 'recall', prompt, answerKey: shown(right) }];
+}
+
 export function formulaDrafts(passage: StudyPassage, next?: StudyPassage): Draft[] {
+  if (passage.kind === 'formula') return bareFormulaDrafts(passage);
   if (passage.kind !== 'prose' || passage.text.length > 2000) return [];
   const { name, formula } = NAMED_FORMULA.exec(tidy(passage.text))?.groups ?? {};
   if (

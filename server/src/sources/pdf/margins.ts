@@ -12,6 +12,7 @@ export interface LinedPage {
 }
 
 const MARGIN_SHARE = 0.18;
+const MAX_RUNNING_SHARE = 0.7;
 const MAX_MARGIN_LINES = 5;
 const PAGE_NUMBER = /^(?:page |p\. ?|[-–—] ?)?(\d{1,4}|[ivxl]{1,6})(?: ?(?:\/|of) ?\d{1,4}| ?[-–—])?$/i;
 
@@ -22,6 +23,7 @@ export function tally<Key>(keys: Iterable<Key>): Map<Key, number> {
 }
 
 const wording = (line: Line): string => line.text.replace(/[\d\s]+/g, '');
+const lengthOf = (lines: Line[]): number => lines.reduce((sum, { text }) => sum + text.length, 0);
 const slotOf = (line: Line): number => Math.round(line.y / 2);
 
 /** The outermost lines of a page, as far in as a gap sets them apart from the body. */
@@ -61,8 +63,9 @@ function printedNumbers(margins: Line[][]): (number | undefined)[] {
 export function stripMargins(pages: LinedPage[], bodySize: number): Record<number, string> {
   const isBodyText = (line: Line): boolean =>
     line.size > 1.12 * bodySize ||
+    line.text.includes('=') ||
     (line.size > 0.95 * bodySize && endsSentence(line.text) && wordsOf(line.text).length > 3) ||
-    (opensBlock(line.text) && /[=?]|^\D/.test(line.text));
+    (opensBlock(line.text) && /\?|^\D/.test(line.text));
   const margins = pages.map((page) =>
     marginLines(page).filter((line) => PAGE_NUMBER.test(line.text) || !isBodyText(line)),
   );
@@ -82,9 +85,17 @@ export function stripMargins(pages: LinedPage[], bodySize: number): Record<numbe
   const inRunningSlot = (line: Line): boolean =>
     (running.get(slotOf(line)) ?? 0) >= Math.max(3, 0.4 * (all.get(slotOf(line)) ?? 0));
 
+  const dropped = new Set(
+    margins.flatMap((lines, index) => lines.filter((line) => isRunning(line, index) || inRunningSlot(line))),
+  );
+  // What makes up most of a file is its text, however alike the pages are.
+  const typed = pages.flatMap((page) => (page.pictured ? [] : page.lines));
+  if (lengthOf(typed.filter((line) => dropped.has(line))) > MAX_RUNNING_SHARE * lengthOf(typed)) {
+    for (const line of typed) if (!PAGE_NUMBER.test(line.text)) dropped.delete(line);
+  }
+
   const printedPages: Record<number, string> = {};
   for (const [index, page] of pages.entries()) {
-    const dropped = new Set(margins[index]?.filter((line) => isRunning(line, index) || inRunningSlot(line)));
     page.lines = page.lines.filter((line) => !dropped.has(line));
     const number = String(printed[index] ?? page.label).slice(0, 32);
     if (number && number !== String(index + 1)) printedPages[index + 1] = number;

@@ -97,6 +97,9 @@ function continuesBlock(block: Block, line: Line, kind: PassageKind, leading: nu
     return false;
   }
   if (kind !== block.kind || opensBlock(line.text)) return false;
+  // Sound equations, one to a line, are separate. The rows of a matrix or a fraction belong together.
+  if (kind === 'formula' && [last, line].every(({ text }) => /^[^=\uFFFD]+=[^=\uFFFD]+$/.test(text)))
+    return false;
   if (kind === 'formula' || kind === 'table') return Math.abs(step) < 2.2;
   if (!close) {
     // The top of the next column, or a wider step: double spacing, or room for a tall formula.

@@ -69,8 +69,11 @@ describe('reading order', () => {
     expect(printedPages).toEqual({ 1: '41', 2: '42', 3: '43' });
   });
 
-  it('keeps body text that differs from page to page only in its numbers', async () => {
-    const sentence = (n: number) => `The derivative of ${n}x with respect to x is ${n}.`;
+  it.each([
+    (n: number) => `The derivative of ${n}x with respect to x is ${n}.`,
+    (n: number) => `Flash card ${n} on linear equations`,
+    (n: number) => `${n}x + 1 = 7`,
+  ])('keeps body text that differs from page to page only in its numbers (%#)', async (sentence) => {
     const pages = [2, 3, 4, 5].map(
       (n): Draw =>
         (page) =>

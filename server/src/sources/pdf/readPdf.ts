@@ -50,7 +50,8 @@ export function assemblePdf(shares: LinedPage[][]): ParsedSource {
   const printedPages = stripMargins(pages, typography.bodySize);
   const skippedPages = stripScans(pages);
   const passages = pages.flatMap((page, index) => pagePassages(page.lines, index + 1, typography));
-  if (!passages.some(({ text }) => wordsOf(text).length > 0)) throw new SourceRefusal('scan');
+  if (!passages.some(({ text }) => wordsOf(text).length > 0 || text.includes('=')))
+    throw new SourceRefusal('scan');
   markApparatus(passages, pages.length);
   return { passages, pages: pages.length, printedPages, skippedPages };
 }

@@ -1,6 +1,7 @@
 import MarkdownIt from 'markdown-it';
 import type { RuleBlock } from 'markdown-it/lib/parser_block.mjs';
 import type Token from 'markdown-it/lib/token.mjs';
+import { isMostlySymbols } from '../language';
 import type { Passage } from '../passage';
 import { joinWrapped, measureWrapping, splitParagraphs, type Wrapping } from './unwrap';
 
@@ -31,7 +32,11 @@ parser.block.ruler.before('table', 'maths', displayMaths, { alt: ['paragraph', '
 function prose(lines: string[]): Passage {
   const text = joinWrapped(lines);
   const stressed = [...text.matchAll(STRESS)].flatMap((match) => match[2] ?? []);
-  return { kind: 'prose', text, ...(stressed.length > 0 && { stressed }) };
+  return {
+    kind: isMostlySymbols(text.replace(/\\[a-z]+/gi, '')) ? 'formula' : 'prose',
+    text,
+    ...(stressed.length > 0 && { stressed }),
+  };
 }
 
 /** Whether any two paragraphs follow each other, which in Markdown takes a blank line. */
