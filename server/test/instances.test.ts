@@ -7,11 +7,11 @@ import { createPostgresDatabase, TEST_DATABASE_URL } from './databases';
 import { countStatuses, PATIENTLY } from './probe';
 import { ProviderMock } from './providerMock';
 
-const hint = (id: string = randomUUID()) => ({
+const stepCheck = (id: string = randomUUID()) => ({
   id,
-  mode: 'hint',
+  mode: 'step_check',
   text: 'Solve 2x + 3 = 11',
-  pageRefs: [{ pageId: 'page', revision: 1 }],
+  pageRefs: [{ pageId: 'page', revision: 1, lines: [{ id: 1, text: '2x = 8' }] }],
 });
 
 describe.skipIf(!TEST_DATABASE_URL)('two instances on one PostgreSQL', { timeout: 120_000 }, () => {
@@ -53,7 +53,7 @@ describe.skipIf(!TEST_DATABASE_URL)('two instances on one PostgreSQL', { timeout
     const sides = await studentOn();
     mock.waits(200);
     const answers = await Promise.all(
-      Array.from({ length: 200 }, (_, n) => sides[n % 2]!.post('/tutor', hint())),
+      Array.from({ length: 200 }, (_, n) => sides[n % 2]!.post('/tutor', stepCheck())),
     );
     expect(countStatuses(answers)).toEqual({ 200: 20, 429: 180 });
     expect((await sides[1].entitlement()).checksUsed).toBe(20);
@@ -62,7 +62,7 @@ describe.skipIf(!TEST_DATABASE_URL)('two instances on one PostgreSQL', { timeout
   it('charge once for an id that is sent to both', async () => {
     const sides = await studentOn();
     mock.waits(500);
-    const [first, second] = await Promise.all(sides.map((side) => side.post('/tutor', hint('once'))));
+    const [first, second] = await Promise.all(sides.map((side) => side.post('/tutor', stepCheck('once'))));
     expect(first!.status).toBe(200);
     expect(second!.body).toEqual(first!.body);
     expect(mock.calls).toHaveLength(1);
@@ -72,7 +72,7 @@ describe.skipIf(!TEST_DATABASE_URL)('two instances on one PostgreSQL', { timeout
   it("abort one's provider call when the other purges", async () => {
     const [here, there] = await studentOn();
     mock.fails('hang');
-    const sent = here.post('/tutor', hint());
+    const sent = here.post('/tutor', stepCheck());
     await providerIsCalled();
     await there.delete('/account/content');
     expect((await sent).body.code).toBe('cancelled');
@@ -85,13 +85,13 @@ describe.skipIf(!TEST_DATABASE_URL)('two instances on one PostgreSQL', { timeout
     const [onDoomed, onOther] = await studentOn([doomed, instances[0]!]);
     mock.fails('hang');
     const ids = Array.from({ length: 20 }, () => randomUUID());
-    const lost = Promise.allSettled(ids.map((id) => onDoomed.post('/tutor', hint(id))));
+    const lost = Promise.allSettled(ids.map((id) => onDoomed.post('/tutor', stepCheck(id))));
     await expect.poll(() => mock.calls.length, PATIENTLY).toBe(20);
     await doomed.stop('SIGKILL');
     await lost;
     mock.reset();
     expect((await onOther.entitlement()).checksUsed).toBe(0);
-    const retries = await Promise.all(ids.map((id) => onOther.post('/tutor', hint(id))));
+    const retries = await Promise.all(ids.map((id) => onOther.post('/tutor', stepCheck(id))));
     expect(countStatuses(retries)).toEqual({ 200: 20 });
     expect((await onOther.entitlement()).checksUsed).toBe(20);
   });
@@ -100,7 +100,7 @@ describe.skipIf(!TEST_DATABASE_URL)('two instances on one PostgreSQL', { timeout
     const leaving = await launchForTest();
     const [onLeaving, onOther] = await studentOn([leaving, instances[0]!]);
     mock.waits(1500);
-    const sent = onLeaving.post('/tutor', hint());
+    const sent = onLeaving.post('/tutor', stepCheck());
     await providerIsCalled();
     await leaving.stop('SIGTERM');
     expect((await sent).status).toBe(200);
@@ -127,12 +127,15 @@ describe.skipIf(!TEST_DATABASE_URL)('two instances on one PostgreSQL', { timeout
     await Promise.all(traffic);
     expect([...statuses].filter((status) => status !== 503)).toEqual([200]);
     for (const side of sides) {
-      expect(await side.post('/tutor', hint())).toMatchObject({ status: 503, body: { code: 'unavailable' } });
+      expect(await side.post('/tutor', stepCheck())).toMatchObject({
+        status: 503,
+        body: { code: 'unavailable' },
+      });
       expect((await side.get('/health')).status).toBe(503);
     }
 
     await cluster.start();
-    for (const side of sides) expect((await side.post('/tutor', hint())).status).toBe(200);
+    for (const side of sides) expect((await side.post('/tutor', stepCheck())).status).toBe(200);
     expect((await sides[0].entitlement()).checksUsed).toBe(2);
   });
 });
