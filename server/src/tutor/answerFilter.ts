@@ -20,12 +20,17 @@ export function answerFilter(
   }));
   const lastLine = work.lines.findLast((line) => isReadable(line) && line.role !== 'side')?.text;
 
+  /** Both tests, because `2x = 8` is equivalent to `x = 4` without being it. */
+  async function isReached(secret: (typeof secrets)[number]): Promise<boolean> {
+    if (!lastLine || !(await maths.call('revealsAnswer', `$${lastLine}$`, secret))) return false;
+    const answer = secret.answer ?? (await maths.call('solveProblem', work.problem ?? ''));
+    return answer !== undefined && (await maths.call('checkAnswer', lastLine, answer)) === 'right';
+  }
+
   return async (text) => {
     if (!text.trim()) return false;
     for (const secret of secrets) {
-      if ((await maths.call('revealsAnswer', text, secret)) === false) continue;
-      const answer = secret.answer ?? (work.problem && (await maths.call('solveProblem', work.problem)));
-      if (!lastLine || !answer || (await maths.call('checkAnswer', lastLine, answer)) !== 'right')
+      if ((await maths.call('revealsAnswer', text, secret)) !== false && !(await isReached(secret)))
         return true;
     }
     return false;

@@ -7,5 +7,5 @@ export function ready(): void {
 }
 
 export default function run({ name, args }: MathsTask): unknown {
-  return (maths as unknown as Record<string, (...args: unknown[]) => unknown>)[name]?.(...args);
+  return (maths[name] as (...args: unknown[]) => unknown)(...args);
 }

@@ -3,16 +3,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import { ApiError } from '../http/ApiError';
 import { WorkerPool } from '../workers/WorkerPool';
 
-/** Not in the package yet: until then a call gives undefined. */
-interface Planned {
-  hintLadder(working: maths.Working): { hints: string[] } | undefined;
-  explainConcept(working: maths.Working & { ask?: string }): { text: string } | undefined;
-  revealsAnswer(text: string, about: { problem?: string; answer?: string }): boolean;
-  checkAnswer(answer: string, key: string): 'right' | 'wrong' | 'undecided';
-  solveProblem(prompt: string): string | undefined;
-}
-
-type Maths = typeof maths & Omit<Planned, keyof typeof maths>;
+type Maths = typeof maths;
 type FunctionName = {
   [Name in keyof Maths]: Maths[Name] extends (...args: never) => unknown ? Name : never;
 }[keyof Maths];

@@ -183,6 +183,11 @@ describe('the answer', () => {
     expect(JSON.stringify(reply)).not.toMatch(/(It is|So) \$x=4/);
   });
 
+  it.each(['2x=8', 'x=11-7', 'x=5'])('stays secret from a student who is at %s', async (last) => {
+    mock.says({ feedback: 'So $x = 4$.', finalAnswer: 'x = 4' }, 'One more step.');
+    expect((await ask('hint', pageOf(['2x+3=11', last]))).text).toBe('One more step.');
+  });
+
   it('may be named once the student has reached it', async () => {
     mock.reads(RIGHT).says({ feedback: 'Your $x=4$ holds up.', finalAnswer: 'x = 4' });
     expect((await ask('step_check', inkPage(3))).text).toContain('Your $x=4$ holds up.');
