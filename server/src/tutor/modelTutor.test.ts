@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { startTestServer, type TestServer, type TestStudent } from '../../test/harness';
 import { ProviderMock } from '../../test/providerMock';
+import { addSource } from '../../test/sourceClient';
 import {
   blankPng,
   inkPage,
@@ -186,6 +187,27 @@ describe('the answer', () => {
   it.each(['2x=8', 'x=11-7', 'x=5'])('stays secret from a student who is at %s', async (last) => {
     mock.says({ feedback: 'So $x = 4$.', finalAnswer: 'x = 4' }, 'One more step.');
     expect((await ask('hint', pageOf(['2x+3=11', last]))).text).toBe('One more step.');
+  });
+
+  it("of a practice question informs the model and is never shown, and is no other account's", async () => {
+    const excerpt =
+      'A body keeps its velocity unless a force acts on it, and this resistance to change is called inertia.';
+    const sourceId = await addSource(student, 'notes.txt', excerpt);
+    const text = 'What is the resistance to a change of velocity called?';
+    const question = {
+      id: 'q1',
+      prompt: text,
+      answerKey: 'Inertia',
+      reference: { paragraph: 1, excerpt, context: excerpt },
+    };
+    await student.post('/sets/restore', { sourceId, difficulty: 'easy', questions: [question] });
+    mock.says('Think of inertia.', 'Why is a full trolley hard to stop?');
+    expect((await ask('hint', pageOf([]), { text, questionId: 'q1' })).text).toContain('full trolley');
+    expect(mock.calls[0]?.text).toContain('<answer_key>\n"Inertia"');
+
+    student = await server.signIn();
+    await ask('hint', pageOf([]), { text, questionId: 'q1' });
+    expect(mock.calls.at(-1)?.text).not.toContain('answer_key');
   });
 
   it('may be named once the student has reached it', async () => {
