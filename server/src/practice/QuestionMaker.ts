@@ -4,9 +4,9 @@ import { ApiError } from '../http/ApiError';
 import type { Services } from '../services';
 import { readPart } from '../sources/store';
 import { WorkerLimitError, WorkerPool } from '../workers/WorkerPool';
-import type { SavedQuestion } from './asked';
+import { Asked, type SavedQuestion } from './asked';
 import { writeQuestions } from './modelQuestions';
-import type { Goal, Plan, PlanTask } from './practice.worker';
+import type { Goal, Plan, PlanTask, Unsaved } from './practice.worker';
 import { questionsFrom } from './store';
 
 export interface Order {
@@ -17,6 +17,7 @@ export interface Order {
 
 /** The share of a request's time after which a short set is better than none. */
 const LAST_CALL = 0.88;
+const VARIATIONS_TRIED = 6;
 
 function nothingToAsk(goal: Goal, earlier: SavedQuestion[]): string {
   if ('relation' in goal) {
@@ -44,7 +45,7 @@ export class QuestionMaker {
     { sourceId, difficulty, goal }: Order,
     signal: AbortSignal,
   ): Promise<{ questions: [Question, ...Question[]]; engine: Engine } | Refusal> {
-    const { db, provider, settings } = this.services;
+    const { db, provider, maths, settings } = this.services;
     const lastCall = AbortSignal.timeout(Math.floor(LAST_CALL * settings.deadlineMs));
     const [passages, earlier] = [await readPart(db, sourceId, 'passages'), await questionsFrom(db, sourceId)];
     const plan = await this.planners
@@ -58,6 +59,7 @@ export class QuestionMaker {
     const made = provider
       ? await writeQuestions({
           provider,
+          maths,
           goal,
           difficulty,
           earlier,
@@ -65,7 +67,7 @@ export class QuestionMaker {
           signal,
           lastCall,
         })
-      : plan.questions;
+      : await this.withoutModel(plan, goal, earlier);
     if (made === 'refused') {
       return {
         refusal: 'The AI model declined to write questions from this source. Nothing was charged.',
@@ -80,5 +82,41 @@ export class QuestionMaker {
 
   close(): Promise<void> {
     return this.planners.close();
+  }
+
+  private async withoutModel(
+    { questions, parentReference }: Plan,
+    goal: Goal,
+    earlier: SavedQuestion[],
+  ): Promise<Unsaved[]> {
+    if ('parent' in goal && goal.relation === 'similar' && parentReference) {
+      const varied = await this.withOtherValues(goal.parent.prompt, earlier);
+      if (varied) return [{ ...varied, reference: parentReference }];
+    }
+    return Promise.all(questions.map((question) => this.withSoundKey(question)));
+  }
+
+  private async withOtherValues(
+    prompt: string,
+    earlier: SavedQuestion[],
+  ): Promise<Omit<Unsaved, 'reference'> | undefined> {
+    const asked = new Asked(earlier);
+    for (let attempt = 0; attempt < VARIATIONS_TRIED; attempt++) {
+      const varied = await this.services.maths.call(
+        'varyProblem',
+        prompt,
+        earlier.length * VARIATIONS_TRIED + attempt,
+      );
+      if (!varied || !asked.hasPrompt(varied.prompt)) return varied;
+    }
+    return undefined;
+  }
+
+  /** Calculates the key of an exercise for which the source gives none, or a wrong one. */
+  private async withSoundKey(question: Unsaved): Promise<Unsaved> {
+    const { maths } = this.services;
+    const { prompt, answerKey } = question;
+    if (answerKey && (await maths.call('verifyAnswerKey', prompt, answerKey)) !== 'wrong') return question;
+    return { ...question, answerKey: await maths.call('solveProblem', prompt) };
   }
 }

@@ -74,6 +74,7 @@ describe('a set from a model', () => {
   it.each<[string, Partial<WrittenQuestion>]>([
     ['an invented quote', { quote: 'Bodies fall because they love the ground.' }],
     ['a quote that could be anywhere', { quote: 'the' }],
+    ['a wrong key', { prompt: 'Solve $2x + 3 = 11$.', answerKey: '$x = 7$' }],
     ['a prompt that needs the source', { prompt: 'According to the passage, what is mass?' }],
   ])('drops questions with %s, and makes them up', async (_, fault) => {
     writes((index) => (index < 2 ? { prompt: `Faulty ${index}`, ...fault } : {}));

@@ -1,5 +1,6 @@
 import { LIMITS, type Difficulty } from '@whiteboard/contract';
 import { answerOf, asData, type Provider } from '../provider';
+import type { MathsPool } from '../tutor/mathsPool';
 import { Asked, type SavedQuestion } from './asked';
 import type { Offer, Stretch } from './offers';
 import type { Goal, Unsaved } from './practice.worker';
@@ -8,6 +9,7 @@ import { comparable, findQuote } from './quotes';
 
 export interface Commission {
   provider: Provider;
+  maths: MathsPool;
   goal: Goal;
   difficulty: Difficulty;
   earlier: SavedQuestion[];
@@ -135,6 +137,8 @@ class QuestionWriter {
     if (!prompt || Math.max(prompt.length, answerKey?.length ?? 0) > LIMITS.problemLength) return false;
     const found = NEEDS_THE_SOURCE.test(prompt) ? undefined : locate(written, offers);
     if (!found) return false;
+    if (answerKey && (await this.commission.maths.call('verifyAnswerKey', prompt, answerKey)) === 'wrong')
+      return false;
     if (this.asked.hasPrompt(prompt)) return false;
 
     const { offer, excerpt } = found;

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Question } from '@whiteboard/contract';
+import { verifyAnswerKey } from '@whiteboard/maths';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { startTestServer, type TestServer, type TestStudent } from '../../test/harness';
 import { lessonPage, makeTextPdf } from '../../test/makePdf';
@@ -71,8 +72,21 @@ describe('POST /sets without a provider', () => {
     }
   });
 
+  it('calculates the keys that a source lacks or gets wrong, and checks typed answers against them for free', async () => {
+    const sheet = 'Solve each equation:\n\n1. 2x + 3 = 11\n\n2. 5x = 35\n\nAnswer: x = 30';
+    const { questions } = (await requestSet(student, await addSource(student, 'sheet.txt', sheet))).body;
+    const keyOf = (equation: string) => questions.find(({ prompt }) => prompt.endsWith(equation))?.answerKey;
+    const verdict = async (answer: string, answerKey?: string) =>
+      (await student.post('/answers/check', { answer, answerKey })).body.verdict;
+    expect(await verdict('4', keyOf('2x + 3 = 11'))).toBe('right');
+    expect(await verdict('x = 7', keyOf('5x = 35'))).toBe('right');
+    expect(await verdict('x = 30', keyOf('5x = 35'))).toBe('wrong');
+    expect(await verdict('It keeps moving', 'Because of its inertia')).toBe('undecided');
+    expect(await used()).toBe(1);
+  });
+
   it('does not charge for an empty set', async () => {
-    const { body } = await requestSet(student, await addSource(student, 'short.txt', 'Hello there.'));
+    const { body } = await requestSet(student, await addSource(student, 'short.txt', 'Hello.'));
     expect(body.refusal).toContain('No questions');
     expect(await used()).toBe(0);
   });
@@ -112,6 +126,19 @@ describe('follow-ups', () => {
       'No further',
     );
     expect(await used()).toBe(1);
+  });
+
+  it('drills an exercise with other values, under the same reference', async () => {
+    const parent = await restored(2, 3, 'Solve 3x + 6 = 15.');
+    const drills = [
+      (await followUp(parent, 'similar')).body.question,
+      (await followUp(parent, 'similar')).body.question,
+    ];
+    expect(new Set(['Solve 3x + 6 = 15.', ...drills.map(({ prompt }) => prompt)]).size).toBe(3);
+    for (const { prompt, answerKey, reference } of drills) {
+      expect(reference).toMatchObject({ page: 2, excerpt: 'Solve 3x + 6 = 15.' });
+      expect(verifyAnswerKey(prompt, answerKey)).toBe('right');
+    }
   });
 
   it('asks for a definition in another way', async () => {

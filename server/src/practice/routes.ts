@@ -1,4 +1,6 @@
 import {
+  answerCheckReplySchema,
+  answerCheckRequestSchema,
   doneSchema,
   followUpReplySchema,
   followUpRequestSchema,
@@ -41,7 +43,7 @@ const shortSetNotice = (made: number, wanted: number): string | undefined =>
     : undefined;
 
 export const practiceRoutes: Routes = async (app, { services }) => {
-  const { db } = services;
+  const { db, maths } = services;
   const maker = new QuestionMaker(services);
   app.addHook('onClose', () => maker.close());
 
@@ -149,5 +151,19 @@ export const practiceRoutes: Routes = async (app, { services }) => {
       if (deleted === 0) throw new ApiError('not_found', 'This set is not on the server.');
       return { ok: true as const };
     },
+  );
+
+  app.post(
+    '/answers/check',
+    {
+      schema: {
+        summary: 'Compare a final answer with a key by calculation, for free',
+        body: answerCheckRequestSchema,
+        response: { 200: answerCheckReplySchema },
+      },
+    },
+    async ({ body }) => ({
+      verdict: (await maths.call('checkAnswer', body.answer, body.answerKey)) ?? 'undecided',
+    }),
   );
 };

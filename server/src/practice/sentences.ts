@@ -73,7 +73,7 @@ export function asStatement(excerpt: string): Statement | undefined {
   if (excerpt.length > 450 || isDamaged(excerpt) || isHousekeeping(excerpt)) return undefined;
   const text = capitalised(tidy(excerpt).replace(CONNECTIVE, '').replace(CONNECTIVE, ''));
   const length = wordsOf(text).length;
-  if (length < 3) return undefined;
+  if (length < 2) return undefined;
 
   const unpaired = text.split('(').length !== text.split(')').length || text.split('$').length % 2 === 0;
   const whole =

@@ -1,5 +1,5 @@
 import { endsSentence } from '../../sources/language';
-import { sentencesOf, tidy } from '../sentences';
+import { capitalised, sentencesOf, tidy } from '../sentences';
 
 export const NAMED_LABEL =
   /^[*_]{0,2}(?:(?:Worked )?Example|Exercise|Problem|Question|Task|Q|Aufgabe|Exercice|Ejercicio|問題?|練習) ?(?:[\d\uFFFD][\d.\uFFFD]{0,7}(?<!\.)[a-z]?(?![\p{L}\d])|(?=[.:]))(?: ?\([^()]{1,40}\))?[.:,)]?[*_]{0,2}(?:\s+|$)/iu;
@@ -17,17 +17,25 @@ const TASK = new RegExp(
 );
 const CALCULATION = new RegExp(`^(?:${CALCULATE}|What is|How (?:many|much|far|long|fast))\\b`);
 
+/** "Lesson 3: Solve …" */
+const TITLE_BEFORE_TASK = new RegExp(`^\\p{L}{2,15} \\d{1,3}[:.] (?=(?:${CALCULATE}) )`, 'iu');
+
 export const unlabelled = (text: string): string =>
-  text.replace(NAMED_LABEL, '').replace(NUMBER_LABEL, '').replace(PART_LABEL, '').replace(MARKS, '');
+  text
+    .replace(TITLE_BEFORE_TASK, '')
+    .replace(NAMED_LABEL, '')
+    .replace(NUMBER_LABEL, '')
+    .replace(PART_LABEL, '')
+    .replace(MARKS, '');
 
 export const isTask = (text: string): boolean =>
-  sentencesOf(text).some((sentence) => TASK.test(tidy(sentence)));
+  sentencesOf(text).some((sentence) => TASK.test(capitalised(tidy(sentence))));
 
 /** A task with values to work on, or one that introduces them. */
 export const isCalculation = (text: string): boolean =>
   /\d|=|:$/.test(text) &&
   text.length < 500 &&
-  sentencesOf(text).some((sentence) => CALCULATION.test(sentence));
+  sentencesOf(text).some((sentence) => CALCULATION.test(capitalised(sentence)));
 
 /** A formula may end without a full stop, but a sentence may not. */
 export const endsWhole = (text: string): boolean =>

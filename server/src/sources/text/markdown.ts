@@ -1,9 +1,8 @@
 import MarkdownIt from 'markdown-it';
 import type { RuleBlock } from 'markdown-it/lib/parser_block.mjs';
 import type Token from 'markdown-it/lib/token.mjs';
-import { isMostlySymbols } from '../language';
 import type { Passage } from '../passage';
-import { joinWrapped, measureWrapping, splitParagraphs, type Wrapping } from './unwrap';
+import { isFormula, joinWrapped, measureWrapping, splitParagraphs, type Wrapping } from './unwrap';
 
 const FRONT_MATTER =
   /^\s{0,20}(---|\+\+\+)[ \t]*\n(?=[\w"'-]+ ?[:=])[^]{0,10000}?\n(?:\1|\.\.\.)[ \t]*(?:\n|$)/;
@@ -33,7 +32,7 @@ function prose(lines: string[]): Passage {
   const text = joinWrapped(lines);
   const stressed = [...text.matchAll(STRESS)].flatMap((match) => match[2] ?? []);
   return {
-    kind: isMostlySymbols(text.replace(/\\[a-z]+/gi, '')) ? 'formula' : 'prose',
+    kind: isFormula(text) ? 'formula' : 'prose',
     text,
     ...(stressed.length > 0 && { stressed }),
   };

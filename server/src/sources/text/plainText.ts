@@ -1,6 +1,5 @@
-import { isMostlySymbols } from '../language';
 import type { Passage } from '../passage';
-import { isTitle, joinWrapped, measureWrapping, splitParagraphs } from './unwrap';
+import { isFormula, isTitle, joinWrapped, measureWrapping, splitParagraphs } from './unwrap';
 
 /** A row of dashes or the like, under a heading or between sections. */
 const RULE = /^\s*[-=_*~]{3,}$/;
@@ -10,7 +9,7 @@ function toPassage(lines: string[]): Passage {
   if (isTitle(text) && (lines.length === 1 || !/\p{Ll}/u.test(text))) {
     return { kind: 'heading', text: text.replace(/^#+ /, '') };
   }
-  return { kind: isMostlySymbols(text) ? 'formula' : 'prose', text };
+  return { kind: isFormula(text) ? 'formula' : 'prose', text };
 }
 
 export function plainTextPassages(text: string): Passage[] {

@@ -2,6 +2,7 @@ import {
   endsSentence,
   isMostlySymbols,
   lineJoint,
+  LIST_MARK,
   opensBlock,
   startsInLowerCase,
   UNSPACED,
@@ -68,6 +69,9 @@ export function isTitle(text: string): boolean {
   );
   return text.length < 70 && text.split(' ').length <= 9 && !statement;
 }
+
+export const isFormula = (text: string): boolean =>
+  /[=<>$\d]/.test(text.replace(LIST_MARK, '')) && isMostlySymbols(text.replace(/\\[a-z]+/gi, ''));
 
 export function joinWrapped(lines: string[]): string {
   const trimmed = lines.map((line) => line.trim());
