@@ -146,6 +146,10 @@ describe('a recheck', () => {
     expect(marksOf(await ignoring(false))).toEqual(['1 tick', '2 error', '3 carried']);
   });
 
+  it('takes a cleared line as unread, and blames no other for it', async () => {
+    expect(marksOf((await student.post(path, fix(2, ' '))).body)).toEqual(['1 tick']);
+  });
+
   it('is allowed ten times, also when sent all at once', async () => {
     const replies = await Promise.all(Array.from({ length: 12 }, () => student.post(path, fix(3, 'x = 4'))));
     expect(replies.filter(({ status }) => status === 200)).toHaveLength(10);

@@ -24,10 +24,10 @@ function corrected(work: Work, edits: RecheckRequest['lines']): WorkLine[] {
     const edit = byLine.get(key);
     if (!edit) return line;
     byLine.delete(key);
-    const text = edit.text?.trim() ? edit.text : undefined;
-    const wasCleared = edit.text !== undefined && text === undefined;
-    const ignored = (edit.ignore ?? wasCleared) || undefined;
-    return { ...(text === undefined ? line : withTypedText(line, text)), ignored };
+    return {
+      ...(edit.text === undefined ? line : withTypedText(line, edit.text)),
+      ignored: edit.ignore || undefined,
+    };
   });
   if (byLine.size > 0)
     throw new ApiError('invalid_request', 'lines: the request had no line with that pageId and id');

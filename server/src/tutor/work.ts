@@ -72,7 +72,7 @@ export function workOf(request: TutorRequest): Work {
         .toSorted((a, b) => a.id - b.id)
         .map(({ id, text, ignore, focus }): WorkLine => {
           const line: WorkLine = { pageId, id, source: 'unread', text: '', ignored: ignore, focus };
-          return text?.trim() ? withTypedText(line, text) : line;
+          return withTypedText(line, text ?? '');
         }),
     ),
   };
@@ -80,6 +80,7 @@ export function workOf(request: TutorRequest): Work {
 
 /** The student's own word on a line settles its text, and shows that it is meant to be checked. */
 export function withTypedText(line: WorkLine, text: string): WorkLine {
+  if (!text.trim()) return { ...line, source: 'unread', text: '', otherReading: undefined };
   const role =
     line.role === 'crossed_out' || line.role === 'diagram' || line.role === 'prose' ? undefined : line.role;
   return { ...line, source: 'typed', text, role, otherReading: undefined };
