@@ -35,12 +35,11 @@ const CHECKS: Record<string, () => Promise<unknown>> = {
   app: () => sh('npx jest --silent', inMobile),
   bundles: () =>
     sh(`npx expo export --platform ios --platform android ${bytecode} --output-dir .expo/bundles`, inMobile),
-  stories: () => sh('npx storybook build --quiet --disable-telemetry', inMobile),
-  async browser() {
-    if (!findChromium()) await installChromium();
-    await sh('npx playwright test');
-  },
+  stories: () => sh('npx storybook build --loglevel error && npx tsx ../scripts/checkStories.ts', inMobile),
+  browser: () => sh('npx playwright test'),
 };
+
+if (!findChromium()) await installChromium();
 
 const asked = process.argv.slice(2);
 const failed: string[] = [];

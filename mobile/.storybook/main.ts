@@ -15,9 +15,10 @@ const config: StorybookConfig = {
     plugins: [
       ...(vite.plugins ?? []),
       {
-        name: 'mathjax-font',
+        name: 'as-in-metro',
         enforce: 'pre',
         resolveId(name, importer) {
+          if (name === 'expo-sqlite') return this.resolve('/.storybook/noDatabase.ts');
           return name.startsWith('#default-font/')
             ? this.resolve(name.replace('#default-font/', '@mathjax/mathjax-tex-font/js/'), importer)
             : null;

@@ -24,7 +24,7 @@ const preview: Preview = {
     <div style={{ display: 'flex', height: '100vh' }}>
       <Providers>
         <NavigationContainer>
-          <View style={{ flex: 1, padding: space.xxl, maxWidth: 560 }}>
+          <View testID="story" style={{ flex: 1, padding: space.xxl, maxWidth: 560 }}>
             <Story />
           </View>
         </NavigationContainer>

@@ -1,15 +1,16 @@
-import { Figtree_400Regular } from '@expo-google-fonts/figtree/400Regular';
-import { Figtree_400Regular_Italic } from '@expo-google-fonts/figtree/400Regular_Italic';
-import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
-import { Figtree_700Bold } from '@expo-google-fonts/figtree/700Bold';
-import { Figtree_800ExtraBold } from '@expo-google-fonts/figtree/800ExtraBold';
-import { Figtree_900Black } from '@expo-google-fonts/figtree/900Black';
+import regular from '@expo-google-fonts/figtree/400Regular/Figtree_400Regular.ttf';
+import italic from '@expo-google-fonts/figtree/400Regular_Italic/Figtree_400Regular_Italic.ttf';
+import semibold from '@expo-google-fonts/figtree/600SemiBold/Figtree_600SemiBold.ttf';
+import bold from '@expo-google-fonts/figtree/700Bold/Figtree_700Bold.ttf';
+import extrabold from '@expo-google-fonts/figtree/800ExtraBold/Figtree_800ExtraBold.ttf';
+import black from '@expo-google-fonts/figtree/900Black/Figtree_900Black.ttf';
+import { fonts } from './theme';
 
 export const fontFiles = {
-  Figtree_400Regular,
-  Figtree_400Regular_Italic,
-  Figtree_600SemiBold,
-  Figtree_700Bold,
-  Figtree_800ExtraBold,
-  Figtree_900Black,
+  [fonts.regular]: regular,
+  [fonts.italic]: italic,
+  [fonts.semibold]: semibold,
+  [fonts.bold]: bold,
+  [fonts.extrabold]: extrabold,
+  [fonts.black]: black,
 };
