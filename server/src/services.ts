@@ -1,5 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import pLimit, { type LimitFunction } from 'p-limit';
 import { createSigner, type Signer } from './accounts/tokens';
 import { countToday } from './allowance/dailyCaps';
 import { Leases } from './allowance/leases';
@@ -10,6 +11,8 @@ import { createProvider, type Provider } from './provider';
 import { MathsPool } from './tutor/mathsPool';
 import { Upkeep } from './upkeep';
 
+const LEDGER_CONNECTIONS = 3;
+
 export interface Services {
   settings: Settings;
   db: Database;
@@ -18,6 +21,8 @@ export interface Services {
   signer: Signer;
   leases: Leases;
   upkeep: Upkeep;
+  /** Queues the ledger's transactions, so that a burst of them leaves connections free for quick reads. */
+  ledgerTurn: LimitFunction;
   /** Absent when the built-in tutor answers. Its calls count towards the operator's daily cap. */
   provider?: Provider;
   maths: MathsPool;
@@ -37,8 +42,11 @@ export async function createServices(
   const leases = new Leases(db, log);
   const upkeep = new Upkeep(db, log, now);
   const maths = new MathsPool(log);
+  // All calls count on one row, so more at once would only hold connections. Taking turns also spreads
+  // the building of provider requests over the event loop, and lets other requests in between.
+  const countingTurn = pLimit(1);
   async function countProviderCall() {
-    if (await countToday(db, 'provider calls', settings.providerCallsPerDay, now())) return;
+    if (await countingTurn(countToday, db, 'provider calls', settings.providerCallsPerDay, now())) return;
     log.warn('PROVIDER_CALLS_PER_DAY is reached');
     throw new ApiError('unavailable', 'The tutor has reached its limit for today. Nothing was charged.');
   }
@@ -50,6 +58,7 @@ export async function createServices(
     signer,
     leases,
     upkeep,
+    ledgerTurn: pLimit(LEDGER_CONNECTIONS),
     maths,
     provider: settings.provider && createProvider(settings.provider, countProviderCall),
     async close() {

@@ -47,10 +47,12 @@ function claimFor({ settings, now }: Services, request: FastifyRequest, id: stri
   };
 }
 
-async function admitAfterTwins(db: Database, claim: Claim, signal: AbortSignal) {
+async function admitAfterTwins({ db, ledgerTurn }: Services, claim: Claim, signal: AbortSignal) {
   for (;;) {
-    signal.throwIfAborted();
-    const admission = await admit(db, claim);
+    const admission = await ledgerTurn(() => {
+      signal.throwIfAborted();
+      return admit(db, claim);
+    });
     if (admission.state !== 'in_flight') return admission;
     await sleep(TWIN_POLL_MS);
   }
@@ -65,12 +67,12 @@ export async function charge<Reply extends object>(
   response: FastifyReply,
   { id, kind, work }: ChargedJob<Reply>,
 ): Promise<Reply> {
-  const { db, leases, now } = services;
+  const { db, leases, ledgerTurn, now } = services;
   checkRecipient(services, response.request);
   const claim = claimFor(services, response.request, id, kind);
 
   return withDeadline(services, response, async (signal, abort) => {
-    const admission = await admitAfterTwins(db, claim, signal);
+    const admission = await admitAfterTwins(services, claim, signal);
     if (admission.state === 'answered') return admission.reply as Reply;
 
     const { reservationId } = admission;
@@ -79,11 +81,13 @@ export async function charge<Reply extends object>(
     try {
       const { reply, save } = await untilAborted(signal, work);
       if ('refusal' in reply) return reply;
-      await db.transaction(async (tx) => {
-        await settle(tx, claim, reservationId, { reply, createdAt: now() });
-        await save?.(tx);
-        signal.throwIfAborted();
-      });
+      await ledgerTurn(() =>
+        db.transaction(async (tx) => {
+          await settle(tx, claim, reservationId, { reply, createdAt: now() });
+          await save?.(tx);
+          signal.throwIfAborted();
+        }),
+      );
       charged = true;
       return reply;
     } finally {
