@@ -13,7 +13,7 @@ interface Purchases {
 
 export function usePurchases(): Purchases {
   const { t } = useTranslation('plans');
-  const onError = (error: unknown): void => notify(describeFailure(error), 'danger');
+  const onError = (error: Error): void => notify(describeFailure(error), 'danger');
 
   async function redeem(purchase: StorePurchase | null): Promise<void> {
     const plan = purchase ? (await redeemPurchase(purchase.proof)).plan : 'free';

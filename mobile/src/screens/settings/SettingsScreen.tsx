@@ -26,7 +26,7 @@ export function SettingsScreen(): ReactElement {
     <Screen scroll inTabs>
       <HeaderCard
         title={t('title')}
-        action={<Pill tone="neutral" text={t('version', { version: Constants.expoConfig?.version })} />}
+        action={<Pill tone="neutral" text={t('version', { version: Constants.expoConfig?.version ?? '' })} />}
       />
       <View style={[styles.stack, isWide && styles.sideBySide]}>
         <View style={column}>
