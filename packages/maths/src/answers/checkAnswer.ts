@@ -1,6 +1,6 @@
-import { isSolvedInequality, named } from '../check/inequalitySteps';
+import { named } from '../check/inequalitySteps';
 import { compareFormulas } from '../compare/formulas';
-import { compareInequalities } from '../compare/inequalities';
+import { compareInequalities, isSolvedInequality } from '../compare/inequalities';
 import type { Outcome } from '../compare/outcome';
 import { areAntiderivatives, compareAntiderivatives, compareValues } from '../compare/values';
 import { isSimplified } from '../expr/simplified';

@@ -1,4 +1,4 @@
-import { isSolvedInequality } from '../check/inequalitySteps';
+import { isSolvedInequality } from '../compare/inequalities';
 import { isSimplified } from '../expr/simplified';
 import {
   hasOp,
@@ -11,7 +11,14 @@ import {
   type Expr,
 } from '../expr/tree';
 import { MATHS_LIMITS, withinBudget } from '../limits';
-import { isEquation, isInequality, sidesOf, statementOf, type Statement } from '../read/statement';
+import {
+  isEquation,
+  isInequality,
+  sidesOf,
+  statementOf,
+  unknownsOf,
+  type Statement,
+} from '../read/statement';
 import { splitText } from '../typed';
 import { asWords, compareAnswerRanges, compareAnswerValues } from './checkAnswer';
 import { readProblem, type Goal } from './goal';
@@ -80,6 +87,12 @@ export function statesAnswer(statement: Statement, secret: Secret, lead = ''): b
   }
   const isClaim = isEquation(statement) || statement.lead !== undefined || ANNOUNCES.test(lead);
   if (!isEquation(statement) && EMPLOYS.test(lead)) return false;
+  // "2(4) + 3 = 11" shows the solution in its place.
+  const isTrial =
+    isEquation(statement) && unknownsOf(statement).length === 0 && secret.items.some(({ name }) => name);
+  const putIn = (part: Expr): boolean =>
+    isPlainValue(part) && !secret.quotable.has(keyOf(part)) && isAnswerValue(part, secret);
+  if (isTrial && sidesOf(statement).flatMap(partsOf).some(putIn)) return true;
   return itemsOf([statement]).some(({ name, value }) => {
     const solvesFor = name !== undefined && secret.items.some((item) => item.name === name);
     const isQuote = secret.quotable.has(keyOf(value));
@@ -104,7 +117,10 @@ function numbersIn(prose: string): { text: string; lead: string }[] {
         !ABOUT_THE_ANSWER.test(lead) ||
         /^ (?!and|or|so|because|when)[a-z]/.test(follows));
     const isListMarker = /(?:^|\n)\s*$/.test(lead) && /^[.)] /.test(follows);
-    return counts || isListMarker ? [] : [{ text, lead }];
+    const [unit = ''] = /^ ?[\p{L}°][\p{L}\d/^²³]*/u.exec(follows) ?? [];
+    return counts || isListMarker
+      ? []
+      : [...new Set([text, text + unit])].map((piece) => ({ text: piece, lead }));
   });
 }
 

@@ -35,7 +35,7 @@ const inLineBudget = <T>(job: () => T): T | undefined => withinBudget(MATHS_LIMI
 function nameOf(against: Entry, index: number): string {
   const name =
     against.source === 'problem'
-      ? 'the problem'
+      ? `the problem's ${against.differentiated ? 'function' : against.kind}`
       : against.source === index
         ? 'what comes before it'
         : against.source === index - 1
@@ -121,12 +121,14 @@ function checkSection(section: Section, checks: LineCheck[]): Chain | undefined 
     const later = section.lines
       .slice(at + 1, at + MATHS_LIMITS.reach)
       .flatMap((line, ahead) => (line.side ? [] : (claimsAt(at + 1 + ahead) ?? [])));
+    const next = section.lines[at + 1]?.written?.latex[0] ?? '';
+    const runsOn = /^=/.test(written?.text ?? '') && /^[+-][^=]*$/.test(next);
     const own = side ? new Chain({ ...chain.problem, direct: false }, chain.notation) : chain;
     own.rounded = chain.rounded;
     checks[index] = merged(
       (claims ?? []).map((claim, position, all) => {
         own.upcoming = [...all.slice(position + 1), ...(side ? [] : later)].slice(0, MATHS_LIMITS.reach);
-        return checkClaim(claim, index, own);
+        return checkClaim(runsOn ? { ...claim, unsure: true } : claim, index, own);
       }),
     );
     if (side) inLineBudget(() => own.recent('equation').forEach((entry) => chain.definitions.learn(entry)));

@@ -3,9 +3,10 @@ import { compareFormulas } from '../compare/formulas';
 import { boundaryEquation } from '../compare/inequalities';
 import { excused, FOLLOWS, isCleared, UNCHECKED, worstOf, type Outcome } from '../compare/outcome';
 import { isIdentity } from '../compare/values';
+import { raise, times } from '../expr/build';
 import { differentiate } from '../expr/differentiate';
 import { isPeriodic } from '../expr/roots';
-import { hasOp, num, sameNames, symbol, within, type Expr } from '../expr/tree';
+import { hasOp, isNumber, num, sameNames, substitute, symbol, within, type Expr } from '../expr/tree';
 import { withoutUnits } from '../expr/units';
 import type { Claim } from '../read/line';
 import { derivativeNamed } from '../read/notation';
@@ -32,9 +33,23 @@ function withValues(statement: Statement, name: string, values: readonly Expr[])
   return { ...statement, parts: parts.slice(0, MOST_PARTS) as Statement['parts'] };
 }
 
-/** The letter cancels, as B does in `A + 0B = 2`. */
+/** The letter cancels, as B does in `A + 0B = 2` and m does in `mgh = mv^2`. */
 const isIdle = ({ parts }: Statement, name: string): boolean =>
-  parts.every((part) => isIdentity(residualOf(part), plugIn(residualOf(part), name, num(1))));
+  parts.map(residualOf).every((residual) => {
+    const atOne = plugIn(residual, name, num(1));
+    return [0, 1, 2, -1].some((power) => isIdentity(residual, times(raise(symbol(name), num(power)), atOne)));
+  });
+
+/** `x = 2y + 3` after `y = 2x + 3` is the first step in finding an inverse. */
+function swapsLetters(before: Statement, after: Statement): boolean {
+  const swap = new Map([
+    ['x', symbol('y')],
+    ['y', symbol('x')],
+    ['f', symbol('x')],
+  ]);
+  const [was, is] = [before.parts[0], after.parts[0]];
+  return subjectOf(is)?.name === 'x' && isIdentity(substitute(residualOf(was), swap), residualOf(is));
+}
 
 /** Puts what they stand for in place of the letters that only one of the two equations has. */
 function align(pair: [Statement, Statement], chain: Chain): [Statement, Statement] | undefined {
@@ -49,12 +64,15 @@ function align(pair: [Statement, Statement], chain: Chain): [Statement, Statemen
       ...was.filter((name) => !is.includes(name)),
       ...is.filter((name) => !was.includes(name)),
     ];
-    const idle = was.find((name) => !is.includes(name) && isIdle(before, name));
+    const idle = was.find((name) => was.length > 1 && !is.includes(name) && isIdle(before, name));
     if (idle) {
       before = withValues(before, idle, [num(1)]);
       continue;
     }
-    const valued = unshared.find((name) => chain.definitions.valuesOf(name).length > 0);
+    const ownSubject = isSolved(before) ? was[0] : undefined;
+    const valued = unshared.find(
+      (name) => name !== ownSubject && chain.definitions.valuesOf(name).length > 0,
+    );
     const name = valued ?? unshared.find((other) => chain.definitions.formulaOf(other));
     const formula = name && chain.definitions.formulaOf(name)?.value;
     const values = valued ? chain.definitions.valuesOf(valued) : formula ? [formula] : [];
@@ -95,11 +113,7 @@ function compareStatements(
   const [was, is] = [subjectOf(from.parts[0]), subjectOf(to.parts[0])];
   const sameSubject = was && is && was.name === is.name && from.parts.length + to.parts.length === 2;
   if (sameSubject) {
-    const fromFormula =
-      !derivativeNamed(was.name) ||
-      !entry.given ||
-      chain.problem.task !== 'differentiate' ||
-      chain.upcoming.length > 0;
+    const fromFormula = !entry.differentiated || isNumber(is.value, 0) || chain.upcoming.length > 0;
     const outcome = compareInContext(was.value, is.value, chain, { ...leeway, fromFormula });
     if (outcome) return outcome;
   }
@@ -115,6 +129,8 @@ function compareStatements(
             : judgeLoss({ entry, before: a, after: b, variable, claim }, difference, chain),
         );
   const outcome = compare(before, after);
+  if (outcome.verdict === 'wrong' && other && swapsLetters(from, to))
+    return excused('The letters are swapped here, as for an inverse function.');
   const [unitsBefore, unitsAfter] = [before, after].map((statement) =>
     sidesOf(statement).some((side) => hasOp(side, 'unit')),
   );
@@ -136,6 +152,7 @@ function differentiated(statement: Statement, chain: Chain): Entry[] {
       readings: [reading],
       given: true,
       differentiated: true,
+      confirmed: true,
       parent: entry,
       binding: entry.binding || entry.source === 'problem',
     },

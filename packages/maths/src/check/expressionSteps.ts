@@ -3,7 +3,7 @@ import { isIdentity } from '../compare/values';
 import { differentiate } from '../expr/differentiate';
 import { isConstant, isPlainValue, partsOf, sameNames, termsOf, variablesOf, type Expr } from '../expr/tree';
 import type { Claim } from '../read/line';
-import { lastSide, subjectOf, type Statement } from '../read/statement';
+import { lastSide, subjectOf, type Part, type Statement } from '../read/statement';
 import { acrossReadings, againstEntries, type Chain, type Entry, type Judgement } from './chain';
 import { compareInContext } from './valueSteps';
 
@@ -29,9 +29,10 @@ export function carriedFrom(chain: Chain): Entry[] {
   const recent = chain.recent('expression', 'equation');
   const [latest] = recent;
   const main = recent.find(
-    (entry) => entry.kind === 'expression' || !entry.given || !subjectOf(entry.readings[0].parts[0]),
+    (entry) =>
+      !entry.aside && (entry.kind === 'expression' || !entry.given || !subjectOf(entry.readings[0].parts[0])),
   );
-  const interrupted = main?.kind === 'expression' && !isPlainValue(tailOf(main));
+  const interrupted = main && (main.kind === 'expression' || latest?.aside) && !isPlainValue(tailOf(main));
   const derivative =
     chain.problem.task === 'differentiate' ? recent.filter(({ source }) => source === 'problem') : [];
   const integral = chain.notation.hasIntegrals
@@ -40,6 +41,12 @@ export function carriedFrom(chain: Chain): Entry[] {
   return [
     ...new Set([...(interrupted ? [main] : []), ...(latest ? [latest] : []), ...integral, ...derivative]),
   ];
+}
+
+/** The expression that `a = b = c` works out, if it starts from the latest one. */
+export function startsFrom({ sides: [first] }: Part, chain: Chain): Entry | undefined {
+  const latest = chain.recent().find(({ aside }) => !aside);
+  return latest?.kind === 'expression' && isIdentity(tailOf(latest), first) ? latest : undefined;
 }
 
 /** A line that starts with = or ≈. */

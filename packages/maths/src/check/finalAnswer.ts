@@ -1,13 +1,12 @@
 import { isSolved } from '../compare/equations';
-import { compareInequalities, truthOf } from '../compare/inequalities';
+import { compareInequalities, isSolvedInequality } from '../compare/inequalities';
 import { differenceOf, satisfies, solutionsOf } from '../compare/solutions';
 import { isPeriodic } from '../expr/roots';
 import { hasOp, isConstant, keyOf, sameNames } from '../expr/tree';
 import { isSimplified } from '../expr/simplified';
 import { lastSide, residualOf, subjectOf, unknownsOf, type Statement } from '../read/statement';
 import type { Chain, Entry } from './chain';
-import { isSolvedInequality } from './inequalitySteps';
-import { ancestorsOf, conditionsOn } from './lostSolutions';
+import { ancestorsOf, conditionsOn, meetsAll } from './lostSolutions';
 import { systemAround } from './newEquations';
 
 export type AnswerState = 'right' | 'wrong' | 'unfinished' | 'unchecked';
@@ -40,9 +39,7 @@ function checkSolutions(last: Entry, origin: Entry, variable: string, chain: Cha
       marked: chain.rounded,
       inherited: chain.rounded,
     });
-    const missing = lost.filter((root) =>
-      conditions.every((condition) => truthOf(condition, { [variable]: root }) !== false),
-    );
+    const missing = lost.filter((root) => meetsAll(conditions, { [variable]: root }));
     if (gained.some((root) => !satisfies(original, unknown, root))) {
       return {
         state: kept.length > 0 ? 'unfinished' : 'wrong',

@@ -1,9 +1,15 @@
-import { boundariesOf, compareInequalities, testValues, truthOf } from '../compare/inequalities';
+import {
+  boundariesOf,
+  compareInequalities,
+  isSolvedInequality,
+  testValues,
+  truthOf,
+} from '../compare/inequalities';
 import { excused, UNCHECKED, type Outcome } from '../compare/outcome';
 import { genericPoints } from '../compare/samples';
 import { near } from '../expr/evaluate';
 import { distinct } from '../expr/roots';
-import { isConstant, isPlainValue, sameNames, substitute, symbol } from '../expr/tree';
+import { isPlainValue, sameNames, substitute, symbol } from '../expr/tree';
 import type { Claim } from '../read/line';
 import {
   isInequality,
@@ -15,10 +21,6 @@ import {
   type Statement,
 } from '../read/statement';
 import { acrossReadings, againstEntries, type Chain, type Entry, type Judgement } from './chain';
-
-/** `x > 3` or `1 < x < 9`. */
-export const isSolvedInequality = (statement: Statement): boolean =>
-  sidesOf(statement).every((side) => side.op === 'symbol' || isConstant(side));
 
 /** Gives bare interval notation the variable of the inequality before it. */
 export function named(statement: Statement, variable: string): Statement {

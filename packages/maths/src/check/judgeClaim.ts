@@ -17,10 +17,11 @@ import {
   type Statement,
 } from '../read/statement';
 import { acrossReadings, type Chain, type Judgement } from './chain';
-import { carriedFrom, judgeBareExpression, judgeContinuation } from './expressionSteps';
+import { carriedFrom, judgeBareExpression, judgeContinuation, startsFrom } from './expressionSteps';
 import { judgeInequality, named } from './inequalitySteps';
-import { judgeComparison, judgeFact, judgeLinks } from './links';
+import { breaksIdentity, judgeComparison, judgeFact, judgeLinks } from './links';
 import { judgeEquation } from './newEquations';
+import { unitSlip } from './valueSteps';
 
 type Readings = Claim['readings'];
 
@@ -41,16 +42,16 @@ function judgeEqualities(claim: Claim, written: Statement, chain: Chain): Judgem
   if (!likeliest.some((analysis) => analysis.equation)) {
     const isCalculation = sidesOf(claim.readings[0]).every(isConstant);
     const fact = judgeFact(first, links ?? UNCHECKED, claim, chain);
+    const against =
+      fact.against ?? (fact.outcome.verdict === 'follows' ? startsFrom(first, chain) : undefined);
+    const aside = !against && (isCalculation || chain.recent('equation').length > 0);
     const tail = eachReading(claim, (reading) =>
       statementOf({ sides: [lastSide(reading.parts[0])], relations: [] }),
     );
     return {
       ...fact,
-      keep: {
-        kind: 'expression',
-        readings: tail,
-        aside: isCalculation || chain.recent('equation').length > 0,
-      },
+      against,
+      keep: { kind: 'expression', readings: tail, aside: aside || fact.against !== undefined },
     };
   }
   const stated = (end: 'first' | 'last'): Readings =>
@@ -61,9 +62,17 @@ function judgeEqualities(claim: Claim, written: Statement, chain: Chain): Judgem
     });
   const opening = stated('first');
   const keep = { kind: 'equation', readings: first.sides.length === 2 ? opening : stated('last') } as const;
-  const judgement = judgeEquation({ ...claim, readings: opening }, chain);
+  const judgement =
+    breaksIdentity(opening[0], chain) ?? judgeEquation({ ...claim, readings: opening }, chain);
   if (!links || judgement.outcome.verdict === 'wrong') return { ...judgement, keep };
   if (links.verdict === 'wrong') return { outcome: links, keep };
+  if (judgement.opens && links.verdict === 'follows') {
+    return {
+      ...judgement,
+      outcome: { verdict: 'unchecked', note: 'The calculation within this line is right.' },
+      keep,
+    };
+  }
   return { ...judgement, outcome: worstOf([judgement.outcome, links]), keep };
 }
 
@@ -109,8 +118,7 @@ function judgeCarriedOn(claim: Claim, written: Statement, chain: Chain): Judgeme
     : { ...step, outcome: worstOf([step.outcome, rest.outcome]), keep };
 }
 
-/** Works out what kind of claim it is and judges it as that. */
-export function judgeClaim(unresolved: Claim, chain: Chain): Judgement {
+function judgeByKind(unresolved: Claim, chain: Chain): Judgement {
   const [written] = unresolved.readings;
   const claim = {
     ...unresolved,
@@ -148,4 +156,12 @@ export function judgeClaim(unresolved: Claim, chain: Chain): Judgement {
       readings: eachReading(claim, (reading) => named(reading, variable ?? UNNAMED)),
     },
   };
+}
+
+/** Works out what kind of claim it is and judges it as that. */
+export function judgeClaim(claim: Claim, chain: Chain): Judgement {
+  const judgement = judgeByKind(claim, chain);
+  const { outcome, keep } = judgement;
+  const slip = outcome.verdict !== 'wrong' && keep?.kind === 'equation' && unitSlip(keep.readings[0], chain);
+  return slip ? { ...slip, keep } : judgement;
 }

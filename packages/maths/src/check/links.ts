@@ -1,3 +1,4 @@
+import { isSolved } from '../compare/equations';
 import { truthOfPart } from '../compare/inequalities';
 import {
   excused,
@@ -14,16 +15,27 @@ import { compareValues, isIdentity } from '../compare/values';
 import { evaluate, near } from '../expr/evaluate';
 import { polynomialOf } from '../expr/polynomial';
 import { maths, printValue } from '../expr/print';
-import { hasOp, isConstant, keyOf, literalOf, mentions, variablesOf, type Expr } from '../expr/tree';
+import {
+  hasOp,
+  isConstant,
+  keyOf,
+  literalOf,
+  mentions,
+  sameNames,
+  variablesOf,
+  type Expr,
+} from '../expr/tree';
 import type { Claim } from '../read/line';
 import {
   equation,
+  isEquation,
   lastSide,
   linksOf,
   residualOf,
   unknownsOf,
   type Part,
   type Relation,
+  type Statement,
 } from '../read/statement';
 import { acrossReadings, type Chain, type Judgement } from './chain';
 import { compareInContext } from './valueSteps';
@@ -103,18 +115,14 @@ function triesValue(part: Part, chain: Chain): boolean {
   return chain.recent('equation').some(({ readings: [statement] }) => {
     const [variable, other] = unknownsOf(statement);
     const [first] = statement.parts;
-    if (
-      !variable ||
-      other ||
-      first.sides.some(
-        (side) => side.op === 'symbol' && isConstant(first.sides.find((s) => s !== side) ?? side),
-      )
-    )
-      return false;
+    if (!variable || other || isSolved(statement)) return false;
     return chain.definitions.valuesOf(variable).some((value) => {
       const point = { [variable]: evaluate(value) };
       const tried = [evaluate(first.sides[0], point), evaluate(lastSide(first), point)];
-      return tried.every((side) => sides.some((own) => near(own, side, 1e-3)));
+      return (
+        !near(tried[0] ?? 0, tried[1] ?? 0) &&
+        tried.every((side) => sides.some((own) => near(own, side, 1e-3)))
+      );
     });
   });
 }
@@ -167,4 +175,24 @@ export function judgeFact(part: Part, outcome: Outcome, claim: Claim, chain: Cha
   if (ending) return ending;
   const isTrial = outcome.verdict === 'wrong' && (claim.rejecting || triesValue(part, chain));
   return { outcome: isTrial ? excused('The value that is tried here does not fit the equation.') : outcome };
+}
+
+/** An equation that is true for every value stays so, if one side is kept and the other rewritten. */
+export function breaksIdentity({ parts: [part] }: Statement, chain: Chain): Judgement | undefined {
+  const [against] = chain.recent();
+  if (against?.kind !== 'expression' || against.aside || !isEquation(against.written) || against.written.lead)
+    return undefined;
+  const [left, right] = [part.sides[0], lastSide(part)];
+  const kept = against.readings[0].parts[0].sides[0];
+  const bothVary = [left, right].every((side) => sameNames(variablesOf(side), variablesOf(kept)));
+  if (!bothVary || !(isIdentity(left, kept) || isIdentity(right, kept))) return undefined;
+  const outcome = reworded(compareValues(left, right), 'its left side', 'the right side here');
+  return outcome.verdict === 'wrong'
+    ? {
+        outcome: wrong(
+          `the line above is true for every value, but this line is not. ${outcome.counterexample}`,
+        ),
+        against,
+      }
+    : undefined;
 }

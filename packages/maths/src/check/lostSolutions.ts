@@ -3,6 +3,7 @@ import { truthOf } from '../compare/inequalities';
 import { excused, wrong, type Outcome } from '../compare/outcome';
 import { satisfies, solutionsOf, type Difference } from '../compare/solutions';
 import { isIdentity } from '../compare/values';
+import { evaluate, type Point } from '../expr/evaluate';
 import { isPeriodic, turnOf } from '../expr/roots';
 import { factorsOf, hasOp, isNumber, mentions, sameNames, termsOf, type Expr } from '../expr/tree';
 import type { Claim } from '../read/line';
@@ -36,18 +37,17 @@ export function ancestorsOf(entry: Entry | undefined): Entry[] {
 const inOnly = (statement: Statement, variable: string): boolean =>
   sameNames(unknownsOf(statement), [variable]);
 
+type Readings = Claim['readings'];
+
 /** The conditions on the variable that the problem or the working states, such as x > 0. */
-export function conditionsOn(variable: string, chain: Chain): Statement[] {
-  const stated = chain
-    .recent('inequality')
-    .filter(({ given }) => given)
-    .map(({ readings }) => readings[0]);
-  const later = chain.upcoming
-    .slice(0, 2)
-    .map(({ readings }) => readings[0])
-    .filter(isInequality);
-  return [...stated, ...later].filter((statement) => inOnly(statement, variable));
+export function conditionsOn(variable: string, chain: Chain): Readings[] {
+  return [...chain.recent('inequality').filter(({ given }) => given), ...chain.upcoming.slice(0, 2)]
+    .map(({ readings }) => readings)
+    .filter(([statement]) => isInequality(statement) && inOnly(statement, variable));
 }
+
+export const meetsAll = (conditions: readonly Readings[], point: Point): boolean =>
+  conditions.every((readings) => readings.some((condition) => truthOf(condition, point) !== false));
 
 /** `x - 2 = 0` taken from `(x - 2)(x + 3) = 0`. */
 function takesOneFactor({ before, after, variable }: Step): boolean {
@@ -91,13 +91,13 @@ export function judgeLoss(step: Step, difference: Difference, chain: Chain): Out
   const unknown = { variable };
   const { kept } = difference;
   const conditions = conditionsOn(variable, chain);
-  const origins = ancestorsOf(entry)
-    .map(({ readings }) => readings[0])
-    .filter((origin) => isEquation(origin) && inOnly(origin, variable));
+  const origins = ancestorsOf(entry).filter(
+    ({ kind, readings }) => kind === 'equation' && inOnly(readings[0], variable),
+  );
   const lost = difference.lost.filter(
     (root) =>
-      origins.every((origin) => satisfies(origin, unknown, root)) &&
-      conditions.every((condition) => truthOf(condition, { [variable]: root }) !== false),
+      origins.every(({ readings }) => readings.some((origin) => satisfies(origin, unknown, root))) &&
+      meetsAll(conditions, { [variable]: root }),
   );
   if (kept.length === 0 && solutionsOf(after, unknown).length === 0) return lostSolutions(difference);
   if (lost.length === 0) return { verdict: 'follows' };
@@ -139,6 +139,13 @@ export function judgeLoss(step: Step, difference: Difference, chain: Chain): Out
   }
   if (lost.every((root) => root <= 0) && kept.some((root) => root > 0) && isMagnitude(step, chain)) {
     return excused('Only the positive solution is kept, which is right if the quantity cannot be negative.');
+  }
+  const narrowed = residualOf(after.parts[0]);
+  if (
+    hasOp(narrowed, 'ln', 'log') &&
+    lost.every((root) => root < 0 && Number.isNaN(evaluate(narrowed, { [variable]: root })))
+  ) {
+    return excused('This holds only for positive values, so a negative solution may be missed.');
   }
   const picksFromList = listsValues(before);
   const isWordProblem = !chain.problem.direct && chain.problem.task !== 'solve';

@@ -2,15 +2,15 @@ import { isSolved, listsValues } from '../compare/equations';
 import { compareFormulas } from '../compare/formulas';
 import { isCleared, UNCHECKED } from '../compare/outcome';
 import { compareWithSystem, solveSystem } from '../compare/systems';
-import { isIdentity } from '../compare/values';
 import { ratioOf } from '../expr/build';
 import { evaluate } from '../expr/evaluate';
 import {
   hasOp,
   isConstant,
+  isNumber,
   isPlainValue,
-  num,
-  substitute,
+  keyOf,
+  partsOf,
   termsOf,
   variablesOf,
   within,
@@ -20,7 +20,7 @@ import type { Claim } from '../read/line';
 import {
   isEquation,
   lastSide,
-  mapSides,
+  residualOf,
   sidesOf,
   subjectOf,
   unknownsOf,
@@ -80,6 +80,12 @@ function formOf({ parts: [part] }: Statement): string | undefined {
   return isConstant(lastSide(part)) ? 'standard' : subjectOf(part)?.name;
 }
 
+const numbersIn = (statement: Statement): string[] =>
+  sidesOf(statement)
+    .flatMap(partsOf)
+    .filter(({ op }) => op === 'number')
+    .map(keyOf);
+
 /** Whether a line in the same unknowns as `entry` is a second equation, as opposed to a faulty rearrangement. */
 function joinsSystem(entry: Entry, after: Statement, chain: Chain): boolean {
   const unknowns = unknownsOf(after);
@@ -94,7 +100,18 @@ function joinsSystem(entry: Entry, after: Statement, chain: Chain): boolean {
   if (entry.source === 'problem' || (eliminates && (entry.given || formOf(after) !== undefined))) return true;
   if (!entry.given || entry.parent) return /simultaneous|system/i.test(prose) && maths.length === 0;
   const isWordProblem = maths.length === 0 && prose.length > 40;
-  return isWordProblem || (formOf(before) !== undefined && formOf(before) === formOf(after));
+  const newNumbers = numbersIn(after).filter((number) => !numbersIn(before).includes(number));
+  const followsSolvedOne =
+    subjectOf(before.parts[0]) &&
+    !hasOp(residualOf(before.parts[0]), 'div') &&
+    formOf(before) &&
+    formOf(after) &&
+    newNumbers.length > 1;
+  return (
+    isWordProblem ||
+    Boolean(followsSolvedOne) ||
+    (formOf(before) !== undefined && formOf(before) === formOf(after))
+  );
 }
 
 /** In the middle of a rearrangement, a line that is the one above without one of its letters has dropped a term. */
@@ -117,8 +134,7 @@ function dropsTerm(after: Statement, chain: Chain): Judgement | undefined {
   )
     return undefined;
   if (subjectOf(before.parts[0])?.name === missing && chain.problem.task !== 'rearrange') return undefined;
-  const zeroed = mapSides(before, (side) => substitute(side, new Map([[missing, num(0)]])));
-  const isTermDropped = sidesOf(zeroed).every((side, at) => isIdentity(side, sidesOf(after)[at] ?? side));
+  const isTermDropped = within(numbersIn(after), numbersIn(before));
   const outcome = compareFormulas(before, after, {});
   return (isTermDropped || chain.problem.task === 'rearrange') && outcome.verdict === 'wrong'
     ? { outcome, against }
@@ -145,25 +161,25 @@ export function judgeEquation(claim: Claim, chain: Chain): Judgement {
   if (outcome.verdict === 'follows') return { outcome, against: last };
   if (claim.assumed || claim.numbered) return OPENS;
 
+  // Setting each letter to zero in turn finds the intercepts.
+  const setsZero = isNumber(lastSide(after.parts[0]), 0) && listsValues(after) && system.length > 0;
+  if (setsZero && system.some(({ readings }) => isFinished(readings[0]))) return OPENS;
   const restatesValue = entry?.given && !entry.parent && isFinished(entry.readings[0]) && isSolved(after);
   if (restatesValue && entry.source !== 'problem') return OPENS;
-  if (outcome.verdict === 'wrong') {
-    const stated = system.filter(({ binding }) => binding);
-    const isFixed =
-      stated.length === system.length ||
-      solveSystem(partsOfSystem(stated)).rank === solveSystem(partsOfSystem(system)).rank;
-    return isFixed ? { outcome, against: stated.at(-1) } : OPENS;
-  }
+  // The equations in a wordy problem can clear a line, but need not be what the student is solving.
+  const held = system.filter(({ binding }) => binding);
+  const rankOf = (entries: Entry[]): number => solveSystem(partsOfSystem(entries)).rank;
+  if (outcome.verdict === 'wrong' && rankOf(held) === rankOf(system))
+    return { outcome, against: held.at(-1) };
   if (!earlier || !entry) return dropsTerm(after, chain) ?? OPENS;
   if (earlier.outcome.verdict !== 'wrong') return earlier;
 
   const startsAfresh = isFinished(entry.readings[0]) && !listsValues(after);
   const renames = chain.notation.hasIntegrals && /^(?:d )?[uvw]$/.test(subjectOf(after.parts[0])?.name ?? '');
   const inOpenSystem =
-    system.length > 0 &&
     unknowns.length > 1 &&
     !entry.differentiated &&
-    solveSystem(partsOfSystem(system)).rank > 1 &&
-    system.every(({ readings }) => !isSolved(readings[0]));
+    rankOf(held) > 1 &&
+    held.every(({ readings }) => !isSolved(readings[0]));
   return startsAfresh || renames || inOpenSystem || joinsSystem(entry, after, chain) ? OPENS : earlier;
 }

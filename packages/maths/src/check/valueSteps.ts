@@ -1,3 +1,4 @@
+import { unlikeUnits } from '../compare/numbers';
 import { excused, isCleared, UNCHECKED, type Outcome } from '../compare/outcome';
 import type { Leeway } from '../compare/rounding';
 import {
@@ -6,8 +7,21 @@ import {
   compareValues,
   isIntegrationConstant,
 } from '../compare/values';
-import { argsOf, isConstant, keyOf, sameNames, variablesOf, within, type Expr } from '../expr/tree';
-import type { Chain } from './chain';
+import {
+  argsOf,
+  contains,
+  hasOp,
+  isConstant,
+  keyOf,
+  sameNames,
+  substitute,
+  variablesOf,
+  within,
+  type Expr,
+} from '../expr/tree';
+import { dimensionsOf, sameDimensions } from '../expr/units';
+import { subjectOf, type Statement } from '../read/statement';
+import type { Chain, Judgement } from './chain';
 import { plugIn } from './definitions';
 
 const ROUNDS_OF_SUBSTITUTION = 4;
@@ -86,4 +100,24 @@ export function compareInContext(
     return isConstant(before) ? excused('Remember the limits.') : undefined;
   }
   return first ?? plain;
+}
+
+/** A result's unit against that of its formula, for working that leaves the units out in between. */
+export function unitSlip({ parts: [part] }: Statement, chain: Chain): Judgement | undefined {
+  const subject = subjectOf(part);
+  const formula =
+    subject && hasOp(subject.value, 'unit') ? chain.definitions.formulaOf(subject.name) : undefined;
+  if (
+    !subject ||
+    !formula ||
+    contains(formula.value, (piece) => piece.op === 'number' && ![1, 2, 0.5].includes(piece.value))
+  )
+    return undefined;
+  const measured = variablesOf(formula.value).flatMap((name): [string, Expr][] => {
+    const [value] = chain.definitions.valuesOf(name);
+    return value && hasOp(value, 'unit') ? [[name, value]] : [];
+  });
+  const [expected, written] = [substitute(formula.value, new Map(measured)), subject.value].map(dimensionsOf);
+  if (!expected || !written || sameDimensions(expected, written)) return undefined;
+  return { outcome: unlikeUnits(expected, written), against: formula.entry };
 }

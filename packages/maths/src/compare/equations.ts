@@ -141,9 +141,18 @@ export function lostSolutions({ kept, lost }: Difference): Outcome {
   if (kept.length === 0) return wrong(`${ABOVE} has a real solution, but no real value makes ${HERE} true.`);
   const [first = 0] = lost;
   const [one = 0] = kept;
-  const where = `${first < one ? 'smaller' : 'larger'} than ${maths(printValue(one))}`;
+  const which =
+    first === 0
+      ? 'One'
+      : first * one < 0
+        ? `A ${first < 0 ? 'negative' : 'positive'} one`
+        : `A ${first < one ? 'smaller' : 'larger'} one`;
+  const cause =
+    first === 0
+      ? 'Dividing by something that can be zero does that.'
+      : 'Look for a second sign, factor or case.';
   return wrong(
-    `${ABOVE} has ${kept.length + lost.length} solutions, but ${HERE} keeps only ${kept.length}. One that is ${where} has been lost.`,
+    `${ABOVE} has ${kept.length + lost.length} solutions, but ${HERE} keeps only ${kept.length}. ${which} has been lost. ${cause}`,
   );
 }
 

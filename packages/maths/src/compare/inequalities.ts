@@ -1,7 +1,8 @@
 import { agree, evaluate, measure, near, type Point } from '../expr/evaluate';
+import { quotientOf } from '../expr/polynomial';
 import { maths, printValue } from '../expr/print';
 import { criticalValues, distinct, isPeriodic } from '../expr/roots';
-import { node } from '../expr/tree';
+import { isConstant, node } from '../expr/tree';
 import {
   equation,
   linksOf,
@@ -24,6 +25,10 @@ const SIGNS: Record<Relation, number[]> = {
   '\\approx': [0],
   '\\ne': [-1, 1],
 };
+
+/** `x > 3` or `1 < x < 9`. */
+export const isSolvedInequality = (statement: Statement): boolean =>
+  sidesOf(statement).every((side) => side.op === 'symbol' || isConstant(side));
 
 /** Undefined where a side has no value. */
 export function truthOfPart(part: Part, point: Point): boolean | undefined {
@@ -78,8 +83,13 @@ function withValues(part: Part, point: Point): string {
 
 function compareSets(before: Statement, after: Statement, unknown: Unknown, leeway: Leeway): Outcome {
   const [was, is] = [boundariesOf(before, unknown), boundariesOf(after, unknown)];
+  // Leaving a domain behind is fair on the way, but an answer may not hold a value that divides by zero.
+  const includesPoles =
+    isSolvedInequality(after) &&
+    sidesOf(before).every((side) => quotientOf(side, unknown.variable, unknown.point));
   const differs = (value: number): boolean => {
     const [earlier, later] = [truthOf(before, at(unknown, value)), truthOf(after, at(unknown, value))];
+    if (earlier === undefined && later && includesPoles) return true;
     return earlier !== undefined && earlier !== (later ?? false);
   };
   const value = testValues(distinct([...was, ...is])).find((x) => differs(x));
@@ -95,7 +105,12 @@ function compareSets(before: Statement, after: Statement, unknown: Unknown, leew
   const holdsAbove = truthOf(before, point);
   const [right, failing] = holdsAbove ? [ABOVE, HERE] : [HERE, ABOVE];
   const reading = before.parts.length === 1 && !before.parts[0].sides.some((side) => side.op === 'symbol');
-  const detail = reading ? ` There ${ABOVE} reads ${withValues(before.parts[0], point)}.` : '';
+  const detail =
+    holdsAbove === undefined
+      ? ` There ${ABOVE} divides by zero.`
+      : reading
+        ? ` There ${ABOVE} reads ${withValues(before.parts[0], point)}.`
+        : '';
   return wrong(`At ${shownPoint(point)}, ${right} is true but ${failing} is not.${detail}`);
 }
 

@@ -1,31 +1,28 @@
+import { times } from '../expr/build';
 import { evaluateComplex, isFiniteComplex, nearComplex } from '../expr/complex';
 import { agree, evaluate, measure, near } from '../expr/evaluate';
 import { maths, print, printValue } from '../expr/print';
 import {
-  argsOf,
   contains,
   hasConstant,
   hasOp,
   isNumber,
   isPlainValue,
-  keyOf,
   literalOf,
   node,
   num,
   type Expr,
 } from '../expr/tree';
-import { dimensionsOf, isPureNumber, printDimensions, sameDimensions, withoutUnits } from '../expr/units';
 import {
-  ABOVE,
-  excused,
-  FOLLOWS,
-  HERE,
-  ROUNDED,
-  shownApart,
-  UNCHECKED,
-  wrong,
-  type Outcome,
-} from './outcome';
+  dimensionsOf,
+  isPureNumber,
+  printDimensions,
+  sameDimensions,
+  withoutUnits,
+  type Dimensions,
+} from '../expr/units';
+import { numericMismatch } from './numericMismatch';
+import { ABOVE, excused, FOLLOWS, HERE, ROUNDED, UNCHECKED, wrong, type Outcome } from './outcome';
 import { roundsTo, slackAfter, type Leeway } from './rounding';
 
 const ESTIMATE_TOLERANCE = 0.3;
@@ -43,31 +40,6 @@ function compareReals(before: Expr, after: Expr, leeway: Leeway): Outcome | unde
   if (literalOf(after) && !leeway.inherited) return undefined;
   if (agree(looseBefore, measure(after, {}, slack))) return ROUNDED;
   return hasOp(after, 'unit') && near(was.value, is.value, 0.01) ? ROUNDED : undefined;
-}
-
-/** The smallest part that differs, where the two lines are otherwise written alike. */
-function changedPart(before: Expr, after: Expr): [Expr, Expr] {
-  const [was, is] = [argsOf(before), argsOf(after)];
-  if (before.op !== after.op || was.length !== is.length) return [before, after];
-  const changed = was.flatMap((arg, at): [Expr, Expr][] => {
-    const other = is[at] ?? arg;
-    return keyOf(arg) === keyOf(other) || agree(measure(arg), measure(other)) ? [] : [[arg, other]];
-  });
-  return changed.length === 1 && changed[0] ? changedPart(...changed[0]) : [before, after];
-}
-
-/** Says which way the line is out, since the value of the line above is usually the answer itself. */
-function numericMismatch(before: Expr, after: Expr): Outcome {
-  const [was, is] = [evaluate(before), evaluate(after)];
-  const plain = literalOf(after) ?? hasOp(after, 'unit');
-  const direction =
-    was * is < 0
-      ? `is ${was < 0 ? 'negative' : 'positive'}`
-      : `comes to ${was < is ? 'less' : 'more'} than that`;
-  const [from, to] = changedPart(before, after);
-  const pointer = from === before ? '' : ` Look at where ${maths(from)} became ${maths(to)}.`;
-  const value = plain ? `has ${maths(after)}` : `comes to ${shownApart(is, was)[0]}`;
-  return wrong(`${HERE} ${value}, but ${ABOVE} ${direction}.${pointer}`);
 }
 
 function compareComplex(before: Expr, after: Expr): Outcome {
@@ -93,6 +65,12 @@ function addsUnlikeUnits(expr: Expr): boolean {
   });
 }
 
+export function unlikeUnits(was: Dimensions, is: Dimensions): Outcome {
+  return wrong(
+    `The units do not match. In base units ${HERE} is in ${maths(printDimensions(is))}, but ${ABOVE} is in ${maths(printDimensions(was))}.`,
+  );
+}
+
 function compareQuantities(before: Expr, after: Expr, leeway: Leeway): Outcome {
   const [was, is] = [dimensionsOf(before), dimensionsOf(after)];
   if (was && addsUnlikeUnits(after))
@@ -102,20 +80,22 @@ function compareQuantities(before: Expr, after: Expr, leeway: Leeway): Outcome {
     return wrong(`${ABOVE} adds quantities whose units measure different things, so it has no single value.`);
   }
   if (bothHaveUnits && was && is) {
-    if (sameDimensions(was, is)) return compareReals(before, after, leeway) ?? numericMismatch(before, after);
-    // In "2 kg × 9.8 = 19.6 N" the missing units belong to the bare number.
-    const hasBareFactor = (expr: Expr): boolean =>
-      (expr.op === 'mul' || expr.op === 'div') &&
-      !literalOf(expr) &&
-      expr.args.some((arg) => arg.op === 'number' && arg.value !== 2 && arg.value !== 0.5);
-    if (
-      !contains(before, hasBareFactor) ||
-      before.op !== 'mul' ||
-      !before.args.some((arg) => arg.op === 'number')
-    ) {
-      return wrong(
-        `The units do not match. In base units ${HERE} is in ${maths(printDimensions(is))}, but ${ABOVE} is in ${maths(printDimensions(was))}.`,
+    if (sameDimensions(was, is)) {
+      // A revolution is 2π radians, but also one cycle of a hertz.
+      const turns = [before, after].some((expr) =>
+        contains(expr, (part) => part.op === 'unit' && /rpm|rev|Hz/.test(part.name)),
       );
+      const scales = turns ? [1, 2 * Math.PI, 1 / (2 * Math.PI)] : [1];
+      const outcomes = scales.map((scale) => compareReals(times(num(scale), before), after, leeway));
+      return outcomes.find(Boolean) ?? numericMismatch(before, after);
+    }
+    // In "2 kg × 9.8 = 19.6 N" the missing units belong to the bare number.
+    const hasBareFactor =
+      before.op === 'mul' && !literalOf(before) && before.args.some((arg) => arg.op === 'number');
+    const extendsUnits =
+      was.every((power, base) => power === 0 || is[base] !== 0) && is.filter(Boolean).length > 1;
+    if (!hasBareFactor || !extendsUnits) {
+      return unlikeUnits(was, is);
     }
   }
   // Where units are left out, the bare numbers may be in the units as written or in SI.

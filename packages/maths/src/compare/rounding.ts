@@ -42,7 +42,7 @@ export function roundsTo(truth: number, written: Expr, before: readonly Expr[], 
   const dropsZeros = leeway.marked || (measured && figures - zeros > 1) || (!isWhole && figures - zeros > 2);
   const enoughFigures = leeway.marked || measured || figures >= (decimal ? 1 : 2) + (ends ? 1 : 0);
   if (enoughFigures && gap <= (place * (dropsZeros ? 10 ** zeros : 1) * 1.000001) / 2) return true;
-  return decimal && !ends && figures > 1 && target > number.value && gap < place;
+  return decimal && !ends && !measured && figures > 1 && target > number.value && gap < place;
 }
 
 const EXACT_OPS = new Set(['add', 'sub', 'mul', 'neg', 'number', 'symbol', 'unit', 'mixed']);

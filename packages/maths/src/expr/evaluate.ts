@@ -154,5 +154,5 @@ export function agree(a: Measured, b: Measured): boolean {
 }
 
 export function near(a: number, b: number, tolerance = 1e-7): boolean {
-  return Math.abs(a - b) <= tolerance * Math.max(Math.abs(a), Math.abs(b));
+  return Number.isFinite(a - b) && Math.abs(a - b) <= tolerance * Math.max(Math.abs(a), Math.abs(b));
 }

@@ -43,7 +43,7 @@ export function readUnit(latex: string): UnitNode | undefined {
     .replace(/(?:\{\})?\^\{?\\circ\}?\s*/g, '°')
     .replace(/ per /g, '/')
     .replace(/\\cdot|\\[,;! ]|[·*~()]/g, ' ')
-    .replace(/[{}]/g, '')
+    .replace(/\\mathrm|[{}]/g, '')
     .replace(/([kMm])\s+Ω/, '$1Ω');
   if (!plain.trim()) return undefined;
   let [value, dimensions] = [1, BASE_UNITS.map(() => 0)];
@@ -57,7 +57,12 @@ export function readUnit(latex: string): UnitNode | undefined {
       dimensions = dimensions.map((own, base) => own + (found.dimensions[base] ?? 0) * power);
     }
   }
-  return { op: 'unit', name: latex.trim(), value, dimensions };
+  return {
+    op: 'unit',
+    name: latex.replace(/\\mathrm\{°(.)\}|°(.)/g, '{}^{\\circ}$1$2').trim(),
+    value,
+    dimensions,
+  };
 }
 
 export const withoutUnits = (expr: Expr): Expr =>

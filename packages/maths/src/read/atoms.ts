@@ -82,8 +82,11 @@ function takeFraction(rest: Rest, reader: Reader): Atom {
       `${spell(above)}/${spell(below)}`,
     ) ?? [];
   if (!variable) return { expr: node('div', reader.read(above), reader.read(below)) };
-  if (!of) return { prefix: 'derivative', variable, order: Number(order) };
-  return { expr: symbol(leibniz(of, variable, Number(order))) };
+  if (of) return { expr: symbol(leibniz(of, variable, Number(order))) };
+  const runsOn = rest[0]?.type !== 'group' && rest.some(({ text }) => text === '+' || text === '-');
+  if (runsOn && reader.choose('wide argument'))
+    rest.push({ type: 'group', text: '()', tokens: rest.splice(0) });
+  return { prefix: 'derivative', variable, order: Number(order) };
 }
 
 function takeLimits(rest: Rest, reader: Reader): Expr[] {
@@ -150,6 +153,11 @@ function takeCommand(command: string, rest: Rest, reader: Reader): Atom | undefi
     }
     case '\\log':
       return { prefix: 'log', base: takeIf(rest, '_') ? reader.read(contentOf(rest.shift())) : undefined };
+    case '\\binom': {
+      const [n, k] = [reader.read(contentOf(rest.shift())), reader.read(contentOf(rest.shift()))];
+      const below = node('mul', node('factorial', k), node('factorial', node('sub', n, k)));
+      return { expr: node('div', node('factorial', n), below) };
+    }
     case '\\exp':
       return { prefix: 'exp' };
     case '\\int':

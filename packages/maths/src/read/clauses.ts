@@ -1,5 +1,5 @@
 import { isJoiner, isRelation } from './statement';
-import { holds, spell, splitAt, type Token } from './tokens';
+import { contentOf, holds, spell, splitAt, type Token } from './tokens';
 
 /** What the words around a piece of maths say about it. */
 export interface Remarks {
@@ -30,6 +30,8 @@ const HARMLESS =
   /^(?:answer|ans|solutions?|either|now|we|get|have|is|the|i\.?e\.?|also|finally|check|final)$/i;
 const CHANGES_VALUE =
   /^(?:hundred|thousand|million|billion|dozen|half|third|quarter|tenth|per ?cent|cent|pence|degree|square|cube|remainder|rem|mod|base|recurring|factorial|time|plus|minus|over|divided|more|less|each|per)(?:s|d|ths?)?$/i;
+const DESCRIBES_STEP =
+  /^(?:add|subtract|multiply|divid(?:e|ing)|expand|simplify|factor|collect|tak|us(?:e|ing)|from)(?:e|ing|ise|ize)?$/i;
 const ROUNDED = /\d ?(?:[sd]\.? ?[fp]\b|sig|dec)|nearest|approx|about|round/i;
 
 const isWords = (token: Token | undefined): boolean => token?.type === 'words';
@@ -72,7 +74,8 @@ function stripComments(clause: Clause): void {
   );
   const trailing = start < 0 ? [] : clause.tokens.splice(start);
   clause.rejecting ||= REJECTING.test(wordsOf([...comments, ...trailing])) || holds(comments, isRelation);
-  clause.unsure ||= trailing.some((token) => !isWords(token) || CHANGES_VALUE.test(token.text));
+  const explains = DESCRIBES_STEP.test(trailing[0]?.text ?? '');
+  clause.unsure ||= !explains && trailing.some((token) => !isWords(token) || CHANGES_VALUE.test(token.text));
 }
 
 /** Splits "y = 7 when x = 2" into its condition and its claim, in that order. */
@@ -88,7 +91,9 @@ function conditionFirst(tokens: Token[]): Clause[] {
 }
 
 /** A line's separate claims, without the words around them. */
-export function clausesOf(tokens: readonly Token[]): Clause[] {
+export function clausesOf(line: readonly Token[]): Clause[] {
+  const isBoxed = (token: Token): boolean => token.text === '{}' && contentOf(token).some(isRelation);
+  const tokens = line.flatMap((token) => (isBoxed(token) ? contentOf(token) : [token]));
   const breaks = (token: Token): boolean =>
     ARROW.test(token.text) || (isWords(token) && THEREFORE.test(token.text));
   // In "x = 2: y = 5" the colon reads as "then".
@@ -114,6 +119,12 @@ const NUMBER_AFTER =
 const ROUNDING_NOTE =
   /\(?(?:\\text\{ ?)?\(?(?:to )?\d ?(?:\\,|\\text\{ ?)?(?:[sd]\.? ?[fp]\.?|sig\.? figs?)\)?\}?\)?$/;
 
+/** What is being done to both sides, noted in the margin: "(-3)" or "| ÷ 2". */
+const OPERATION_NOTE =
+  /(?<=[=<>≤≥][^|]{1,80})(?:(?:\s\s|\\q?quad ?)[(|[] ?|\\q?quad ?| \| ?| \((?=[×÷*/]|\\div|\\times))(?:[-+×÷*/:]|\\div|\\times|\\cdot)[^=<>|]{1,12}$/;
+const GAP_BETWEEN_EQUATIONS =
+  /(?<==[^=]{0,60}[\w)}])(?:\s{3,9}|\s?\\q?quad\s?)(?=[\w(][^=]{0,60}=)(?!or\b|and\b)|(?<=^([a-z]) ?=[^=]{0,60}[\d}]) {1,2}(?=\1 ?=)/g;
+
 export interface Undressed {
   text: string;
   /** It starts with a part label such as (b). */
@@ -134,6 +145,8 @@ export function undress(written: string): Undressed {
   const unnumbered = unlabelled.replace(NUMBER_BEFORE, '').replace(NUMBER_AFTER, '');
   const text = unnumbered
     .replace(ROUNDING_NOTE, '')
+    .replace(OPERATION_NOTE, '')
+    .replace(GAP_BETWEEN_EQUATIONS, ', ')
     .replace(/(?<=\d)(?:\.\.\.|…|\\[lc]?dots)/g, '')
     .replace(/(?<![a-z].{0,200})\bat (?=[a-z] ?=)/i, 'when ')
     .replace(/(?<==.{1,200} )at (?=[a-z] ?=)/, 'when ');

@@ -84,8 +84,9 @@ function readOnce(latex: string, notation: Notation, choose: Choose): Claim[] | 
       separate(readStatement(tokens, { notation, choose }), remarks),
     );
   } catch (error) {
-    if (error instanceof Unreadable) return undefined;
-    throw error;
+    if (!(error instanceof Unreadable)) throw error;
+    spend(5000);
+    return undefined;
   }
 }
 

@@ -49,7 +49,7 @@ const RESPELLINGS: [RegExp, string][] = [
   [/\\(?:operatorname|mathrm|text)\{((?:arc)?(?:sin|cos|tan)|sec|csc|cot|ln|log)\}/g, '\\$1 '],
   [/\\(?:operatorname|mathrm|text)\{cosec\}/g, '\\csc '],
   [/\\mathrm\{([dei])\}/g, ' $1'],
-  [/(?:\{\})?\^\{?\\circ\}?(?:\\,)?(?:\\(?:mathrm|text)\{([CF])\}|([CF])\b)/g, '\\mathrm{°$1$2}'],
+  [/(?:\{\})?\^\{?\\circ\}?(?:\\,| )?(?:\\(?:mathrm|text)\{([CF])\}|([CF])\b)/g, '\\mathrm{°$1$2}'],
   [/\^(?:\\circ|\{\\circ\})(?![CF]\})/g, '°'],
   [/\\mu\s?(?:\\,)?\\(?:mathrm|text)\{/g, '\\mathrm{μ'],
   [/\\(?:mathrm|text)\{ ?([kM])\}\\Omega/g, '\\mathrm{$1Ω}'],
@@ -80,6 +80,9 @@ function wrapped(inside: string, before: Token | undefined): Token[] {
   const followsValue =
     before && before.type !== 'words' && (before.type !== 'sign' || /^\\(pi|cdot)$|^\/$/.test(before.text));
   const unit = followsValue ? readUnit(inside) : undefined;
+  // The "as" of 2as is a product.
+  if (before?.type === 'number' && /^(?:as|an|be|is|it)$/.test(inside))
+    return [...inside].map((text) => ({ type: 'letter', text }));
   if (unit) return [{ type: 'unit', text: unit.name, unit }];
   // Numbers and commas inside \text{...} mean what they would outside it.
   return (inside.match(/\([^()]*\)|[,:;]|\d*\.?\d+|[^\s,:;\d]+/g) ?? []).flatMap((text): Token[] => {

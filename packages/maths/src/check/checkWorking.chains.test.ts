@@ -1,0 +1,25 @@
+import { describe, expect, it } from 'vitest';
+import { CHAINS } from '../../test/chains';
+import { TRAPS } from '../../test/traps';
+import { checkWorking } from './checkWorking';
+
+const MARK = /^([✗✓?]) /;
+const VERDICTS = { '✓': 'follows', '?': 'unchecked' } as const;
+
+describe.each(Object.entries({ ...CHAINS, ...TRAPS }))('%s', (_kind, rows) => {
+  it.each(rows.trim().split(/\n\s*/))('%s', (row) => {
+    const [working = '', problem] = row.split(' :: ').reverse();
+    const marked = working.split(' ;; ');
+    const marks = marked.map((line) => MARK.exec(line)?.[1]);
+    const check = checkWorking({ problem, lines: marked.map((line) => ({ text: line.replace(MARK, '') })) });
+
+    expect(check.firstWrong ?? -1, check.lines[check.firstWrong ?? 0]?.counterexample).toBe(
+      marks.indexOf('✗'),
+    );
+    marks.forEach((mark, at) => {
+      if (mark === '✗')
+        expect(check.lines[at]?.counterexample).toMatch(/^[A-Z$](?!.*(?:NaN|undefined)).*\.$/);
+      if (mark === '✓' || mark === '?') expect(check.lines[at]?.verdict, marked[at]).toBe(VERDICTS[mark]);
+    });
+  });
+});
