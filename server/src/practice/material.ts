@@ -8,11 +8,15 @@ import { isAdministrative } from './sentences';
 
 /** A passage that a question may come from. */
 export interface StudyPassage extends Passage {
-  /** Its place among all of the source's passages. */
+  /** Its place in reading order. The numbers skip what is not studied. */
   index: number;
+  /** The place of the passage that it is, or is a piece of, in the parsed source. */
+  origin: number;
   heading?: string;
 }
 
+/** No piece of prose is longer. */
+export const PIECE_LENGTH = 1800;
 const CONTEXT_LENGTH = 3000;
 /** A PDF passage shorter than this is shown with its neighbours on the page. */
 const SHORT_PASSAGE = 300;
@@ -42,14 +46,31 @@ function withoutAdministration(passages: StudyPassage[]): StudyPassage[] {
   return rest.some(({ kind }) => kind === 'prose') ? rest : passages;
 }
 
+/** Cuts a very long paragraph, such as a transcript, between sentences, so that all of it can be asked about. */
+function piecesOf({ kind, text }: Passage): string[] {
+  const pieces: string[] = [];
+  let start = 0;
+  while (kind === 'prose' && text.length - start > PIECE_LENGTH) {
+    const window = text.slice(start, start + PIECE_LENGTH);
+    const sentenceEnd = Math.max(window.lastIndexOf('. '), window.lastIndexOf('。'));
+    const length =
+      [sentenceEnd, window.lastIndexOf(' ')].find((at) => at > PIECE_LENGTH / 4) ?? PIECE_LENGTH - 1;
+    pieces.push(window.slice(0, length + 1).trim());
+    start += length + 1;
+  }
+  return [...pieces, text.slice(start).trim()];
+}
+
 export function studyPassages(source: ParsedSource, range?: PageRange): StudyPassage[] {
   const headings = sectionHeadings(source);
   let heading: string | undefined;
-  const studied = source.passages.flatMap((passage, index) => {
+  let count = 0;
+  const studied = source.passages.flatMap((passage, origin) => {
     if (headings.has(passage))
       heading = passage.apparatus ? undefined : passage.text.slice(0, HEADING_LENGTH);
     const outside = range && passage.page && (passage.page < range.from || passage.page > range.to);
-    return passage.apparatus || outside ? [] : [{ ...passage, index, heading }];
+    const pieces = piecesOf(passage).map((text) => ({ ...passage, text, origin, index: count++, heading }));
+    return passage.apparatus || outside ? [] : pieces;
   });
   return withoutAdministration(studied);
 }
@@ -79,9 +100,10 @@ function contextOf({ passages }: ParsedSource, passage: StudyPassage, excerpt: s
     const from = Math.max(0, text.indexOf(excerpt) - CONTEXT_LENGTH / 3);
     return text.slice(from, from + CONTEXT_LENGTH + excerpt.length);
   }
-  if (!passage.page || text.length > SHORT_PASSAGE) return text;
+  if (!passage.page || text.length > SHORT_PASSAGE || passages[passage.origin]?.text !== passage.text)
+    return text;
   return passages
-    .slice(Math.max(0, passage.index - 2), passage.index + 3)
+    .slice(Math.max(0, passage.origin - 2), passage.origin + 3)
     .filter((other) => other.page === passage.page && other.text.length < CONTEXT_LENGTH / 2)
     .map((other) => withoutDamageMarks(other.text))
     .join('\n\n');

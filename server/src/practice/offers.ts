@@ -2,7 +2,7 @@ import type { Reference } from '@whiteboard/contract';
 import { wordsOf } from '../sources/language';
 import { isDamaged, type ParsedSource } from '../sources/passage';
 import type { Asked } from './asked';
-import { referenceTo, type StudyPassage } from './material';
+import { PIECE_LENGTH, referenceTo, type StudyPassage } from './material';
 import { isHousekeeping, sentencesOf } from './sentences';
 
 /** A passage as the model is shown it. */
@@ -17,11 +17,10 @@ export interface Offer {
 export type Stretch = Offer[];
 
 const STRETCH_LENGTH = 1000;
-const PASSAGE_LENGTH = 1800;
-const MIN_STRETCH_WORDS = 4;
+const MIN_STRETCH_WORDS = 3;
 
 function soundPieces({ kind, text }: StudyPassage): string[] {
-  if (kind !== 'prose') return isDamaged(text) ? [] : [text.slice(0, PASSAGE_LENGTH)];
+  if (kind !== 'prose') return isDamaged(text) ? [] : [text.slice(0, PIECE_LENGTH)];
   const pieces: string[] = [];
   let [start, end] = [-1, 0];
   for (const sentence of sentencesOf(text)) {
@@ -31,9 +30,8 @@ function soundPieces({ kind, text }: StudyPassage): string[] {
       start = -1;
     } else if (start < 0) start = at;
     end = at + sentence.length;
-    if (end > PASSAGE_LENGTH) break;
   }
-  return start < 0 ? pieces : [...pieces, text.slice(start, Math.min(end, 1.1 * PASSAGE_LENGTH))];
+  return start < 0 ? pieces : [...pieces, text.slice(start, end)];
 }
 
 function toOffers(source: ParsedSource, passages: StudyPassage[]): Stretch {
@@ -64,7 +62,7 @@ function divide(passages: StudyPassage[], length: number): StudyPassage[][] {
 /** How much a run has to ask about that has not been asked. */
 function substanceOf(run: StudyPassage[], asked: Asked): number {
   const sentences = run.flatMap(({ kind, text }) =>
-    kind === 'heading' ? [] : sentencesOf(text.slice(0, PASSAGE_LENGTH)),
+    kind === 'heading' ? [] : sentencesOf(text.slice(0, PIECE_LENGTH)),
   );
   const sound = sentences.filter((sentence) => !isDamaged(sentence) && !isHousekeeping(sentence)).join(' ');
   const words = wordsOf(sound).length + (sound.split('=').length - 1) * MIN_STRETCH_WORDS;

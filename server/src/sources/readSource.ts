@@ -2,7 +2,7 @@ import type { SourceKind } from '@whiteboard/contract';
 import { markApparatus } from './apparatus';
 import type { ParsedSource } from './passage';
 import { assemblePdf, readPages } from './pdf/readPdf';
-import { SourceRefusal } from './refusal';
+import { MAX_TEXT_LINES, SourceRefusal } from './refusal';
 import { decodeText } from './text/decode';
 import { markdownPassages } from './text/markdown';
 import { plainTextPassages } from './text/plainText';
@@ -22,6 +22,7 @@ function readText(file: Uint8Array, markdown: boolean): ParsedSource {
   const opening = Buffer.from(file.subarray(0, 8)).toString('latin1');
   if (OTHER_FORMATS.some((magic) => opening.startsWith(magic))) throw new SourceRefusal('wrongContent');
   const text = decodeText(file);
+  if (text.split('\n', MAX_TEXT_LINES + 1).length > MAX_TEXT_LINES) throw new SourceRefusal('tooManyLines');
   const passages = markdown ? markdownPassages(text) : plainTextPassages(text);
   if (!passages.some((passage) => /[\p{L}\p{N}]/u.test(passage.text))) throw new SourceRefusal('blank');
   // A file of nothing but short lines is a list, not a set of headings.

@@ -1,5 +1,7 @@
 import { LIMITS, type SourceErrorCode } from '@whiteboard/contract';
 
+export const MAX_TEXT_LINES = 800_000;
+
 const REFUSALS = {
   scan: [
     'no_readable_text',
@@ -13,6 +15,10 @@ const REFUSALS = {
   tooLarge: [
     'too_large',
     `This file is larger than ${LIMITS.sourceBytes / 2 ** 20} MB. Choose a smaller one.`,
+  ],
+  tooManyLines: [
+    'too_large',
+    `This file has more than ${MAX_TEXT_LINES.toLocaleString('en')} lines. Choose a shorter one.`,
   ],
   password: ['password_protected', 'This PDF needs a password. Save a copy without one and add that.'],
   wrongType: ['unsupported_type', 'Only PDF, plain-text (.txt) and Markdown (.md) files can be added.'],

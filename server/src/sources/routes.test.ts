@@ -59,6 +59,8 @@ describe('POST /sources', () => {
     ['too_many_pages', '300 pages', 'book.pdf', () => drawPdf(Array(LIMITS.sourcePages + 1).fill(() => {}))],
     ['too_large', '20 MB', 'just-over.txt', async () => new Uint8Array(LIMITS.sourceBytes + 1)],
     ['too_large', '20 MB', 'far-over.pdf', async () => new Uint8Array(LIMITS.sourceBytes + 2 ** 20)],
+    ['too_large', '20 MB', 'just-over.pdf', async () => new Uint8Array(LIMITS.sourceBytes + 1)],
+    ['too_large', 'lines', 'list.txt', async () => 'a\n'.repeat(800_001)],
     ['password_protected', 'password', 'locked.pdf', lockedPdf],
     ['unreadable_file', 'damaged', 'cut.pdf', async () => (await makeTextPdf(3)).subarray(0, 400)],
     ['unsupported_type', 'Only PDF', 'essay.docx', async () => 'PK'],

@@ -38,7 +38,8 @@ async function receiveFile(request: FastifyRequest): Promise<Upload> {
   const file = await upload
     .toBuffer()
     .catch((error: unknown) => (upload.file.truncated ? undefined : malformed(error)));
-  if (!file) throw refuseSource('tooLarge');
+  // The parser may end a file at the limit without an error.
+  if (!file || upload.file.truncated) throw refuseSource('tooLarge');
   return { file, kind };
 }
 

@@ -89,6 +89,15 @@ describe('the kinds of question', () => {
     ]);
   });
 
+  it('covers the whole of a source that is one long paragraph', async () => {
+    const filler = 'And so it goes on. '.repeat(2000);
+    const questions = await questionsFrom([`${OSMOSIS} ${filler}${CELL_WALL}`], 'medium', 2);
+    expect(questions.map(({ reference }) => [reference.paragraph, reference.excerpt])).toEqual([
+      [1, OSMOSIS],
+      [1, CELL_WALL],
+    ]);
+  });
+
   it('makes five from a little text in a script without spaces', async () => {
     const questions = await questionsFrom([
       '対称行列は必ず実数の固有値を持つ。直交行列の逆行列は転置行列に等しい。',
