@@ -7,6 +7,7 @@ import { requireStudent } from './accounts/student';
 import { drainOnClose } from './http/draining';
 import { answerError } from './http/errors';
 import { guardApi, guardServer } from './http/guards';
+import { acceptOnlyJson } from './http/jsonBody';
 import { describeApi } from './http/openApi';
 import { serveWebApp } from './http/webApp';
 import { planRoutes } from './plans/routes';
@@ -28,15 +29,6 @@ export const STUDENT_ROUTES: Routes[] = [
 
 const LONGEST_ID = 128;
 const UPLOAD_TIMEOUT_MS = 120_000;
-
-function acceptOnlyJson(app: FastifyInstance): void {
-  const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.removeAllContentTypeParsers();
-  // Many clients name a content type on a DELETE that has no body.
-  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
-    body === '' ? done(null) : parseJson(request, body, done),
-  );
-}
 
 /** Closing the server closes its services. */
 export async function buildServer(

@@ -149,6 +149,14 @@ describe('bad requests', () => {
     expect(response.json().message).toMatch(message);
   });
 
+  it('refuses a flood of values unparsed, but not long text that looks like one', async () => {
+    const student = await server.signIn();
+    const flood = await student.post('/tutor', { id: '\\', pageRefs: Array(500_000).fill({}) });
+    expect(flood).toMatchObject({ status: 413, body: { code: 'too_large' } });
+    const text = await student.post('/tutor', { image: '"{},\\'.repeat(500_000) });
+    expect(text.body.message).toMatch(/^id: /);
+  });
+
   it('refuses the plain text that any web page may post', async () => {
     expect((await postRaw('{"deviceKey": "0123456789abcdef"}', 'text/plain')).statusCode).toBe(415);
   });
