@@ -2,7 +2,7 @@ import type { ErrorCode, ErrorReply } from '@whiteboard/contract';
 import { common } from '../data/strings';
 import { i18n } from '../lib/i18n';
 
-export type FailureCode = ErrorCode | 'offline' | 'unreachable' | 'signed_out' | 'no_consent';
+export type FailureCode = ErrorCode | 'offline' | 'unreachable' | 'signed_out' | 'no_consent' | 'interrupted';
 
 export class ApiFailure extends Error {
   constructor(

@@ -3,10 +3,11 @@ import { draftTables } from './schema/drafts';
 import { entitlementTables } from './schema/entitlement';
 import { notebookTables } from './schema/notebook';
 import { practiceTables } from './schema/practice';
+import { tutorTables } from './schema/tutor';
 
 /** Entry N takes the database from version N to N + 1. A released entry never changes. */
 export const MIGRATIONS: readonly string[] = [
-  [notebookTables, draftTables, entitlementTables, practiceTables].join(''),
+  [notebookTables, draftTables, entitlementTables, practiceTables, tutorTables].join(''),
 ];
 
 export class NewerDatabaseError extends Error {}

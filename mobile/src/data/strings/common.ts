@@ -52,6 +52,7 @@ export const common = {
     unreachable: 'The server could not be reached. Check your connection and try again.',
     timeout: 'That took too long. Try again.',
     cancelled: 'Cancelled.',
+    interrupted: 'The app closed before the answer arrived. Retrying never charges twice.',
     signed_out: "You're signed out. Sign in to use the AI tutor.",
     no_consent: 'Allow the AI tutor to use this.',
     recipient_changed: 'The AI provider has changed, so nothing was passed on. Try again to review it.',

@@ -1,8 +1,9 @@
 export { capture } from './capture';
 export { common } from './common';
 export { notebook } from './notebook';
+export { plans } from './plans';
 export { practice } from './practice';
 export { problem } from './problem';
-export { workspace } from './workspace';
-export { plans } from './plans';
 export { settings } from './settings';
+export { tutor } from './tutor';
+export { workspace } from './workspace';

@@ -2,10 +2,12 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { QuestionPanel } from '../practice/QuestionPanel';
 import { OpenProblemEditor, ProblemCard } from '../problem/ProblemCard';
+import { MarksLayer } from '../tutor/MarksLayer';
+import { TutorButtons, TutorProvider, TutorSheet, TutorSidePanel } from '../tutor/TutorSlots';
 import { useNotebookSession } from './NotebookContext';
 
 export function Providers({ children }: PropsWithChildren): ReactElement {
-  return <>{children}</>;
+  return <TutorProvider>{children}</TutorProvider>;
 }
 
 /** In a scrolling column beside the page, or a strip above it. */
@@ -21,17 +23,17 @@ export function Problem(): ReactElement {
 }
 
 export function HeaderActions(): ReactElement {
-  return <>{/* The marks toggle and the Tutor button */}</>;
+  return <TutorButtons />;
 }
 
 /** Over the page, and clipped to it. */
 export function PageOverlays(): ReactElement {
-  return <>{/* The tutor's marks */}</>;
+  return <MarksLayer />;
 }
 
 /** Last in the row that holds the page. */
 export function SidePanel(): ReactElement {
-  return <>{/* The tutor's panel on a tablet */}</>;
+  return <TutorSidePanel />;
 }
 
 /** Last on the screen. */
@@ -40,7 +42,7 @@ export function Sheets(): ReactElement {
     <>
       <OpenProblemEditor />
 
-      {/* The tutor's sheet on a phone */}
+      <TutorSheet />
     </>
   );
 }

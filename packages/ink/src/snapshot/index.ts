@@ -27,13 +27,6 @@ export interface SnapshotPlan {
   numbers: Stroke[];
 }
 
-export interface SnapshotOptions {
-  /** The longest side allowed, in pixels. */
-  maxSide: number;
-  /** Something else that must be in the picture, such as the problem's photo. */
-  include?: Box;
-}
-
 function cornersOf({ x, y, width, height }: Box): Path {
   return [
     [x, y],
@@ -50,7 +43,6 @@ function numberLines(
   lines: readonly (readonly Stroke[])[],
   symbol: number,
 ): Stroke[] {
-  if (lines.length === 0) return [];
   const space = new FreeSpace(
     boxAround(cornersOf({ x: 0, y: 0, ...PAGE_SIZE }), OVERHANG),
     ink.filter(({ tool }) => tool === 'pen'),
@@ -82,21 +74,19 @@ function numberLines(
 
 /**
  * Lays out the picture of a page that the tutor reads: cropped to what is on it, whatever the zoom,
- * with `lines` numbered from 1. An empty page has no picture.
+ * with `lines` numbered from 1. `maxSide` is in pixels. A page with no lines has no picture.
  */
 export function planSnapshot(
   ink: readonly Stroke[],
   lines: readonly (readonly Stroke[])[],
-  { maxSide, include }: SnapshotOptions,
+  maxSide: number,
 ): SnapshotPlan | undefined {
-  if (ink.length === 0 && !include) return undefined;
+  if (lines.length === 0) return undefined;
   const symbol = writingHeight(lines.flat());
   const numbers = numberLines(ink, lines, symbol);
   const extents = [...ink, ...numbers].map((stroke) => boxAround(pathOf(stroke), stroke.width / 2));
-  const crop = boxAround([...extents, ...(include ? [include] : [])].flatMap(cornersOf), PADDING);
-  const readable = include
-    ? MAX_SCALE
-    : Math.min(MAX_SCALE, SYMBOL_PIXELS / Math.max(1, Math.min(symbol, 80)));
+  const crop = boxAround(extents.flatMap(cornersOf), PADDING);
+  const readable = Math.min(MAX_SCALE, SYMBOL_PIXELS / Math.max(1, Math.min(symbol, 80)));
   const scale = Math.min(
     maxSide / Math.max(crop.width, crop.height),
     Math.max(readable, MIN_SIDE / Math.min(crop.width, crop.height)),

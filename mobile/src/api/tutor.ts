@@ -1,0 +1,21 @@
+import {
+  doneSchema,
+  tutorReplySchema,
+  type RecheckRequest,
+  type ReportRequest,
+  type TutorReply,
+  type TutorRequest,
+} from '@whiteboard/contract';
+import { callAi } from './aiCall';
+
+export function askTutor(body: TutorRequest, signal: AbortSignal): Promise<TutorReply> {
+  return callAi({ method: 'POST', path: '/tutor', body, reply: tutorReplySchema, signal, charged: true });
+}
+
+export function recheckLines(requestId: string, body: RecheckRequest): Promise<TutorReply> {
+  return callAi({ method: 'POST', path: `/tutor/${requestId}/recheck`, body, reply: tutorReplySchema });
+}
+
+export async function reportFeedback(body: ReportRequest): Promise<void> {
+  await callAi({ method: 'POST', path: '/reports', body, reply: doneSchema });
+}

@@ -1,0 +1,80 @@
+import type { Stroke } from '@whiteboard/ink';
+import Calculator from 'lucide-react-native/icons/calculator';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { IconButton } from '../../components/IconButton';
+import { Pill } from '../../components/Pill';
+import { MathLine, RichText } from '../../components/richText';
+import { Touchable } from '../../components/Touchable';
+import { colors, radius, space, type Tone } from '../../lib/theme';
+import type { StoredRequest } from '../../storage/tutorRequests';
+import { useNotebookState } from '../notebook/NotebookContext';
+import { isSameLine, type FeedbackLine } from './feedbackLines';
+import { Handwriting } from './Handwriting';
+import { useScrollTarget } from './panelScroll';
+import { useTutorState } from './tutorState';
+import { useTutorActions } from './useTutorActions';
+
+const TONES: Record<FeedbackLine['status'], Tone> = {
+  follows: 'success',
+  wrong: 'danger',
+  carried: 'warning',
+  unsure: 'warning',
+  unchecked: 'neutral',
+  unread: 'neutral',
+  ignored: 'neutral',
+};
+
+interface Props {
+  request: StoredRequest;
+  line: FeedbackLine;
+  strokes?: readonly Stroke[];
+}
+
+/** A line as it was read, beside its handwriting, with its part of the feedback. */
+export function LineRow({ request, line, strokes }: Props): ReactElement {
+  const { t } = useTranslation('tutor');
+  const actions = useTutorActions();
+  const { pageId, lineId, reading, text, kinds, notes } = line;
+  const page = useNotebookState(({ pages }) => pages.findIndex(({ id }) => id === pageId) + 1);
+  const focused = useTutorState(({ focus }) => isSameLine(line, focus));
+  const row = useScrollTarget('line', focused);
+  const name = t(page > 0 && request.asked.pageRefs.length > 1 ? 'lineOfPage' : 'line', { page, line: lineId });
+  const status = t(`status.${line.status}`);
+  const isWords = reading?.role === 'prose' || reading?.role === 'code' || request.asked.subject === 'coding';
+  const showsNotes = focused || kinds.includes('error') || kinds.includes('note');
+  return (
+    <View ref={row} testID={focused ? 'focused-line' : undefined} style={[styles.row, focused && styles.focused]}>
+      <View style={styles.header}>
+        <Touchable label={t('showLine', { line: name, status })} style={styles.name} onPress={() => actions.showLine(line)}>
+          <AppText variant="label">{name}</AppText>
+          <Pill tone={TONES[line.status]} text={status} />
+        </Touchable>
+        <IconButton icon={Pencil} label={t('lines.correct', { line: lineId })} onPress={() => void actions.openAiDialog({ kind: 'correct', request, line })} />
+      </View>
+      <Pressable accessible={false} tabIndex={-1} style={styles.body} onPress={() => actions.showLine(line)}>
+        <View style={styles.reading}>
+          {strokes && <Handwriting line={lineId} strokes={strokes} />}
+          {text !== '' && (isWords ? <AppText variant="small">{text}</AppText> : <MathLine text={text} />)}
+        </View>
+        {showsNotes && notes.map((note, index) => <RichText key={index} variant="small" text={note} />)}
+        {reading?.by && reading.verdict !== 'unchecked' && (
+          <Pill tone={reading.by === 'model' ? 'neutral' : 'info'} icon={reading.by === 'model' ? Sparkles : Calculator} text={t(`by.${reading.by}`)} />
+        )}
+      </Pressable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { borderRadius: radius.field, borderWidth: 2, borderColor: colors.card, backgroundColor: colors.card },
+  focused: { borderColor: colors.accent },
+  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.md },
+  name: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center', columnGap: space.sm },
+  body: { gap: space.sm, alignItems: 'flex-start', paddingHorizontal: space.md, paddingBottom: space.md },
+  reading: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: space.sm, columnGap: space.xl },
+});

@@ -1,0 +1,62 @@
+import type { Feedback, HintLevel, Refusal, TutorMode } from '@whiteboard/contract';
+import type { AskedPage, StoredRequest } from '../../storage/tutorRequests';
+import type { NotebookPage } from '../notebook/types';
+
+type LivePage = Pick<NotebookPage, 'id' | 'revision'>;
+
+export const feedbackOf = ({ reply }: StoredRequest): Feedback | undefined =>
+  reply && 'text' in reply ? reply : undefined;
+
+export const refusalOf = ({ reply }: StoredRequest): Refusal | undefined =>
+  reply && 'refusal' in reply ? reply : undefined;
+
+export const isUnderWay = ({ state }: StoredRequest): boolean => state === 'queued' || state === 'sending';
+
+export const checksWorking = (mode: TutorMode): boolean => mode === 'step_check' || mode === 'review';
+
+export const askedPageOf = ({ asked }: StoredRequest, pageId: string): AskedPage | undefined =>
+  asked.pageRefs.find((ref) => ref.pageId === pageId);
+
+export interface PageStanding {
+  /** The page's number today. A deleted page has none. */
+  number?: number;
+  outdated: boolean;
+}
+
+export function standingOf({ pageId, revision }: AskedPage, pages: readonly LivePage[]): PageStanding {
+  const index = pages.findIndex(({ id }) => id === pageId);
+  return index < 0 ? { outdated: false } : { number: index + 1, outdated: pages[index]!.revision > revision };
+}
+
+export function isOutdated({ asked }: StoredRequest, pages: readonly LivePage[]): boolean {
+  return asked.pageRefs.some((ref) => standingOf(ref, pages).outdated);
+}
+
+/** Hints climb while the page stays as it is, and start again from a nudge once the work has moved on. */
+export function nextHintLevel(newestFirst: readonly StoredRequest[], page: LivePage): HintLevel {
+  const last = newestFirst.find(
+    (request) =>
+      request.asked.mode === 'hint' &&
+      feedbackOf(request) &&
+      askedPageOf(request, page.id)?.revision === page.revision,
+  );
+  if (!last) return 1;
+  return last.asked.hintLevel === 1 ? 2 : 3;
+}
+
+/**
+ * Whose marks a page shows. It is one request at a time, so marks never cover each other: the one that
+ * is open, else the newest. A hint with nothing to point at leaves the last check's marks in place.
+ */
+export function markingRequest(
+  newestFirst: readonly StoredRequest[],
+  pageId: string,
+  openId?: string,
+): StoredRequest | undefined {
+  const marking = newestFirst.filter((request) => {
+    const feedback = feedbackOf(request);
+    if (!feedback || !askedPageOf(request, pageId)) return false;
+    return checksWorking(request.asked.mode) || feedback.annotations.some((mark) => mark.pageId === pageId);
+  });
+  return marking.find(({ id }) => id === openId) ?? marking[0];
+}
