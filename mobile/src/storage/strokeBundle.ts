@@ -1,4 +1,5 @@
 import { decodeStroke, encodeStroke, type Stroke } from '@whiteboard/ink';
+import { bytesOfHex } from './strokes';
 
 const LENGTH_BYTES = 4;
 
@@ -17,9 +18,10 @@ export function bundleStrokes(strokes: readonly Stroke[]): Uint8Array {
   return bundle;
 }
 
-/** A damaged stroke leaves a gap, so that the others keep their positions. */
-export function unbundleStrokes(bundle: Uint8Array): (Stroke | undefined)[] {
-  const view = new DataView(bundle.buffer, bundle.byteOffset, bundle.length);
+/** Takes `hex(blob)`, as `loadStrokes` does. A damaged stroke leaves a gap, so that the others keep their positions. */
+export function unbundleStrokes(hex: string): (Stroke | undefined)[] {
+  const bundle = bytesOfHex(hex);
+  const view = new DataView(bundle.buffer);
   const strokes: (Stroke | undefined)[] = [];
   for (let at = 0; at + LENGTH_BYTES < bundle.length; ) {
     const start = at + LENGTH_BYTES;

@@ -25,7 +25,7 @@ function* inBatches<Item>(items: readonly Item[]): Generator<Item[]> {
 }
 
 /** For SQLite's own hex, where 0 to 9 have the codes 48 to 57, and A to F 65 to 70. */
-function bytesOfHex(hex: string): Uint8Array {
+export function bytesOfHex(hex: string): Uint8Array {
   const bytes = new Uint8Array(hex.length / 2);
   for (let i = 0, at = 0; at < hex.length; i++) {
     const high = hex.charCodeAt(at++);

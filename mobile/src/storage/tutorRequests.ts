@@ -86,8 +86,8 @@ export async function listRequests(sessionId: string): Promise<StoredRequest[]> 
 }
 
 export async function readSnapshots(requestId: string): Promise<{ snapshots: Snapshot[]; photo: string | null }> {
-  const rows = await database.all<{ pageId: string; picture: string | null; lines: string; ink: Uint8Array }>(
-    'SELECT pageId, picture, lines, ink FROM tutorSnapshots WHERE requestId = ? ORDER BY rowid',
+  const rows = await database.all<{ pageId: string; picture: string | null; lines: string; ink: string }>(
+    'SELECT pageId, picture, lines, hex(ink) AS ink FROM tutorSnapshots WHERE requestId = ? ORDER BY rowid',
     [requestId],
   );
   const request = await database.first<{ photo: string | null }>('SELECT photo FROM tutorRequests WHERE id = ?', [
@@ -135,8 +135,8 @@ export function saveReply(id: string, reply: TutorReply, marks: readonly TutorMa
 }
 
 export async function listMarks(requestId: string): Promise<TutorMark[]> {
-  const rows = await database.all<Omit<TutorMark, 'strokes'> & { ink: Uint8Array }>(
-    'SELECT pageId, lineId, shape, ink FROM tutorMarks WHERE requestId = ? ORDER BY rowid',
+  const rows = await database.all<Omit<TutorMark, 'strokes'> & { ink: string }>(
+    'SELECT pageId, lineId, shape, hex(ink) AS ink FROM tutorMarks WHERE requestId = ? ORDER BY rowid',
     [requestId],
   );
   return rows
