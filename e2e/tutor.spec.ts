@@ -4,10 +4,22 @@ import { button, expectAccessible, launchApp } from './support/app';
 import { expect, SIZES, test } from './support/fixtures';
 import { strokeCount, waitForSaved } from './support/pen';
 import { field } from './support/problems';
-import { allowTutor, ask, expectRingAround, markPixels, marks, openTutor, panel, requests, SLIP, writeLines } from './support/tutor';
+import {
+  allowTutor,
+  ask,
+  expectRingAround,
+  markPixels,
+  marks,
+  openTutor,
+  panel,
+  requests,
+  SLIP,
+  writeLines,
+} from './support/tutor';
 
 const dialog = (page: Page) => page.getByRole('dialog');
-const picture = (page: Page, name: string) => page.screenshot({ path: test.info().outputPath(`${name}.png`) });
+const picture = (page: Page, name: string) =>
+  page.screenshot({ path: test.info().outputPath(`${name}.png`) });
 
 async function expectKeptAfterReload(page: Page, engine: string) {
   await waitForSaved(page);
@@ -20,7 +32,10 @@ async function expectKeptAfterReload(page: Page, engine: string) {
   await expect(requests(page).first()).toContainText(engine);
 }
 
-test('a model reads the ink, the wrong line is ringed, and a corrected reading withdraws the ring', async ({ page, startServer }) => {
+test('a model reads the ink, the wrong line is ringed, and a corrected reading withdraws the ring', async ({
+  page,
+  startServer,
+}) => {
   const mock = (await ProviderMock.start()).reads(SLIP);
   try {
     await launchApp(page, (await startServer(mock.env())).url);
@@ -53,7 +68,9 @@ for (const [name, viewport] of SIZES) {
       await allowTutor(page);
       await picture(page, 'composer');
       await ask(page, 'Check step');
-      await expect(dialog(page).getByRole('img', { name: /^Your handwriting/ })).toHaveCount(3, { timeout: 60_000 });
+      await expect(dialog(page).getByRole('img', { name: /^Your handwriting/ })).toHaveCount(3, {
+        timeout: 60_000,
+      });
       for (const [index, line] of SLIP.entries()) await field(page, `Line ${index + 1}`).fill(line);
       await picture(page, 'typing');
       await dialog(page).getByRole('button', { name: 'Send' }).click();
@@ -67,7 +84,10 @@ for (const [name, viewport] of SIZES) {
       await expectKeptAfterReload(page, 'Built-in tutor');
     });
 
-    test('marks lead to their feedback, dim when outdated, and can be hidden or cleared', async ({ page, standIn: _ }) => {
+    test('marks lead to their feedback, dim when outdated, and can be hidden or cleared', async ({
+      page,
+      standIn: _,
+    }) => {
       const darkest = async () => Math.min(255, ...(await markPixels(page)).map(({ green }) => green));
       await page.emulateMedia({ reducedMotion: 'reduce' });
       await launchApp(page);
@@ -110,7 +130,10 @@ for (const [name, viewport] of SIZES) {
   });
 }
 
-test('a request cut off by closing the app comes back failed, and Retry sends the same snapshot', async ({ page, standIn }) => {
+test('a request cut off by closing the app comes back failed, and Retry sends the same snapshot', async ({
+  page,
+  standIn,
+}) => {
   const sent = () => standIn.calls.filter(({ path }) => path === '/tutor').map(({ body }) => body);
   await launchApp(page);
   await writeLines(page, 1);

@@ -4,7 +4,10 @@ import { strokeCount } from '../support/pen';
 import { radio } from '../support/problems';
 import { openTutor, writeLines } from '../support/tutor';
 
-test('Acceptance check 2: Hint asks for consent, and Not Now sends nothing and leaves the pen working', async ({ page, apiCalls }) => {
+test('Acceptance check 2: Hint asks for consent, and Not Now sends nothing and leaves the pen working', async ({
+  page,
+  apiCalls,
+}) => {
   await launchApp(page);
   await openTutor(page);
   await radio(page, 'Hint').click();

@@ -3,7 +3,10 @@ import { expect, test } from '../support/fixtures';
 import { strokeCount } from '../support/pen';
 import { allowTutor, ask, expectRingAround, marks, writeLines } from '../support/tutor';
 
-test("Acceptance check 4: undo changes the student's strokes and leaves the tutor's marks", async ({ page, standIn: _ }) => {
+test("Acceptance check 4: undo changes the student's strokes and leaves the tutor's marks", async ({
+  page,
+  standIn: _,
+}) => {
   await launchApp(page);
   await writeLines(page, 1, 2);
   await allowTutor(page);

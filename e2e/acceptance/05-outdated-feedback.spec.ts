@@ -2,7 +2,10 @@ import { launchApp } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { allowTutor, ask, marks, requests, writeLines } from '../support/tutor';
 
-test('Acceptance check 5: a new stroke makes the check of revision 2 outdated', async ({ page, standIn: _ }) => {
+test('Acceptance check 5: a new stroke makes the check of revision 2 outdated', async ({
+  page,
+  standIn: _,
+}) => {
   await launchApp(page);
   await allowTutor(page);
   await ask(page, 'Hint');

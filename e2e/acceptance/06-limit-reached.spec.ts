@@ -4,7 +4,10 @@ import { strokeCount } from '../support/pen';
 import { radio } from '../support/problems';
 import { allowTutor, panel, writeLines } from '../support/tutor';
 
-test('Acceptance check 6: with 20 of 20 checks used the tutor is disabled and the notebook is not', async ({ page, standIn }) => {
+test('Acceptance check 6: with 20 of 20 checks used the tutor is disabled and the notebook is not', async ({
+  page,
+  standIn,
+}) => {
   Object.assign(standIn.entitlement, { checksUsed: 20, periodResetAt: '2099-03-15T12:00:00.000Z' });
   await launchApp(page);
   await allowTutor(page);

@@ -2,7 +2,11 @@ import { button, launchApp } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { allowTutor, ask, panel, requests } from '../support/tutor';
 
-test('Acceptance check 7: a hint in airplane mode says so and uses no check', async ({ page, context, apiCalls }) => {
+test('Acceptance check 7: a hint in airplane mode says so and uses no check', async ({
+  page,
+  context,
+  apiCalls,
+}) => {
   await launchApp(page);
   await allowTutor(page);
   await expect(panel(page)).toContainText('20 checks left');

@@ -14,7 +14,12 @@ export const marks = (page: Page) => page.getByTestId('tutor-mark');
 export const SLIP = ['3(x - 2) = 2x + 5', '3x - 2 = 2x + 5', 'x = 7'];
 
 /** Where `writeLines` puts a line, in page units. */
-export const lineBox = (line: number) => ({ left: 70, right: 248, top: 90 * line - 50, bottom: 90 * line - 14 });
+export const lineBox = (line: number) => ({
+  left: 70,
+  right: 248,
+  top: 90 * line - 50,
+  bottom: 90 * line - 14,
+});
 
 /** Each line is six zigzag symbols. */
 export function writeLines(page: Page, ...lines: number[]) {
@@ -24,7 +29,9 @@ export function writeLines(page: Page, ...lines: number[]) {
   ];
   return writeStrokes(
     page,
-    lines.map(lineBox).flatMap(({ left, top }) => [0, 1, 2, 3, 4, 5].map((i) => symbol(left + 31.2 * i, top))),
+    lines
+      .map(lineBox)
+      .flatMap(({ left, top }) => [0, 1, 2, 3, 4, 5].map((i) => symbol(left + 31.2 * i, top))),
   );
 }
 
@@ -55,7 +62,7 @@ export async function markPixels(page: Page) {
   const found: { x: number; y: number; green: number }[] = [];
   for (let at = 0; at < data.length / 4; at++) {
     const [red, green, blue] = [data[4 * at]!, data[4 * at + 1]!, data[4 * at + 2]!];
-    if (red - green < 40 || blue - green < 35 || red <= blue) continue;
+    if (red - green < 40 || blue - green < 0.6 * (red - green) || red <= blue) continue;
     const [x, y] = [clip.x + (at % width) - originX, clip.y + Math.floor(at / width) - originY];
     found.push({ x: x / scale, y: y / scale, green });
   }

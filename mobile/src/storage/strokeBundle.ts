@@ -7,7 +7,9 @@ const LENGTH_BYTES = 4;
 export function bundleStrokes(strokes: readonly Stroke[]): Uint8Array {
   const parts = strokes.map(encodeStroke);
   // expo-sqlite binds an empty blob as null, so a bundle always ends with a length of zero.
-  const bundle = new Uint8Array(parts.reduce((size, part) => size + LENGTH_BYTES + part.length, LENGTH_BYTES));
+  const bundle = new Uint8Array(
+    parts.reduce((size, part) => size + LENGTH_BYTES + part.length, LENGTH_BYTES),
+  );
   const view = new DataView(bundle.buffer);
   let at = 0;
   for (const part of parts) {
@@ -23,7 +25,7 @@ export function unbundleStrokes(hex: string): (Stroke | undefined)[] {
   const bundle = bytesOfHex(hex);
   const view = new DataView(bundle.buffer);
   const strokes: (Stroke | undefined)[] = [];
-  for (let at = 0; at + LENGTH_BYTES < bundle.length; ) {
+  for (let at = 0; at + LENGTH_BYTES < bundle.length;) {
     const start = at + LENGTH_BYTES;
     at = start + view.getUint32(at);
     strokes.push(decodeStroke(bundle.subarray(start, at)));

@@ -60,20 +60,25 @@ export function insertRequest({ id, sessionId, asked, snapshots, photo }: NewReq
     );
     for (const { pageId, picture, ink, lines } of snapshots) {
       const positions = new Map(ink.map((stroke, position) => [stroke, position]));
-      await tx.run('INSERT INTO tutorSnapshots (requestId, pageId, picture, lines, ink) VALUES (?, ?, ?, ?, ?)', [
-        id,
-        pageId,
-        picture,
-        JSON.stringify(lines.map((line) => line.map((stroke) => positions.get(stroke)))),
-        bundleStrokes(ink),
-      ]);
+      await tx.run(
+        'INSERT INTO tutorSnapshots (requestId, pageId, picture, lines, ink) VALUES (?, ?, ?, ?, ?)',
+        [
+          id,
+          pageId,
+          picture,
+          JSON.stringify(lines.map((line) => line.map((stroke) => positions.get(stroke)))),
+          bundleStrokes(ink),
+        ],
+      );
     }
   });
 }
 
 /** Newest first. */
 export async function listRequests(sessionId: string): Promise<StoredRequest[]> {
-  const rows = await database.all<Omit<StoredRequest, 'asked' | 'reply'> & { asked: string; reply: string | null }>(
+  const rows = await database.all<
+    Omit<StoredRequest, 'asked' | 'reply'> & { asked: string; reply: string | null }
+  >(
     `SELECT id, sessionId, state, asked, reply, errorCode, errorMessage, marks, createdAt
      FROM tutorRequests WHERE sessionId = ? ORDER BY rowid DESC`,
     [sessionId],
@@ -85,17 +90,22 @@ export async function listRequests(sessionId: string): Promise<StoredRequest[]> 
   }));
 }
 
-export async function readSnapshots(requestId: string): Promise<{ snapshots: Snapshot[]; photo: string | null }> {
+export async function readSnapshots(
+  requestId: string,
+): Promise<{ snapshots: Snapshot[]; photo: string | null }> {
   const rows = await database.all<{ pageId: string; picture: string | null; lines: string; ink: string }>(
     'SELECT pageId, picture, lines, hex(ink) AS ink FROM tutorSnapshots WHERE requestId = ? ORDER BY rowid',
     [requestId],
   );
-  const request = await database.first<{ photo: string | null }>('SELECT photo FROM tutorRequests WHERE id = ?', [
-    requestId,
-  ]);
+  const request = await database.first<{ photo: string | null }>(
+    'SELECT photo FROM tutorRequests WHERE id = ?',
+    [requestId],
+  );
   const snapshots = rows.map(({ pageId, picture, ...row }) => {
     const strokes = unbundleStrokes(row.ink);
-    const lines = (JSON.parse(row.lines) as number[][]).map((line) => line.flatMap((at) => strokes[at] ?? []));
+    const lines = (JSON.parse(row.lines) as number[][]).map((line) =>
+      line.flatMap((at) => strokes[at] ?? []),
+    );
     return { pageId, picture, lines, ink: strokes.flatMap((stroke) => stroke ?? []) };
   });
   return { snapshots, photo: request?.photo ?? null };

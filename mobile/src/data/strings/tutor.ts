@@ -84,13 +84,19 @@ export const tutor = {
     ignore: 'Ignore line {{line}}',
     add: 'Add a line',
     again: 'Check again',
-    expired: 'This feedback can no longer be checked again for free. Your correction is kept for your next request.',
+    expired:
+      'This feedback can no longer be checked again for free. Your correction is kept for your next request.',
   },
   report: {
     action: 'Report',
     title: 'Report this feedback',
     reason: 'What is the matter?',
-    reasons: { wrong: 'It is wrong', gave_answer: 'It gave the answer', offensive: 'It is offensive', other: 'Something else' },
+    reasons: {
+      wrong: 'It is wrong',
+      gave_answer: 'It gave the answer',
+      offensive: 'It is offensive',
+      other: 'Something else',
+    },
     comment: 'Comment (optional)',
     sent: "This sends the tutor's reply, your reason and your comment to our own service. It sends no picture of your page.",
     confirm: 'Send report',

@@ -46,7 +46,11 @@ function PagePicker({ picked }: { picked: string[] }) {
             label={t('page', { number: index + 1 })}
             chosen={chosen}
             disabled={!chosen && picked.length >= LIMITS.pagesPerReview}
-            onPress={() => store.setState({ reviewPageIds: chosen ? picked.filter((other) => other !== id) : [...picked, id] })}
+            onPress={() =>
+              store.setState({
+                reviewPageIds: chosen ? picked.filter((other) => other !== id) : [...picked, id],
+              })
+            }
           />
         );
       })}
@@ -63,7 +67,9 @@ export function Composer({ inSheet }: { inSheet: boolean }): ReactElement {
   const { board } = useNotebook();
   const { mode, ask, busy } = useTutorState((state) => state);
   const requests = useRequests();
-  const page = useNotebookState(({ pages, currentPageId }) => pages.find(({ id }) => id === currentPageId)?.id);
+  const page = useNotebookState(
+    ({ pages, currentPageId }) => pages.find(({ id }) => id === currentPageId)?.id,
+  );
   const level = useNotebookState(({ pages }) => {
     const current = pages.find(({ id }) => id === page);
     return current ? nextHintLevel(requests, current) : 1;
@@ -106,7 +112,13 @@ export function Composer({ inSheet }: { inSheet: boolean }): ReactElement {
         })}
       </AppText>
       {mode === 'explain' && (
-        <TextField inSheet={inSheet} label={t('ask')} value={ask} maxLength={LIMITS.askLength} onChangeText={(text) => store.setState({ ask: text })} />
+        <TextField
+          inSheet={inSheet}
+          label={t('ask')}
+          value={ask}
+          maxLength={LIMITS.askLength}
+          onChangeText={(text) => store.setState({ ask: text })}
+        />
       )}
       {mode === 'review' && <PagePicker picked={reviewPageIds} />}
       <ButtonRow>
@@ -116,9 +128,18 @@ export function Composer({ inSheet }: { inSheet: boolean }): ReactElement {
           icon={Keyboard}
           label={t('typeWorking')}
           disabled={spent || waiting || pageIds.length === 0}
-          onPress={() => page && void actions.openAiDialog({ kind: 'type', pageId: page, question: question() })}
+          onPress={() =>
+            page && void actions.openAiDialog({ kind: 'type', pageId: page, question: question() })
+          }
         />
-        <Button compact icon={Send} label={t('send')} busy={waiting} disabled={spent || pageIds.length === 0} onPress={() => void actions.send(question())} />
+        <Button
+          compact
+          icon={Send}
+          label={t('send')}
+          busy={waiting}
+          disabled={spent || pageIds.length === 0}
+          onPress={() => void actions.send(question())}
+        />
       </ButtonRow>
     </>
   );

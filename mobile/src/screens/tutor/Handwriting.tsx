@@ -14,17 +14,33 @@ function pathData({ points }: Stroke): string {
 }
 
 /** One line's own strokes. A crop of the picture would take in parts of its neighbours. */
-export const Handwriting = memo(function Handwriting(props: { line: number; strokes: readonly Stroke[] }): ReactElement | null {
+export const Handwriting = memo(function Handwriting(props: {
+  line: number;
+  strokes: readonly Stroke[];
+}): ReactElement | null {
   const { t } = useTranslation('tutor');
   const box = boundsOfStrokes(props.strokes);
   if (!box) return null;
   const height = Math.max(HEIGHT.least, Math.min(HEIGHT.most, box.height * POINTS_PER_UNIT));
   const width = box.width * Math.min(POINTS_PER_UNIT, height / box.height);
   return (
-    <View accessible role="img" aria-label={t('handwriting', { line: props.line })} style={{ width, height, maxWidth: '100%' }}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('handwriting', { line: props.line })}
+      style={{ width, height, maxWidth: '100%' }}
+    >
       <Svg width="100%" height="100%" viewBox={`${box.x} ${box.y} ${box.width} ${box.height}`}>
         {props.strokes.map((stroke) => (
-          <Path key={stroke.id} d={pathData(stroke)} fill="none" stroke={stroke.color} strokeWidth={stroke.width} strokeLinecap="round" strokeLinejoin="round" />
+          <Path
+            key={stroke.id}
+            d={pathData(stroke)}
+            fill="none"
+            stroke={stroke.color}
+            strokeWidth={stroke.width}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
         ))}
       </Svg>
     </View>

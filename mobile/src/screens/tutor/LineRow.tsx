@@ -43,18 +43,33 @@ export function LineRow({ request, line, strokes }: Props): ReactElement {
   const page = useNotebookState(({ pages }) => pages.findIndex(({ id }) => id === pageId) + 1);
   const focused = useTutorState(({ focus }) => isSameLine(line, focus));
   const row = useScrollTarget('line', focused);
-  const name = t(page > 0 && request.asked.pageRefs.length > 1 ? 'lineOfPage' : 'line', { page, line: lineId });
+  const name = t(page > 0 && request.asked.pageRefs.length > 1 ? 'lineOfPage' : 'line', {
+    page,
+    line: lineId,
+  });
   const status = t(`status.${line.status}`);
   const isWords = reading?.role === 'prose' || reading?.role === 'code' || request.asked.subject === 'coding';
   const showsNotes = focused || kinds.includes('error') || kinds.includes('note');
   return (
-    <View ref={row} testID={focused ? 'focused-line' : undefined} style={[styles.row, focused && styles.focused]}>
+    <View
+      ref={row}
+      testID={focused ? 'focused-line' : undefined}
+      style={[styles.row, focused && styles.focused]}
+    >
       <View style={styles.header}>
-        <Touchable label={t('showLine', { line: name, status })} style={styles.name} onPress={() => actions.showLine(line)}>
+        <Touchable
+          label={t('showLine', { line: name, status })}
+          style={styles.name}
+          onPress={() => actions.showLine(line)}
+        >
           <AppText variant="label">{name}</AppText>
           <Pill tone={TONES[line.status]} text={status} />
         </Touchable>
-        <IconButton icon={Pencil} label={t('lines.correct', { line: lineId })} onPress={() => void actions.openAiDialog({ kind: 'correct', request, line })} />
+        <IconButton
+          icon={Pencil}
+          label={t('lines.correct', { line: lineId })}
+          onPress={() => void actions.openAiDialog({ kind: 'correct', request, line })}
+        />
       </View>
       <Pressable accessible={false} tabIndex={-1} style={styles.body} onPress={() => actions.showLine(line)}>
         <View style={styles.reading}>
@@ -63,7 +78,11 @@ export function LineRow({ request, line, strokes }: Props): ReactElement {
         </View>
         {showsNotes && notes.map((note, index) => <RichText key={index} variant="small" text={note} />)}
         {reading?.by && reading.verdict !== 'unchecked' && (
-          <Pill tone={reading.by === 'model' ? 'neutral' : 'info'} icon={reading.by === 'model' ? Sparkles : Calculator} text={t(`by.${reading.by}`)} />
+          <Pill
+            tone={reading.by === 'model' ? 'neutral' : 'info'}
+            icon={reading.by === 'model' ? Sparkles : Calculator}
+            text={t(`by.${reading.by}`)}
+          />
         )}
       </Pressable>
     </View>
@@ -74,7 +93,21 @@ const styles = StyleSheet.create({
   row: { borderRadius: radius.field, borderWidth: 2, borderColor: colors.card, backgroundColor: colors.card },
   focused: { borderColor: colors.accent },
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.md },
-  name: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center', columnGap: space.sm },
+  name: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: space.sm,
+  },
   body: { gap: space.sm, alignItems: 'flex-start', paddingHorizontal: space.md, paddingBottom: space.md },
-  reading: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: space.sm, columnGap: space.xl },
+  reading: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    rowGap: space.sm,
+    columnGap: space.xl,
+  },
 });

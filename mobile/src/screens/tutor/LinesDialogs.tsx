@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { failureCodeOf } from '../../api/failure';
 import { useAllowance } from '../../app/useAllowance';
-import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
@@ -54,10 +53,21 @@ function LineField({ line, choices = [], onChange }: FieldProps) {
       />
       <View style={styles.choices}>
         {choices.map((choice) => (
-          <Chip key={choice} role="button" label={choice} chosen={choice === text} onPress={() => onChange({ ...line, text: choice })} />
+          <Chip
+            key={choice}
+            role="button"
+            label={choice}
+            chosen={choice === text}
+            onPress={() => onChange({ ...line, text: choice })}
+          />
         ))}
         {strokes.length > 0 && (
-          <Chip role="checkbox" label={t('lines.ignore', { line: id })} chosen={ignored} onPress={() => onChange({ ...line, ignored: !ignored })} />
+          <Chip
+            role="checkbox"
+            label={t('lines.ignore', { line: id })}
+            chosen={ignored}
+            onPress={() => onChange({ ...line, ignored: !ignored })}
+          />
         )}
       </View>
     </View>
@@ -70,14 +80,23 @@ const withBlankLine = (lines: WorkingLine[]): WorkingLine[] => [
 ];
 
 /** Each keystroke is stored, so closing the dialog loses nothing. */
-export function TypeDialog({ pageId, question, onClose }: { pageId: string; question: Question; onClose: () => void }): ReactElement | null {
+export function TypeDialog({
+  pageId,
+  question,
+  onClose,
+}: {
+  pageId: string;
+  question: Question;
+  onClose: () => void;
+}): ReactElement | null {
   const { t } = useTranslation('tutor');
   const notebook = useNotebook();
   const { send } = useTutorActions();
   const spent = useAllowance('checks')?.spent;
   const found = useQuery({
     queryKey: ['tutor', 'working', pageId],
-    queryFn: async () => (await workingLinesOf(await notebook.readPage(pageId))).slice(0, LIMITS.linesPerPage),
+    queryFn: async () =>
+      (await workingLinesOf(await notebook.readPage(pageId))).slice(0, LIMITS.linesPerPage),
     gcTime: 0,
     structuralSharing: false,
   });
@@ -106,7 +125,13 @@ export function TypeDialog({ pageId, question, onClose }: { pageId: string; ques
         <LineField key={line.key} line={line} onChange={change} />
       ))}
       {lines.length < LIMITS.linesPerPage && (
-        <Button compact kind="secondary" icon={Plus} label={t('lines.add')} onPress={() => setEdited(withBlankLine(lines))} />
+        <Button
+          compact
+          kind="secondary"
+          icon={Plus}
+          label={t('lines.add')}
+          onPress={() => setEdited(withBlankLine(lines))}
+        />
       )}
       {(saving.isError || found.isError) && <Banner tone="danger" message={t('notStored')} />}
     </ConfirmDialog>
@@ -114,17 +139,34 @@ export function TypeDialog({ pageId, question, onClose }: { pageId: string; ques
 }
 
 /** Shows the chosen line with every other of its page that the tutor could not read, since rechecks are few. */
-export function CorrectDialog({ request, line: chosen, onClose }: { request: StoredRequest; line: LineRef; onClose: () => void }): ReactElement {
+export function CorrectDialog({
+  request,
+  line: chosen,
+  onClose,
+}: {
+  request: StoredRequest;
+  line: LineRef;
+  onClose: () => void;
+}): ReactElement {
   const { t } = useTranslation('tutor');
   const notebook = useNotebook();
   const { pageId } = chosen;
-  const snapshot = useQuery(tutorQueries.snapshots(request.id)).data?.snapshots.find((each) => each.pageId === pageId);
+  const snapshot = useQuery(tutorQueries.snapshots(request.id)).data?.snapshots.find(
+    (each) => each.pageId === pageId,
+  );
   const [edits, setEdits] = useState<Record<number, WorkingLine>>({});
-  const offered = sortFeedback(request).lines.filter((line) => isSameLine(line, chosen) || (line.pageId === pageId && needsStudent(line)));
+  const offered = sortFeedback(request).lines.filter(
+    (line) => isSameLine(line, chosen) || (line.pageId === pageId && needsStudent(line)),
+  );
   const rechecking = useMutation({
     async mutationFn(lines: WorkingLine[]) {
       for (const line of lines) await saveTypedLine(pageId, line);
-      const corrections = lines.map(({ id, text, ignored }) => ({ pageId, id, text: text.trim() ? text : undefined, ignore: ignored || !text.trim() }));
+      const corrections = lines.map(({ id, text, ignored }) => ({
+        pageId,
+        id,
+        text: text.trim() ? text : undefined,
+        ignore: ignored || !text.trim(),
+      }));
       await recheckRequest(notebook, request, corrections);
     },
     onSuccess: onClose,
@@ -145,7 +187,15 @@ export function CorrectDialog({ request, line: chosen, onClose }: { request: Sto
       {offered.map(({ lineId: id, asked, text, status, reading }) => (
         <LineField
           key={id}
-          line={edits[id] ?? { id, key: asked.key, text, ignored: status === 'ignored', strokes: snapshot?.lines[id - 1] ?? [] }}
+          line={
+            edits[id] ?? {
+              id,
+              key: asked.key,
+              text,
+              ignored: status === 'ignored',
+              strokes: snapshot?.lines[id - 1] ?? [],
+            }
+          }
           choices={reading?.otherReading ? [text, reading.otherReading] : undefined}
           onChange={(line) => setEdits({ ...edits, [id]: line })}
         />
@@ -158,6 +208,12 @@ export function CorrectDialog({ request, line: chosen, onClose }: { request: Sto
 
 const styles = StyleSheet.create({
   field: { gap: space.sm },
-  beside: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
+  beside: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
   choices: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.sm },
 });

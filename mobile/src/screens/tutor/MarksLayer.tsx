@@ -21,7 +21,9 @@ const DRAW_IN_MS = 550;
 function useDrawIn(requestId: string): number {
   const store = useTutorStore();
   const reducedMotion = useReducedMotion();
-  const [progress, setProgress] = useState(() => (store.getState().arrivedId === requestId && !reducedMotion ? 0 : 1));
+  const [progress, setProgress] = useState(() =>
+    store.getState().arrivedId === requestId && !reducedMotion ? 0 : 1,
+  );
   useEffect(() => {
     if (store.getState().arrivedId === requestId) store.setState({ arrivedId: undefined });
     const started = Date.now();
@@ -47,14 +49,22 @@ function MarksInk({ request, pageId, marks, outdated }: Props) {
   const progress = useDrawIn(request.id);
   const focusedId = useTutorState(({ focus }) => (focus?.pageId === pageId ? focus.lineId : undefined));
   const overlay = useMemo((): PageOverlay => {
-    const strokes = drawnSoFar(marks.flatMap((mark) => mark.strokes), progress);
+    const strokes = drawnSoFar(
+      marks.flatMap((mark) => mark.strokes),
+      progress,
+    );
     const focus = askedPageOf(request, pageId)?.lines.find(({ id }) => id === focusedId)?.box;
     return {
       paint: marksPainter(strokes, outdated, focus),
       claimTap(point, pointsPerUnit) {
         const mark = markAt(marks, point, pointsPerUnit);
         if (!mark) return false;
-        store.setState({ open: true, openRequestId: request.id, focus: { pageId, lineId: mark.lineId }, scrollTarget: 'line' });
+        store.setState({
+          open: true,
+          openRequestId: request.id,
+          focus: { pageId, lineId: mark.lineId },
+          scrollTarget: 'line',
+        });
         return true;
       },
     };
@@ -72,7 +82,13 @@ function MarkLabels({ request, marks, outdated }: Props) {
     const label = [t(`shapes.${mark.shape}`, { line: mark.lineId }), outdated && t('outdated'), ...notes];
     return (
       <PageAnchor key={index} {...centreOf(mark)}>
-        <View accessible role="img" testID="tutor-mark" aria-label={label.filter(Boolean).join('. ')} style={styles.label} />
+        <View
+          accessible
+          role="img"
+          testID="tutor-mark"
+          aria-label={label.filter(Boolean).join('. ')}
+          style={styles.label}
+        />
       </PageAnchor>
     );
   });

@@ -28,9 +28,14 @@ function WhatIRead({ request, lines }: { request: StoredRequest; lines: Feedback
   const first = checksWorking(request.asked.mode) ? FIRST_LINES : 0;
   const shown = lines.filter(
     (line, index) =>
-      showsAll || index < first || isSameLine(line, focus) || line.kinds.includes('error') || line.kinds.includes('note'),
+      showsAll ||
+      index < first ||
+      isSameLine(line, focus) ||
+      line.kinds.includes('error') ||
+      line.kinds.includes('note'),
   );
-  if (shown.length === 0) return <Button compact kind="secondary" label={t('whatIRead')} onPress={() => setShowsAll(true)} />;
+  if (shown.length === 0)
+    return <Button compact kind="secondary" label={t('whatIRead')} onPress={() => setShowsAll(true)} />;
   return (
     <>
       <AppText role="heading" variant="itemTitle">
@@ -45,7 +50,12 @@ function WhatIRead({ request, lines }: { request: StoredRequest; lines: Feedback
         />
       ))}
       {shown.length < lines.length && (
-        <Button compact kind="plain" label={t('showAll', { count: lines.length })} onPress={() => setShowsAll(true)} />
+        <Button
+          compact
+          kind="plain"
+          label={t('showAll', { count: lines.length })}
+          onPress={() => setShowsAll(true)}
+        />
       )}
     </>
   );
@@ -60,7 +70,14 @@ function NextHint({ request: { asked } }: { request: StoredRequest }) {
   const spent = useAllowance('checks')?.spent;
   const page = useNotebookState(({ pages }) => pages.find(({ id }) => id === asked.pageRefs[0]?.pageId));
   if (!page || !asked.hintLevel || nextHintLevel(requests, page) !== asked.hintLevel + 1) return null;
-  return <Button compact label={t('nextHint')} disabled={busy || spent} onPress={() => void send({ mode: 'hint', pageIds: [page.id] })} />;
+  return (
+    <Button
+      compact
+      label={t('nextHint')}
+      disabled={busy || spent}
+      onPress={() => void send({ mode: 'hint', pageIds: [page.id] })}
+    />
+  );
 }
 
 export function Reply({ request, reply }: { request: StoredRequest; reply: TutorReply }): ReactElement {
@@ -71,7 +88,9 @@ export function Reply({ request, reply }: { request: StoredRequest; reply: Tutor
   const hasMarks = Boolean(useQuery(tutorQueries.marks(request.id)).data?.length);
   const refused = 'refusal' in reply;
   const hidden = request.marks === 'hidden';
-  const action = (label: string, onPress: () => unknown) => <Button compact kind="plain" label={label} onPress={() => void onPress()} />;
+  const action = (label: string, onPress: () => unknown) => (
+    <Button compact kind="plain" label={label} onPress={() => void onPress()} />
+  );
   return (
     <>
       {request.asked.ask !== undefined && (
@@ -85,7 +104,9 @@ export function Reply({ request, reply }: { request: StoredRequest; reply: Tutor
           <RichText key={index} variant="small" text={note} />
         ))}
         <AppText variant="badge" color="muted">
-          {[reply.engine && t(`common:engines.${reply.engine}`), refused && t('notCharged')].filter(Boolean).join(' · ')}
+          {[reply.engine && t(`common:engines.${reply.engine}`), refused && t('notCharged')]
+            .filter(Boolean)
+            .join(' · ')}
         </AppText>
       </TutorBubble>
       {refused && reply.reason === 'cannot_read_ink' && (
@@ -94,7 +115,10 @@ export function Reply({ request, reply }: { request: StoredRequest; reply: Tutor
       {!refused && <NextHint request={request} />}
       {!refused && lines.length > 0 && <WhatIRead request={request} lines={lines} />}
       <View style={styles.actions}>
-        {hasMarks && action(t(hidden ? 'showMarks' : 'hideMarks'), () => actions.setMarks(request, hidden ? 'shown' : 'hidden'))}
+        {hasMarks &&
+          action(t(hidden ? 'showMarks' : 'hideMarks'), () =>
+            actions.setMarks(request, hidden ? 'shown' : 'hidden'),
+          )}
         {hasMarks && action(t('clear.action'), () => store.setState({ dialog: { kind: 'clear', request } }))}
         {action(t('seen.action'), () => store.setState({ dialog: { kind: 'seen', request } }))}
         {action(t('report.action'), () => actions.openAiDialog({ kind: 'report', request }))}

@@ -50,11 +50,22 @@ function Outcome({ request }: { request: StoredRequest }) {
   if (isUnderWay(request)) return <Waiting id={id} />;
   if (reply) return <Reply request={request} reply={reply} />;
   const told = errorMessage === null ? undefined : { code: 'internal' as const, message: errorMessage };
-  return <FailureNotice error={new ApiFailure(errorCode ?? 'internal', told)} onRetry={() => void retry(request)} />;
+  return (
+    <FailureNotice
+      error={new ApiFailure(errorCode ?? 'internal', told)}
+      onRetry={() => void retry(request)}
+    />
+  );
 }
 
 /** One request of the history. */
-export function RequestCard({ request, unfolded }: { request: StoredRequest; unfolded: boolean }): ReactElement {
+export function RequestCard({
+  request,
+  unfolded,
+}: {
+  request: StoredRequest;
+  unfolded: boolean;
+}): ReactElement {
   const { t } = useTranslation('tutor');
   const store = useTutorStore();
   const { openRequest } = useTutorActions();
@@ -76,7 +87,9 @@ export function RequestCard({ request, unfolded }: { request: StoredRequest; unf
         label={[title, ...places, outdated, status].filter(Boolean).join(', ')}
         aria-expanded={unfolded}
         style={styles.row}
-        onPress={() => (unfolded ? store.setState({ openRequestId: null, focus: undefined }) : openRequest(request))}
+        onPress={() =>
+          unfolded ? store.setState({ openRequestId: null, focus: undefined }) : openRequest(request)
+        }
       >
         <View style={styles.fill}>
           <View style={styles.title}>

@@ -29,7 +29,15 @@ interface Props {
 }
 
 function Picture({ base64, label }: { base64: string; label: string }) {
-  return <Image accessible accessibilityLabel={label} source={{ uri: pictureUri(base64) }} resizeMode="contain" style={styles.picture} />;
+  return (
+    <Image
+      accessible
+      accessibilityLabel={label}
+      source={{ uri: pictureUri(base64) }}
+      resizeMode="contain"
+      style={styles.picture}
+    />
+  );
 }
 
 function SeenDialog({ request, onClose }: Props) {
@@ -37,7 +45,12 @@ function SeenDialog({ request, onClose }: Props) {
   const pages = useNotebookState((state) => state.pages);
   const { data } = useQuery(tutorQueries.snapshots(request.id));
   return (
-    <Dialog visible title={t('seen.title')} onClose={onClose} actions={<Button label={t('common:close')} onPress={onClose} />}>
+    <Dialog
+      visible
+      title={t('seen.title')}
+      onClose={onClose}
+      actions={<Button label={t('common:close')} onPress={onClose} />}
+    >
       {data?.photo != null && <Picture base64={data.photo} label={t('seen.photo')} />}
       {data &&
         request.asked.pageRefs.map((ref, index) => {
@@ -47,7 +60,11 @@ function SeenDialog({ request, onClose }: Props) {
           return (
             <Fragment key={ref.pageId}>
               <AppText variant="itemTitle">{label}</AppText>
-              {picture ? <Picture base64={picture} label={label} /> : <AppText color="secondary">{t('seen.blank')}</AppText>}
+              {picture ? (
+                <Picture base64={picture} label={label} />
+              ) : (
+                <AppText color="secondary">{t('seen.blank')}</AppText>
+              )}
             </Fragment>
           );
         })}
@@ -74,14 +91,27 @@ function ReportDialog({ request, onClose }: Props) {
     },
   });
   return (
-    <ConfirmDialog visible title={t('report.title')} confirmLabel={t('report.confirm')} busy={reporting.isPending} onClose={onClose} onConfirm={() => reporting.mutate()}>
+    <ConfirmDialog
+      visible
+      title={t('report.title')}
+      confirmLabel={t('report.confirm')}
+      busy={reporting.isPending}
+      onClose={onClose}
+      onConfirm={() => reporting.mutate()}
+    >
       <ChipGroup
         label={t('report.reason')}
         options={shape.reason.options.map((value) => ({ value, label: t(`report.reasons.${value}`) }))}
         value={reason}
         onChange={setReason}
       />
-      <TextField multiline label={t('report.comment')} value={comment} maxLength={LIMITS.reportCommentLength} onChangeText={setComment} />
+      <TextField
+        multiline
+        label={t('report.comment')}
+        value={comment}
+        maxLength={LIMITS.reportCommentLength}
+        onChangeText={setComment}
+      />
       <Banner message={t('report.sent')} />
       {reporting.isError && <FailureNotice error={reporting.error} />}
     </ConfirmDialog>

@@ -45,7 +45,12 @@ function History() {
         <RequestCard key={request.id} request={request} unfolded={request.id === openId} />
       ))}
       {shown.length < requests.length && (
-        <Button compact kind="plain" label={t('showAll', { count: requests.length })} onPress={() => setShowsAll(true)} />
+        <Button
+          compact
+          kind="plain"
+          label={t('showAll', { count: requests.length })}
+          onPress={() => setShowsAll(true)}
+        />
       )}
     </>
   );
@@ -63,7 +68,9 @@ export function TutorPanel({ inSheet, resize }: Props): ReactElement {
   const content = useRef<View>(null);
   const scrollTo = useCallback((view: View) => {
     if (!content.current) return;
-    view.measureLayout(content.current, (_x, y) => scroller.current?.scrollTo({ y: y - space.xs, animated: false }));
+    view.measureLayout(content.current, (_x, y) =>
+      scroller.current?.scrollTo({ y: y - space.xs, animated: false }),
+    );
   }, []);
   return (
     <View testID="tutor-panel" style={styles.panel}>
@@ -75,9 +82,17 @@ export function TutorPanel({ inSheet, resize }: Props): ReactElement {
           <AllowancePill kind="checks" />
         </View>
         {resize && (
-          <IconButton icon={resize.raised ? Minimize : Maximize} label={t(resize.raised ? 'lower' : 'raise')} onPress={resize.toggle} />
+          <IconButton
+            icon={resize.raised ? Minimize : Maximize}
+            label={t(resize.raised ? 'lower' : 'raise')}
+            onPress={resize.toggle}
+          />
         )}
-        <IconButton icon={X} label={t('close')} onPress={() => store.setState({ open: false, focus: undefined })} />
+        <IconButton
+          icon={X}
+          label={t('close')}
+          onPress={() => store.setState({ open: false, focus: undefined })}
+        />
       </View>
       <View style={styles.banner}>
         <Banner tone="warning" message={t('provisional')} />

@@ -54,7 +54,13 @@ export function TutorButtons(): ReactElement {
         label={t('marksToggle')}
         onPress={() => useMarksLayer.setState({ visible: !visible })}
       />
-      <Button compact icon={Sparkles} label={t('title')} aria-expanded={open} onPress={() => store.setState({ open: true })} />
+      <Button
+        compact
+        icon={Sparkles}
+        label={t('title')}
+        aria-expanded={open}
+        onPress={() => store.setState({ open: true })}
+      />
     </>
   );
 }
@@ -89,10 +95,7 @@ function OpenSheet() {
     return () => notebook.setBottomInset(0);
   }, [notebook, low]);
   // Picking out a line is asking to see it.
-  useEffect(
-    () => store.subscribe((now, before) => now.focus !== before.focus && setRaised(false)),
-    [store],
-  );
+  useEffect(() => store.subscribe((now, before) => now.focus !== before.focus && setRaised(false)), [store]);
   return (
     <BottomSheet
       {...sheetChrome}

@@ -1,4 +1,4 @@
-import { queryOptions, skipToken } from '@tanstack/react-query';
+import { skipToken, type UseQueryOptions } from '@tanstack/react-query';
 import type { RecheckRequest, TutorReply, TutorRequest } from '@whiteboard/contract';
 import { ApiFailure, failureCodeOf } from '../../api/failure';
 import { askTutor, recheckLines } from '../../api/tutor';
@@ -19,24 +19,23 @@ function withTrueState(request: StoredRequest): StoredRequest {
   return wasCutOff ? { ...request, state: 'failed', errorCode: 'interrupted' } : request;
 }
 
+type Query<Data> = UseQueryOptions<Data, Error, Data, (string | undefined)[]>;
+
 export const tutorQueries = {
-  requests: (sessionId: string) =>
-    queryOptions({
-      queryKey: ['tutor', 'requests', sessionId],
-      queryFn: async () => (await stored.listRequests(sessionId)).map(withTrueState),
-    }),
-  marks: (requestId: string | undefined) =>
-    queryOptions({
-      queryKey: ['tutor', 'marks', requestId],
-      queryFn: requestId ? () => stored.listMarks(requestId) : skipToken,
-    }),
-  snapshots: (requestId: string) =>
-    queryOptions({
-      queryKey: ['tutor', 'snapshots', requestId],
-      queryFn: () => stored.readSnapshots(requestId),
-      staleTime: Infinity,
-      structuralSharing: false,
-    }),
+  requests: (sessionId: string): Query<StoredRequest[]> => ({
+    queryKey: ['tutor', 'requests', sessionId],
+    queryFn: async () => (await stored.listRequests(sessionId)).map(withTrueState),
+  }),
+  marks: (requestId: string | undefined): Query<stored.TutorMark[]> => ({
+    queryKey: ['tutor', 'marks', requestId],
+    queryFn: requestId ? () => stored.listMarks(requestId) : skipToken,
+  }),
+  snapshots: (requestId: string): Query<Pick<NewRequest, 'snapshots' | 'photo'>> => ({
+    queryKey: ['tutor', 'snapshots', requestId],
+    queryFn: () => stored.readSnapshots(requestId),
+    staleTime: Infinity,
+    structuralSharing: false,
+  }),
 };
 
 async function requestChanged({ id, sessionId }: Pick<StoredRequest, 'id' | 'sessionId'>): Promise<void> {
@@ -54,7 +53,10 @@ function bodyOf({ id, asked, snapshots, photo }: NewRequest): TutorRequest {
     id,
     image: asked.mode === 'review' ? pictures : pictures?.[0],
     photo: photo ?? undefined,
-    pageRefs: asked.pageRefs.map((ref) => ({ ...ref, lines: ref.lines.map(({ key: _key, ...line }) => line) })),
+    pageRefs: asked.pageRefs.map((ref) => ({
+      ...ref,
+      lines: ref.lines.map(({ key: _key, ...line }) => line),
+    })),
   };
 }
 

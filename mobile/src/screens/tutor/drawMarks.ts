@@ -30,7 +30,11 @@ export async function drawMarks(
     const wanted = wantedMarks(reply.annotations, snapshot);
     if (wanted.length === 0) continue;
     const obstacles = [...new Set([...ink, ...(await currentInk(pageId))])];
-    for (const { shape, strokes, wanted: { number } } of placeMarks(obstacles, wanted, newId)) {
+    for (const {
+      shape,
+      strokes,
+      wanted: { number },
+    } of placeMarks(obstacles, wanted, newId)) {
       marks.push({ pageId, lineId: number, shape, strokes });
     }
   }

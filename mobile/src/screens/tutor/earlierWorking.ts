@@ -8,7 +8,10 @@ import { workingLinesOf } from './workingLines';
 export const UNREAD_GAP = '\\text{(unread working)}';
 
 const isAside = ({ status, reading }: FeedbackLine): boolean =>
-  status === 'ignored' || reading?.role === 'crossed_out' || reading?.role === 'diagram' || reading?.role === 'side';
+  status === 'ignored' ||
+  reading?.role === 'crossed_out' ||
+  reading?.role === 'diagram' ||
+  reading?.role === 'side';
 
 /** What was last read or typed of the lines that still stand on the pages before this one. */
 export async function earlierWorking(
@@ -17,7 +20,13 @@ export async function earlierWorking(
   newestFirst: readonly StoredRequest[],
 ): Promise<string[]> {
   const { pages } = notebook.store.getState();
-  const before = pages.slice(0, Math.max(0, pages.findIndex(({ id }) => id === pageId)));
+  const before = pages.slice(
+    0,
+    Math.max(
+      0,
+      pages.findIndex(({ id }) => id === pageId),
+    ),
+  );
   if (before.length === 0) return [];
   const lastRead = new Map<string, FeedbackLine>();
   for (const line of [...newestFirst].reverse().flatMap((request) => sortFeedback(request).lines)) {
@@ -34,5 +43,7 @@ export async function earlierWorking(
       if (text !== UNREAD_GAP || backwards.at(-1) !== UNREAD_GAP) backwards.push(text);
     }
   }
-  return backwards.some((text) => text !== UNREAD_GAP) ? backwards.slice(0, LIMITS.earlierLines).reverse() : [];
+  return backwards.some((text) => text !== UNREAD_GAP)
+    ? backwards.slice(0, LIMITS.earlierLines).reverse()
+    : [];
 }

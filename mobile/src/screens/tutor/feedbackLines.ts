@@ -43,7 +43,15 @@ export function sortFeedback(request: StoredRequest): { lines: FeedbackLine[]; l
     for (const asked of askedLines) {
       const reading = readingAt.get(place(pageId, asked.id));
       const text = reading?.text ?? asked.text ?? '';
-      lines.set(place(pageId, asked.id), { pageId, lineId: asked.id, asked, reading, text, kinds: [], notes: [] });
+      lines.set(place(pageId, asked.id), {
+        pageId,
+        lineId: asked.id,
+        asked,
+        reading,
+        text,
+        kinds: [],
+        notes: [],
+      });
     }
   }
   const looseNotes: string[] = [];

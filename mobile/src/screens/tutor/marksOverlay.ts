@@ -1,5 +1,12 @@
 import type { SkPath } from '@shopify/react-native-skia';
-import { boundsOfStrokes, inflateBox, POINT_STRIDE, type Box, type Point, type Stroke } from '@whiteboard/ink';
+import {
+  boundsOfStrokes,
+  inflateBox,
+  POINT_STRIDE,
+  type Box,
+  type Point,
+  type Stroke,
+} from '@whiteboard/ink';
 import { MARK_COLOR } from '@whiteboard/ink/marks';
 import type { OverlayPainter } from '../../canvas/pageRenderer';
 import { fillPaint } from '../../canvas/paints';
@@ -43,7 +50,11 @@ export function centreOf({ strokes }: TutorMark): Point {
 }
 
 /** The nearest mark within reach of a tap. */
-export function markAt(marks: readonly TutorMark[], { x, y }: Point, pointsPerUnit: number): TutorMark | undefined {
+export function markAt(
+  marks: readonly TutorMark[],
+  { x, y }: Point,
+  pointsPerUnit: number,
+): TutorMark | undefined {
   let nearest: { mark: TutorMark; distance: number } | undefined;
   for (const mark of marks) {
     const centre = centreOf(mark);
@@ -52,7 +63,8 @@ export function markAt(marks: readonly TutorMark[], { x, y }: Point, pointsPerUn
     for (const { points } of mark.strokes) {
       for (let i = 0; i < points.length; i += POINT_STRIDE) {
         const distance = Math.hypot(points[i]! - x, points[i + 1]! - y) * pointsPerUnit;
-        if ((onBadge || distance <= LINE_REACH) && distance < (nearest?.distance ?? Infinity)) nearest = { mark, distance };
+        if ((onBadge || distance <= LINE_REACH) && distance < (nearest?.distance ?? Infinity))
+          nearest = { mark, distance };
       }
     }
   }

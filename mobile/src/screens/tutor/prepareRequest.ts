@@ -75,7 +75,8 @@ export async function prepareRequest(
       text: session.problemText ?? undefined,
       questionId: session.questionId ?? undefined,
       ask: ask?.trim() || undefined,
-      hintLevel: mode === 'hint' ? nextHintLevel(history, { id: first.pageId, revision: first.revision }) : undefined,
+      hintLevel:
+        mode === 'hint' ? nextHintLevel(history, { id: first.pageId, revision: first.revision }) : undefined,
       earlier: earlier.length > 0 ? earlier : undefined,
     },
   };

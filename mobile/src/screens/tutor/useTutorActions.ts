@@ -74,7 +74,8 @@ export function useTutorActions(): TutorActions {
     const marked = sortFeedback(request).lines.filter(
       ({ pageId, kinds }) => pageId === currentPageId && kinds.length > 0,
     );
-    const main = marked.find(({ kinds }) => kinds.includes('error') || kinds.includes('note')) ?? marked.at(-1);
+    const main =
+      marked.find(({ kinds }) => kinds.includes('error') || kinds.includes('note')) ?? marked.at(-1);
     if (main) reveal(main);
   }
 
@@ -110,8 +111,11 @@ export function useTutorActions(): TutorActions {
     },
     openRequest({ id, asked }) {
       store.setState({ openRequestId: id, focus: undefined, scrollTarget: 'request' });
-      const pageIds = asked.pageRefs.map(({ pageId }) => pageId).filter((pageId) => notebook.findPage(pageId));
-      if (pageIds[0] && !pageIds.includes(notebook.store.getState().currentPageId)) void notebook.goToPage(pageIds[0]);
+      const pageIds = asked.pageRefs
+        .map(({ pageId }) => pageId)
+        .filter((pageId) => notebook.findPage(pageId));
+      if (pageIds[0] && !pageIds.includes(notebook.store.getState().currentPageId))
+        void notebook.goToPage(pageIds[0]);
     },
     setMarks(request, marks) {
       if (marks === 'shown') useMarksLayer.setState({ visible: true });
