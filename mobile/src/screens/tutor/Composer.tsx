@@ -107,7 +107,7 @@ export function Composer({ inSheet }: { inSheet: boolean }): ReactElement {
       <AppText variant="small" color="secondary">
         {t(`about.${mode === 'explain' && lassoed ? 'lassoed' : mode}`, {
           level,
-          rung: t(`rungs.${level}`),
+          rung: t(`rungs.level${level}`),
           limit: LIMITS.pagesPerReview,
         })}
       </AppText>

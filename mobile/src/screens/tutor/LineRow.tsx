@@ -50,6 +50,8 @@ export function LineRow({ request, line, strokes }: Props): ReactElement {
   const status = t(`status.${line.status}`);
   const isWords = reading?.role === 'prose' || reading?.role === 'code' || request.asked.subject === 'coding';
   const showsNotes = focused || kinds.includes('error') || kinds.includes('note');
+  const basis = reading?.by && reading.verdict !== 'unchecked' && t(`by.${reading.by}`);
+  const notesNameBasis = basis && showsNotes && notes.some((note) => note.startsWith(basis));
   return (
     <View
       ref={row}
@@ -58,7 +60,7 @@ export function LineRow({ request, line, strokes }: Props): ReactElement {
     >
       <View style={styles.header}>
         <Touchable
-          label={t('showLine', { line: name, status })}
+          label={t('showLine', { name, status })}
           style={styles.name}
           onPress={() => actions.showLine(line)}
         >
@@ -77,11 +79,11 @@ export function LineRow({ request, line, strokes }: Props): ReactElement {
           {text !== '' && (isWords ? <AppText variant="small">{text}</AppText> : <MathLine text={text} />)}
         </View>
         {showsNotes && notes.map((note, index) => <RichText key={index} variant="small" text={note} />)}
-        {reading?.by && reading.verdict !== 'unchecked' && (
+        {reading?.by && basis && !notesNameBasis && (
           <Pill
             tone={reading.by === 'model' ? 'neutral' : 'info'}
             icon={reading.by === 'model' ? Sparkles : Calculator}
-            text={t(`by.${reading.by}`)}
+            text={basis}
           />
         )}
       </Pressable>

@@ -114,7 +114,7 @@ export function TypeDialog({
       title={t('lines.typeTitle')}
       message={t('lines.typeIntro')}
       confirmLabel={t('send')}
-      confirmDisabled={spent || saving.isPending || !lines.some(({ text }) => text.trim())}
+      confirmDisabled={spent || !lines.some(({ text }) => text.trim())}
       onClose={onClose}
       onConfirm={() => {
         onClose();

@@ -89,7 +89,7 @@ export function Reply({ request, reply }: { request: StoredRequest; reply: Tutor
   const refused = 'refusal' in reply;
   const hidden = request.marks === 'hidden';
   const action = (label: string, onPress: () => unknown) => (
-    <Button compact kind="plain" label={label} onPress={() => void onPress()} />
+    <Button compact style={styles.action} kind="plain" label={label} onPress={() => void onPress()} />
   );
   return (
     <>
@@ -128,5 +128,6 @@ export function Reply({ request, reply }: { request: StoredRequest; reply: Tutor
 }
 
 const styles = StyleSheet.create({
+  action: { minWidth: '50%' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', marginBottom: -space.sm },
 });

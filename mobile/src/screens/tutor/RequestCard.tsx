@@ -74,7 +74,7 @@ export function RequestCard({
   const { asked, state } = request;
   const title = asked.hintLevel ? t('hintTitle', { level: asked.hintLevel }) : t(`modes.${asked.mode}`);
   const places = asked.pageRefs.map((ref) => {
-    const { number } = standingOf(ref, pages);
+    const { number = 0 } = standingOf(ref, pages);
     return t(number ? 'revision' : 'deletedPage', { number, revision: ref.revision });
   });
   const ending = refusalOf(request) ? 'refused' : (state === 'failed' || state === 'cancelled') && state;

@@ -54,7 +54,7 @@ function SeenDialog({ request, onClose }: Props) {
       {data?.photo != null && <Picture base64={data.photo} label={t('seen.photo')} />}
       {data &&
         request.asked.pageRefs.map((ref, index) => {
-          const { number } = standingOf(ref, pages);
+          const { number = 0 } = standingOf(ref, pages);
           const label = t(number ? 'revision' : 'deletedPage', { number, revision: ref.revision });
           const picture = data.snapshots[index]?.picture;
           return (

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import Maximize from 'lucide-react-native/icons/maximize-2';
+import MessageCirclePlus from 'lucide-react-native/icons/message-circle-plus';
 import Minimize from 'lucide-react-native/icons/minimize-2';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
@@ -11,7 +12,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { TutorBubble } from '../../components/TutorBubble';
-import { space } from '../../lib/theme';
+import { MIN_TARGET, space } from '../../lib/theme';
 import { useNotebook } from '../notebook/NotebookContext';
 import { Composer } from './Composer';
 import { tutorQueries } from './delivery';
@@ -66,6 +67,7 @@ export function TutorPanel({ inSheet, resize }: Props): ReactElement {
   const store = useTutorStore();
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
+  const [pastComposer, setPastComposer] = useState(false);
   const scrollTo = useCallback((view: View) => {
     if (!content.current) return;
     view.measureLayout(content.current, (_x, y) =>
@@ -81,6 +83,14 @@ export function TutorPanel({ inSheet, resize }: Props): ReactElement {
           </AppText>
           <AllowancePill kind="checks" />
         </View>
+        {pastComposer && (
+          <IconButton
+            icon={MessageCirclePlus}
+            color="strong"
+            label={t('askAgain')}
+            onPress={() => scroller.current?.scrollTo({ y: 0 })}
+          />
+        )}
         {resize && (
           <IconButton
             icon={resize.raised ? Minimize : Maximize}
@@ -97,7 +107,13 @@ export function TutorPanel({ inSheet, resize }: Props): ReactElement {
       <View style={styles.banner}>
         <Banner tone="warning" message={t('provisional')} />
       </View>
-      <ScrollView ref={scroller} tabIndex={0} keyboardShouldPersistTaps="handled">
+      <ScrollView
+        ref={scroller}
+        scrollEventThrottle={100}
+        onScroll={({ nativeEvent }) => setPastComposer(nativeEvent.contentOffset.y > MIN_TARGET)}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+      >
         <View ref={content} collapsable={false} style={styles.content}>
           <Composer inSheet={inSheet} />
           <PanelScroll value={scrollTo}>
