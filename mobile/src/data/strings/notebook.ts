@@ -30,7 +30,6 @@ export const notebook = {
   pages: {
     title: 'Pages',
     position: 'Page {{number, number}} of {{total, number}}',
-    short: '{{number, number}}/{{total, number}}',
     page: 'Page {{number, number}}',
     add: 'Add page',
     new: 'New page',

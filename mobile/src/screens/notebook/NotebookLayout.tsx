@@ -16,6 +16,8 @@ import { ToolOptions } from './ToolOptions';
 import { WelcomeGuide } from './WelcomeGuide';
 
 const SIDE_COLUMN = { tablet: 280, phone: 220 };
+/** An upright phone can be wider than tall when its keyboard is open, and must keep its layout. */
+const WIDEST_UPRIGHT_PHONE = 560;
 
 export function NotebookLayout(): ReactElement {
   const session = useNotebookSession();
@@ -25,17 +27,18 @@ export function NotebookLayout(): ReactElement {
   const [opened, setOpened] = useState<'options' | 'pages'>();
   const toggle = (part: 'options' | 'pages') => setOpened(opened === part ? undefined : part);
 
-  const isLowPhone = !isTablet && width > height;
+  const isLowPhone = !isTablet && width > Math.max(height, WIDEST_UPRIGHT_PHONE);
   const hasRail = isTablet || isLowPhone;
   const hasSideColumn = (isWide || isLowPhone) && !sidePanelOpen;
-  const pagesBeside = hasSideColumn && isTablet;
+  const pagesAlwaysShown = hasSideColumn && isTablet;
+  const pageStrip = (pagesAlwaysShown || opened === 'pages') && <PageStrip />;
   const gap = isTablet ? space.md : space.sm;
   const toolbar = (
     <Toolbar
       shape={isTablet ? 'tallRail' : hasRail ? 'shortRail' : 'bar'}
       opened={opened}
       onOptions={() => toggle('options')}
-      onPages={pagesBeside ? undefined : () => toggle('pages')}
+      onPages={pagesAlwaysShown ? undefined : () => toggle('pages')}
     />
   );
 
@@ -60,7 +63,7 @@ export function NotebookLayout(): ReactElement {
                 <Problem />
                 <WelcomeGuide />
               </ScrollView>
-              {pagesBeside && <PageStrip />}
+              {pageStrip}
             </View>
           )}
           <View style={[styles.fill, { gap }]}>
@@ -75,7 +78,7 @@ export function NotebookLayout(): ReactElement {
                 )}
               </PageArea>
             </View>
-            {opened === 'pages' && !pagesBeside && <PageStrip />}
+            {!hasSideColumn && pageStrip}
             {!hasRail && toolbar}
           </View>
           <SidePanel />

@@ -69,6 +69,7 @@ function SaveMarker() {
   return <View testID={`ink-${useNotebookState((state) => state.saveStatus)}`} />;
 }
 
+/** Its children take the place of the controls in its corner. */
 export function PageArea({
   showsFingerSwitch,
   children,
@@ -83,11 +84,12 @@ export function PageArea({
   return (
     <View ref={frame} style={styles.frame} onLayout={measure}>
       <CurrentPage />
-      <View style={[styles.layer, styles.corner, toolSide === 'right' && styles.mirrored]}>
-        {showsFingerSwitch && <FingerSwitch raised />}
-        <DeleteSelection />
-      </View>
-      {children}
+      {children || (
+        <View style={[styles.layer, styles.corner, toolSide === 'right' && styles.mirrored]}>
+          {showsFingerSwitch && <FingerSwitch raised />}
+          <DeleteSelection />
+        </View>
+      )}
       <SaveMarker />
     </View>
   );

@@ -51,7 +51,6 @@ function NibButton({ open, onPress }: OpenerProps) {
 
 function PagesButton({ open, onPress }: OpenerProps) {
   const { t } = useTranslation('notebook');
-  const total = useNotebookState(({ pages }) => pages.length);
   const number = useNotebookState(
     ({ pages, currentPageId }) => pages.findIndex(({ id }) => id === currentPageId) + 1,
   );
@@ -62,8 +61,8 @@ function PagesButton({ open, onPress }: OpenerProps) {
       style={[styles.opener, open && styles.open]}
       onPress={onPress}
     >
-      <AppText variant="badge" color={open ? 'strong' : 'secondary'} style={styles.pageNumber}>
-        {t('pages.short', { number, total })}
+      <AppText variant="badge" color={open ? 'strong' : 'secondary'} centered style={styles.pageNumber}>
+        {number}
       </AppText>
     </Touchable>
   );
@@ -128,9 +127,10 @@ const styles = StyleSheet.create({
   opener: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.field },
   open: { backgroundColor: colors.tint },
   pageNumber: {
-    paddingHorizontal: 3,
-    paddingVertical: space.xs,
-    borderRadius: 6,
+    minWidth: space.xl,
+    paddingHorizontal: 2,
+    paddingVertical: 3,
+    borderRadius: space.xs,
     borderWidth: 1.5,
     borderColor: colors.secondary,
   },
