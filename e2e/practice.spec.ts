@@ -112,7 +112,7 @@ for (const [size, viewport] of SIZES) {
       await button(page, 'Answer').click();
       for (const [answer, verdict] of [
         ['x = 5', 'That does not match'],
-        ['x = 8/2', 'That matches'],
+        ['4.0', 'That matches'],
       ] as const) {
         await page.getByRole('textbox', { name: 'Your final answer' }).fill(answer);
         await button(page, 'Check answer').click();

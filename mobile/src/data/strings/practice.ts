@@ -102,7 +102,8 @@ export const practice = {
     check: 'Check answer',
     right: 'That matches the answer key. Marked as solved.',
     wrong: 'That does not match the answer key. Look over your working and try again.',
-    undecided: 'Calculation cannot decide this one. Reveal the answer and compare it with yours.',
+    undecided:
+      'Calculation cannot decide this one. Simplify your answer fully, or reveal the key and compare them.',
     reveal: 'Reveal answer',
     key: 'Answer key',
   },
