@@ -21,7 +21,6 @@ const EXERCISES = {
   ),
 };
 
-const shot = (page: Page, name: string) => page.screenshot({ path: test.info().outputPath(`${name}.png`) });
 const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 
 async function startWithSet(page: Page) {
@@ -33,6 +32,7 @@ async function startWithSet(page: Page) {
 async function openQuestion(page: Page, number: number) {
   await button(page, `Open question ${number}`).click();
   await expect(whiteboard(page)).toBeVisible();
+  await expect(button(page, 'Similar drill')).toBeVisible();
 }
 
 for (const [size, viewport] of SIZES) {
@@ -41,7 +41,6 @@ for (const [size, viewport] of SIZES) {
 
     test('a PDF becomes a set whose references show the page, also offline', async ({ page, context }) => {
       await launchPractice(page);
-      await shot(page, 'empty');
       const pages = [1, 2, 3, 4, 5, 6, 7, 8].map((number) =>
         number === 2 ? drawScan : (sheet: Parameters<typeof drawLesson>[0]) => drawLesson(sheet, number),
       );
@@ -63,20 +62,17 @@ for (const [size, viewport] of SIZES) {
       await page.getByRole('textbox', { name: 'Number of questions' }).fill('5');
       await page.getByRole('textbox', { name: 'From page' }).fill('4');
       await expectAccessible(page);
-      await shot(page, 'generate');
       await button(page, 'Generate').click();
       await expect(shown(page, 'Pages 4–8')).toBeVisible(SERVER_WORK);
       await questionCard(page, 1).getByRole('checkbox', { name: 'Solved' }).click();
       await expect(shown(page, '1 of 5 solved')).toBeVisible();
       await expectAccessible(page);
-      await shot(page, 'set');
 
       const reference = questionCard(page, 1).getByRole('button', { name: /^p\. [4-8]$/ });
       const picture = page.getByRole('img', { name: /^Page \d of the source$/ }).first();
       await reference.click();
       await expect(picture).toBeAttached(SERVER_WORK);
       await expectAccessible(page);
-      await shot(page, 'reference');
       await button(page, 'Close').click();
       await context.setOffline(true);
       await reference.click();
@@ -87,13 +83,11 @@ for (const [size, viewport] of SIZES) {
       await openTab(page, 'Practice');
       await expect(button(page, 'Study set 1 · Easy, 1 of 5 solved')).toBeVisible();
       await expectAccessible(page);
-      await shot(page, 'shelf');
     });
 
     test('a question keeps its notebook, checks an answer and leads on until the limit', async ({ page }) => {
       await startWithSet(page);
       await openQuestion(page, 1);
-      await shot(page, 'notebook');
       await writeStrokes(page, [
         [
           [100, 100],
@@ -121,7 +115,6 @@ for (const [size, viewport] of SIZES) {
       await button(page, 'Reveal answer').click();
       await expect(page.getByRole('group', { name: 'Answer key' })).toBeVisible();
       await expectAccessible(page);
-      await shot(page, 'answer');
       await button(page, 'Close').click();
       await expect(page.getByRole('checkbox', { name: 'Solved' })).toBeChecked();
 
@@ -131,7 +124,6 @@ for (const [size, viewport] of SIZES) {
       await expect(questionCard(page, 7)).toBeVisible(SERVER_WORK);
       await expect(shown(page, /^Limit reached — resets/)).toBeVisible();
       await expect(button(page, 'Similar drill')).toBeDisabled();
-      await shot(page, 'limit');
       await button(page, 'Back').click();
       await expect(shown(page, '1 of 7 solved')).toBeVisible();
     });
@@ -171,7 +163,6 @@ test('a slow upload shows its progress, and can be cancelled and retried', async
   );
   await addSource(page, { name: 'Long.txt', buffer: notes }, { consent: true });
   await expect(shown(page, /^Uploading… [1-9]\d?%$/)).toBeVisible(SERVER_WORK);
-  await shot(page, 'uploading');
   await button(page, 'Cancel').click();
   await expect(shown(page, 'The upload was stopped')).toBeVisible();
 
@@ -246,14 +237,11 @@ test('the screens fit a phone at 200% text', async ({ page }) => {
   await launchPractice(page);
   await addSource(page, EXERCISES, { consent: true });
   await openGenerateDialog(page, 5);
-  await shot(page, 'generate');
   await button(page, 'Generate').click();
   await expect(questionCard(page, 1)).toBeVisible(SERVER_WORK);
-  await shot(page, 'set');
   await button(page, 'Open question 1').scrollIntoViewIfNeeded();
   await expect(button(page, 'Open question 1')).toBeInViewport({ ratio: 0.99 });
   await openTab(page, 'Practice');
   await button(page, 'Generate set').scrollIntoViewIfNeeded();
   await expect(button(page, 'Generate set')).toBeInViewport({ ratio: 0.99 });
-  await shot(page, 'shelf');
 });
