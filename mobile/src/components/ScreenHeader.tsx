@@ -16,9 +16,10 @@ export function ScreenHeader({
 }: PropsWithChildren<{ title: string; onBack?: () => void }>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { gutter } = useFormFactor();
+  const { gutter, isTablet } = useFormFactor();
+  const crowded = !isTablet && children != null;
   return (
-    <View style={[styles.header, { paddingHorizontal: gutter }]}>
+    <View style={[styles.header, { paddingHorizontal: gutter }, crowded && styles.crowded]}>
       <IconButton
         raised
         icon={ChevronLeft}
@@ -26,7 +27,7 @@ export function ScreenHeader({
         label={t('back')}
         onPress={onBack ?? (() => navigation.goBack())}
       />
-      <AppText role="heading" variant="title" numberOfLines={1} style={styles.title}>
+      <AppText role="heading" variant={crowded ? 'heading' : 'title'} numberOfLines={1} style={styles.title}>
         {title}
       </AppText>
       {children}
@@ -36,5 +37,6 @@ export function ScreenHeader({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
+  crowded: { gap: space.sm, paddingHorizontal: space.md },
   title: { flex: 1 },
 });
