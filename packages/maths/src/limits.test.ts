@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { CHAINS } from '../test/chains';
+import { ALL_CHAINS } from '../test';
 import {
   checkAnswer,
   checkWorking,
@@ -60,7 +60,7 @@ describe('fuzzing', () => {
     );
   const soup = fc.array(fc.constantFrom(...pieces), { maxLength: 12 }).map((parts) => parts.join(' '));
   const real = fc.constantFrom(
-    ...Object.values(CHAINS).flatMap((rows) => rows.replace(/[✗✓?] /g, '').split(/\n\s*| ;; | :: /)),
+    ...Object.values(ALL_CHAINS).flatMap((rows) => rows.replace(/[✗✓?] /g, '').split(/\n\s*| ;; | :: /)),
   );
   const line = fc.oneof(soup, real, real, fc.string({ unit: 'binary' }));
 

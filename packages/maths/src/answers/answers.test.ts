@@ -26,6 +26,7 @@ describe('revealsAnswer', () => {
     ['The car does 72 km/h.', { problem: 'How fast is the car?', answer: '20 m/s' }],
     ['The force is 2400 N.', { answer: '$F = 2.4\\,\\mathrm{kN}$' }],
     ['Think of a Binary Search.', { problem: 'Which algorithm fits?', answer: 'binary search' }],
+    ['That is $O(n^2)$.', { answer: 'O(n^2)' }],
     ['It runs in $O(n \\log n)$.', { problem: 'How fast is merge sort?', answer: 'O(n log n)' }],
   ])('catches %s', (text, about) => {
     expect(revealsAnswer(text, about)).toBe(true);

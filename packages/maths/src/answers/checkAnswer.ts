@@ -4,7 +4,7 @@ import { compareInequalities, isSolvedInequality } from '../compare/inequalities
 import type { Outcome } from '../compare/outcome';
 import { areAntiderivatives, compareAntiderivatives, compareValues } from '../compare/values';
 import { isSimplified } from '../expr/simplified';
-import { factorsOf, hasOp, sameNames, termsOf, variablesOf, within, type Expr } from '../expr/tree';
+import { factorsOf, hasOp, keyOf, sameNames, termsOf, variablesOf, within, type Expr } from '../expr/tree';
 import { MATHS_LIMITS, withinBudget } from '../limits';
 import { isEquation, isInequality, unknownsOf, UNNAMED, type Statement } from '../read/statement';
 import { readProblem } from './goal';
@@ -21,6 +21,7 @@ const VERDICTS: Record<Outcome['verdict'], AnswerVerdict> = {
 
 /** Either may be the rounded one. */
 export function compareAnswerValues(key: Expr, given: Expr): AnswerVerdict {
+  if (keyOf(key) === keyOf(given)) return 'right';
   const compare = areAntiderivatives(key, key, true) ? compareAntiderivatives : compareValues;
   const { verdict } = compare(key, given, {});
   if (verdict !== 'wrong') return VERDICTS[verdict];

@@ -1,12 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { CHAINS } from '../../test/chains';
-import { TRAPS } from '../../test/traps';
+import { ALL_CHAINS } from '../../test';
 import { checkWorking } from './checkWorking';
 
 const MARK = /^([✗✓?]) /;
 const VERDICTS = { '✓': 'follows', '?': 'unchecked' } as const;
 
-describe.each(Object.entries({ ...CHAINS, ...TRAPS }))('%s', (_kind, rows) => {
+describe.each(Object.entries(ALL_CHAINS))('%s', (_kind, rows) => {
   it.each(rows.trim().split(/\n\s*/))('%s', (row) => {
     const [working = '', problem] = row.split(' :: ').reverse();
     const marked = working.split(' ;; ');

@@ -107,7 +107,8 @@ export class Definitions {
     if (argument.op === 'symbol' && this.parameters.get(base) === argument.name) return symbol(name);
     const formula = this.formulaOf(name)?.value;
     const parameter = formula && this.parameterOf(base, formula);
-    return formula && parameter
+    const recurs = formula && variablesOf(formula).some((letter) => letter.startsWith(`${base}(`));
+    return formula && parameter && !recurs
       ? plugIn(formula, parameter, argument)
       : symbol(`${name}(${print(argument)})`);
   }

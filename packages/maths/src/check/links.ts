@@ -18,6 +18,7 @@ import { maths, printValue } from '../expr/print';
 import {
   hasOp,
   isConstant,
+  isNumber,
   keyOf,
   literalOf,
   mentions,
@@ -70,7 +71,7 @@ function isWorkedOut(written: Expr, left: Expr, right: Expr, chain: Chain): bool
     task !== 'solve' &&
     left.op !== 'symbol' &&
     !isConstant(left) &&
-    (task === 'simplify' || !isConstant(right))
+    (!isConstant(right) || (task === 'simplify' && !isNumber(right, 0)))
   );
 }
 

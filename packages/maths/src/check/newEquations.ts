@@ -4,6 +4,7 @@ import { isCleared, UNCHECKED } from '../compare/outcome';
 import { compareWithSystem, solveSystem } from '../compare/systems';
 import { ratioOf } from '../expr/build';
 import { evaluate } from '../expr/evaluate';
+import { isSimplified } from '../expr/simplified';
 import {
   hasOp,
   isConstant,
@@ -77,7 +78,7 @@ function formOf({ parts: [part] }: Statement): string | undefined {
     return expanded && (kinds.size === terms.length || hasOp(side, 'pow'));
   };
   if (!part.sides.every(isTidy)) return undefined;
-  return isConstant(lastSide(part)) ? 'standard' : subjectOf(part)?.name;
+  return part.sides.some(isConstant) ? 'standard' : (subjectOf(part)?.name ?? 'mixed');
 }
 
 const numbersIn = (statement: Statement): string[] =>
@@ -97,21 +98,22 @@ function joinsSystem(entry: Entry, after: Statement, chain: Chain): boolean {
     return isEquation(later) && left.length > 0 && left.length < unknowns.length && within(left, unknowns);
   });
   if (direct) return false;
+  // With nothing left to simplify in y = 2x + 3, a different y = ... is another line.
+  const finished = subjectOf(before.parts[0]);
+  if (
+    finished &&
+    isSimplified(finished.value) &&
+    [before, after].every((one) => formOf(one) === finished.name)
+  )
+    return true;
   if (entry.source === 'problem' || (eliminates && (entry.given || formOf(after) !== undefined))) return true;
   if (!entry.given || entry.parent) return /simultaneous|system/i.test(prose) && maths.length === 0;
   const isWordProblem = maths.length === 0 && prose.length > 40;
   const newNumbers = numbersIn(after).filter((number) => !numbersIn(before).includes(number));
-  const followsSolvedOne =
-    subjectOf(before.parts[0]) &&
-    !hasOp(residualOf(before.parts[0]), 'div') &&
-    formOf(before) &&
-    formOf(after) &&
-    newNumbers.length > 1;
-  return (
-    isWordProblem ||
-    Boolean(followsSolvedOne) ||
-    (formOf(before) !== undefined && formOf(before) === formOf(after))
-  );
+  const [was, is] = [formOf(before), formOf(after)];
+  if (isWordProblem || !was || !is) return isWordProblem;
+  const isPlain = !hasOp(residualOf(before.parts[0]), 'div', 'pow');
+  return (was === is && was !== 'mixed') || (isPlain && newNumbers.length > 1 && !subjectOf(after.parts[0]));
 }
 
 /** In the middle of a rearrangement, a line that is the one above without one of its letters has dropped a term. */
@@ -166,13 +168,20 @@ export function judgeEquation(claim: Claim, chain: Chain): Judgement {
   if (setsZero && system.some(({ readings }) => isFinished(readings[0]))) return OPENS;
   const restatesValue = entry?.given && !entry.parent && isFinished(entry.readings[0]) && isSolved(after);
   if (restatesValue && entry.source !== 'problem') return OPENS;
+  // In a word problem one letter often serves for several quantities in turn.
+  const { prose, direct, task } = chain.problem;
+  const statesNumber = ({ parts: [part] }: Statement): boolean =>
+    part.sides[0].op === 'symbol' && lastSide(part).op === 'number';
+  const isWordProblem = !direct && task !== 'solve' && prose.trim() !== '';
+  if (isWordProblem && entry && [entry.readings[0], after].every(statesNumber) && outcome.verdict !== 'wrong')
+    return OPENS;
   // The equations in a wordy problem can clear a line, but need not be what the student is solving.
   const held = system.filter(({ binding }) => binding);
   const rankOf = (entries: Entry[]): number => solveSystem(partsOfSystem(entries)).rank;
   if (outcome.verdict === 'wrong' && rankOf(held) === rankOf(system))
     return { outcome, against: held.at(-1) };
   if (!earlier || !entry) return dropsTerm(after, chain) ?? OPENS;
-  if (earlier.outcome.verdict !== 'wrong') return earlier;
+  if (earlier.outcome.verdict !== 'wrong') return dropsTerm(after, chain) ?? earlier;
 
   const startsAfresh = isFinished(entry.readings[0]) && !listsValues(after);
   const renames = chain.notation.hasIntegrals && /^(?:d )?[uvw]$/.test(subjectOf(after.parts[0])?.name ?? '');

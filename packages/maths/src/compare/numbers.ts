@@ -60,7 +60,9 @@ function compareComplex(before: Expr, after: Expr): Outcome {
 
 function addsUnlikeUnits(expr: Expr): boolean {
   return contains(expr, (part) => {
-    const [a, b] = part.op === 'add' || part.op === 'sub' ? part.args.map(dimensionsOf) : [];
+    const terms =
+      part.op === 'add' || part.op === 'sub' ? part.args.filter((term) => evaluate(term) !== 0) : [];
+    const [a, b] = terms.map(dimensionsOf);
     return Boolean(a && b && !isPureNumber(a) && !isPureNumber(b) && !sameDimensions(a, b));
   });
 }

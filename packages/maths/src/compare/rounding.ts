@@ -39,7 +39,7 @@ export function roundsTo(truth: number, written: Expr, before: readonly Expr[], 
   }
   const ends = near(target, Number(target.toPrecision(Math.min(figures + 3, 12))), 1e-12);
   const isWhole = near(target, Math.round(target), 1e-13);
-  const dropsZeros = leeway.marked || (measured && figures - zeros > 1) || (!isWhole && figures - zeros > 2);
+  const dropsZeros = leeway.marked || ((measured || !isWhole) && figures - zeros > 1);
   const enoughFigures = leeway.marked || measured || figures >= (decimal ? 1 : 2) + (ends ? 1 : 0);
   if (enoughFigures && gap <= (place * (dropsZeros ? 10 ** zeros : 1) * 1.000001) / 2) return true;
   return decimal && !ends && !measured && figures > 1 && target > number.value && gap < place;

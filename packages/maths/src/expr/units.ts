@@ -6,6 +6,9 @@ import { num, operands, rewrite, type Expr, type UnitNode } from './tree';
 /** The first of mathjs's base dimensions. The angle that follows them is left out: a radian is a pure number. */
 const BASE_UNITS = ['kg', 'm', 's', 'A', 'K', 'cd', 'mol'];
 
+/** The place of information among them. A kilobyte is 1,000 or 1,024 bytes, so none of those is read. */
+const BITS = 8;
+
 const OTHER_NAMES = new Map(
   Object.entries({
     hrs: '1 hour',
@@ -44,14 +47,17 @@ export function readUnit(latex: string): UnitNode | undefined {
     .replace(/ per /g, '/')
     .replace(/\\cdot|\\[,;! ]|[·*~()]/g, ' ')
     .replace(/\\mathrm|[{}]/g, '')
-    .replace(/([kMm])\s+Ω/, '$1Ω');
+    .replace(/([kMm])\s+Ω/, '$1Ω')
+    // ms^-1 is a speed, not a rate per millisecond.
+    .replace(/\bkgm(?=s?\b)/, 'kg m')
+    .replace(/\b(k?m|kg|rad|[gJNVW])(s|h|c?m|kg|K)(?=\^-)/g, '$1 $2');
   if (!plain.trim()) return undefined;
   let [value, dimensions] = [1, BASE_UNITS.map(() => 0)];
   for (const [at, product] of plain.split('/').entries()) {
     for (const factor of product.split(' ').filter(Boolean)) {
       const [, name = '', exponent = '1'] = /^([A-Za-zΩμ°]+)(?:\^(-?\d))?$/.exec(factor) ?? [];
       const found = lookUp(name);
-      if (!found) return undefined;
+      if (!found || found.dimensions[BITS]) return undefined;
       const power = Number(exponent) * (at === 0 ? 1 : -1);
       value *= found.value ** power;
       dimensions = dimensions.map((own, base) => own + (found.dimensions[base] ?? 0) * power);
@@ -95,9 +101,12 @@ export function dimensionsOf(expr: Expr): Dimensions | undefined {
       return a.map((power) => power / evaluate(right));
     case 'add':
     case 'sub':
+      // Zero is often written without its unit.
+      if (sameDimensions(a, b) || evaluate(right) === 0) return a;
+      return evaluate(left) === 0 ? b : undefined;
     case 'neg':
     case 'abs':
-      return sameDimensions(a, b) ? a : undefined;
+      return a;
     default:
       return NONE;
   }

@@ -29,7 +29,7 @@ const REJECTING =
 const HARMLESS =
   /^(?:answer|ans|solutions?|either|now|we|get|have|is|the|i\.?e\.?|also|finally|check|final)$/i;
 const CHANGES_VALUE =
-  /^(?:hundred|thousand|million|billion|dozen|half|third|quarter|tenth|per ?cent|cent|pence|degree|square|cube|remainder|rem|mod|base|recurring|factorial|time|plus|minus|over|divided|more|less|each|per)(?:s|d|ths?)?$/i;
+  /^(?:hundred|thousand|million|billion|dozen|half|third|quarter|tenth|per ?cent|cent|pence|degree|square|cube|remainder|rem|mod|base|recurring|factorial|time|plus|minus|over|divided|more|less|each|per|bit|byte|[kmgt]?i?b)(?:s|d|ths?)?$/i;
 const DESCRIBES_STEP =
   /^(?:add|subtract|multiply|divid(?:e|ing)|expand|simplify|factor|collect|tak|us(?:e|ing)|from)(?:e|ing|ise|ize)?$/i;
 const ROUNDED = /\d ?(?:[sd]\.? ?[fp]\b|sig|dec)|nearest|approx|about|round/i;

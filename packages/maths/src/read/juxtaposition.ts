@@ -1,5 +1,6 @@
 import { evaluate } from '../expr/evaluate';
 import { constant, hasConstant, hasOp, INVERSE_TRIG, node, num, symbol, TRIG, type Expr } from '../expr/tree';
+import { sameDimensions } from '../expr/units';
 import type { Atom, Prefix, Reader } from './atoms';
 import { Unreadable } from './tokens';
 
@@ -83,6 +84,13 @@ function takeFactor(rest: Factor[], reader: Reader): Expr {
 
 /** Things written side by side multiply, except that a function takes what follows it as its argument. */
 export function juxtapose(factors: readonly Factor[], reader: Reader): Expr {
+  const [, first, second, last] = factors.map((factor) => (factor.prefix ? undefined : factor.expr));
+  const isMixed =
+    factors.length === 4 && first?.op === 'unit' && second?.op === 'number' && last?.op === 'unit';
+  // 1 h 30 min
+  if (isMixed && sameDimensions(first.dimensions, last.dimensions)) {
+    return node('add', juxtapose(factors.slice(0, 2), reader), juxtapose(factors.slice(2), reader));
+  }
   const rest = [...factors];
   let product = takeFactor(rest, reader);
   while (rest.length > 0) product = multiply(product, takeFactor(rest, reader), reader);

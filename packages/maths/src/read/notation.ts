@@ -38,7 +38,7 @@ export function notationOf(latexLines: readonly string[]): Notation {
   const alone = new Set(lettersIn(page, /([A-Za-z])(?![('^]|\}\{d)|([A-Za-z])\^(?!\{-1\}\()/g));
   const functions = [
     ...lettersIn(page, /([A-Za-z])'{1,3}\(/g),
-    ...lettersIn(page, /([fgh])(?:\^\{-1\})?\(/g).filter((name) => !alone.has(name)),
+    ...lettersIn(page, /([fghO])(?:\^\{-1\})?\(/g).filter((name) => !alone.has(name)),
     ...lettersIn(page, /^([A-Za-z])\((?!\1)[A-Za-z#]\)=/gm),
   ];
   const dependents = new Map(

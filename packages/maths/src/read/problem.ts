@@ -38,8 +38,9 @@ const INSTRUCTION_WORDS = new Set(
 const LETTER =
   /(?:\bfor|\bmake|\bfind(?: the values? of)?|respect to|\bexpress) ([A-Za-z])\b(?! [a-z]{2,} of)/i;
 const LONE_DERIVATIVE = /^(?:\\frac\{d[a-z]\}\{d[a-z]\}|[a-z]'(?:\([a-z]\))?)[.,]?$/;
+const PRECISION = /(?:correct |rounded )?to \w+ (?:decimal places?|significant figures?|[sd]\.?[fp]\.?)/gi;
 const PHYSICAL =
-  /length|width|height|\bsides?\b|hypotenuse|triangle|radius|diameter|distance|speed|velocity|\btime|how (?:long|far|fast|many|much|high|old)|area|volume|\bmass|current|\bage\b|positive|\bmet(?:re|er)|seconds|\bfeet|foot\b|\bcm\b|deviation|magnitude|acute/i;
+  /length|width|height|\bsides?\b|hypotenuse|triangle|radius|diameter|distance|speed|velocity|\btime|how (?:long|far|fast|many|much|high|old)|area|volume|\bmass|current|\bage\b|positive|\bmet(?:re|er)|seconds|\bfeet|foot\b|\bcm\b|thrown|dropped|falls|\blands?\b|deviation|magnitude|acute/i;
 const OTHER_ALGEBRA =
   /boolean|binary|hexadecimal|octal|\bbase[ -](?:2|8|16|two)\b(?! log)|modulo|\bmod\b|congruen|matri(?:x|ces)|vectors?\b|logic|truth table|karnaugh|de morgan|two's complement|big[- ]o\b/i;
 
@@ -58,7 +59,11 @@ export function readProblemText(problem = ''): ProblemText {
     .flatMap((segment) => (segment.kind === 'maths' && !isLetter(segment.latex) ? [segment.source] : []))
     .slice(0, MATHS_LIMITS.reach)
     .map((source) => write(source.replace(/^(?:\$\$?|\\[([])|(?:\$\$?|\\[)\]])$/g, '')));
-  const words = prose.toLowerCase().match(/[\p{L}\d]+|[ⓐ-ⓩ]|\([a-h]\)/gu) ?? [];
+  const words =
+    prose
+      .replace(PRECISION, '')
+      .toLowerCase()
+      .match(/[\p{L}\d]+|[ⓐ-ⓩ]|\([a-h]\)/gu) ?? [];
   const direct =
     maths.length > 0 &&
     segments.every((segment) => segment.kind !== 'code') &&

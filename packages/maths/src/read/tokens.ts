@@ -51,6 +51,8 @@ const RESPELLINGS: [RegExp, string][] = [
   [/\\mathrm\{([dei])\}/g, ' $1'],
   [/(?:\{\})?\^\{?\\circ\}?(?:\\,| )?(?:\\(?:mathrm|text)\{([CF])\}|([CF])\b)/g, '\\mathrm{°$1$2}'],
   [/\^(?:\\circ|\{\\circ\})(?![CF]\})/g, '°'],
+  // In \text{m/s}^2 the exponent belongs to the last unit alone.
+  [/(\\(?:mathrm|text)\{[^{}]{0,20}[A-Za-z])\}\^(\{-?\d\}|\d)/g, '$1^$2}'],
   [/\\mu\s?(?:\\,)?\\(?:mathrm|text)\{/g, '\\mathrm{μ'],
   [/\\(?:mathrm|text)\{ ?([kM])\}\\Omega/g, '\\mathrm{$1Ω}'],
   [/(?<=[\d}])(?:\\[,; ]|\s)?([kM]?)\\Omega/g, '\\mathrm{$1Ω}'],
@@ -76,10 +78,10 @@ function respell(latex: string, choose: Choose): string {
   );
 }
 
-function wrapped(inside: string, before: Token | undefined): Token[] {
+function wrapped(inside: string, before: Token | undefined, inBraces: boolean): Token[] {
   const followsValue =
     before && before.type !== 'words' && (before.type !== 'sign' || /^\\(pi|cdot)$|^\/$/.test(before.text));
-  const unit = followsValue ? readUnit(inside) : undefined;
+  const unit = followsValue || (inBraces && !before) ? readUnit(inside) : undefined;
   // The "as" of 2as is a product.
   if (before?.type === 'number' && /^(?:as|an|be|is|it)$/.test(inside))
     return [...inside].map((text) => ({ type: 'letter', text }));
@@ -106,7 +108,7 @@ export function tokenize(latex: string, choose: Choose): Token[] {
     const closesBars = text === '|' && outer?.opener === '|' && afterOperand;
     const isBarWithLimits = text === '|' && !closesBars && /[_^]/.test(match.input.charAt(match.index + 1));
     if (space) continue;
-    if (inside !== undefined) tokens.push(...wrapped(inside, last));
+    if (inside !== undefined) tokens.push(...wrapped(inside, last, outer?.opener === '{'));
     else if (
       outer &&
       (closesBars || (/^\\?[)\]}]$/.test(text) && CLOSERS.get(outer.opener)?.includes(text)))
