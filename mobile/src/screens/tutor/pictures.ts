@@ -1,15 +1,18 @@
 import { ImageFormat, type SkImage } from '@shopify/react-native-skia';
 import { LIMITS } from '@whiteboard/contract';
-import { boxesOverlap, strokeBounds, type Stroke } from '@whiteboard/ink';
+import { boxesOverlap, strokeBounds } from '@whiteboard/ink';
 import { planSnapshot } from '@whiteboard/ink/snapshot';
 import { loadBackground } from '../../canvas/background';
 import { renderPage } from '../../canvas/renderPage';
+import type { Snapshot } from '../../storage/tutorRequests';
 import type { PageContent } from '../notebook/types';
 
-/** In base64 characters: a page's ink and a photo together stay under 200 KB. */
-const BUDGET = { ink: 90_000, photo: 100_000 };
+/** In base64 characters: a page's ink and a photo together aim at under 200 KB. */
+const BUDGET = { request: 180_000, photo: 100_000 };
+const DENSE_PAGE_SHRINK = 0.75;
 const PHOTO_SIDE = 1200;
 type Encoding = [ImageFormat, quality: number];
+const PNG: Encoding = [ImageFormat.PNG, 100];
 const JPEGS = [75, 55, 35].map((quality): Encoding => [ImageFormat.JPEG, quality]);
 
 /** The first encoding that fits the budget, or else the smallest. It disposes of the image. */
@@ -28,17 +31,23 @@ function encode(image: SkImage, budget: number, encodings: Encoding[]): string {
 }
 
 /** The student's ink with each line's number beside it, in base64. */
-export function inkPicture(ink: readonly Stroke[], lines: readonly (readonly Stroke[])[]): string | null {
+export function inkPicture(
+  { ink, lines }: Pick<Snapshot, 'ink' | 'lines'>,
+  besidePhoto: boolean,
+): string | null {
   const plan = planSnapshot(ink, lines, LIMITS.imageSide);
   if (!plan) return null;
-  const image = renderPage({ strokes: [...ink, ...plan.numbers], box: plan.crop, scale: plan.scale });
-  return encode(image, BUDGET.ink, [[ImageFormat.PNG, 100], ...JPEGS]);
+  const budget = BUDGET.request - (besidePhoto ? BUDGET.photo : 0);
+  const draw = (shrink: number) =>
+    renderPage({ strokes: [...ink, ...plan.numbers], box: plan.crop, scale: plan.scale * shrink });
+  const whole = encode(draw(1), budget, [PNG]);
+  return whole.length <= budget ? whole : encode(draw(DENSE_PAGE_SHRINK), budget, [PNG, ...JPEGS]);
 }
 
 /** Stands in for an empty page of a review, which sends a picture for every page. */
 export function blankPicture(): string {
   const image = renderPage({ strokes: [], box: { x: 0, y: 0, width: 64, height: 64 }, scale: 1 });
-  return encode(image, BUDGET.ink, [[ImageFormat.PNG, 100]]);
+  return encode(image, BUDGET.request, [PNG]);
 }
 
 /** The problem's image with whatever is written on it. The Notebook itself reports one that will not load. */

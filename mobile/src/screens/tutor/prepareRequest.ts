@@ -41,6 +41,7 @@ export async function prepareRequest(
   { mode, pageIds, ask, focus }: Question,
 ): Promise<NewRequest> {
   const { pages } = notebook.store.getState();
+  const photoPage = pages.find(({ backgroundImagePath }) => backgroundImagePath);
   const focused = new Set(focus);
   const pageRefs: AskedPage[] = [];
   const snapshots: Snapshot[] = [];
@@ -50,7 +51,8 @@ export async function prepareRequest(
     const lines = await workingLinesOf(page);
     if (lines.length > LIMITS.linesPerPage) throw new TooManyLinesError(index + 1);
     const written = lines.filter(({ box }) => box).map(({ strokes }) => strokes);
-    snapshots.push({ pageId, ink: page.strokes, lines: written, picture: inkPicture(page.strokes, written) });
+    const seen = { pageId, ink: page.strokes, lines: written };
+    snapshots.push({ ...seen, picture: inkPicture(seen, photoPage !== undefined) });
     pageRefs.push({
       pageId,
       revision: page.revision,
@@ -61,7 +63,6 @@ export async function prepareRequest(
   const [first] = pageRefs;
   if (!first) throw new Error('The pages have been deleted');
 
-  const photoPage = pages.find(({ backgroundImagePath }) => backgroundImagePath);
   const earlier = await earlierWorking(notebook, first.pageId, history);
   return {
     id: newId(),
