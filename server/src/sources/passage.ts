@@ -27,4 +27,5 @@ export const DAMAGE = '\uFFFD';
 
 export const isDamaged = (text: string): boolean => text.includes(DAMAGE);
 
-export const withoutDamageMarks = (text: string): string => text.replaceAll(DAMAGE, '');
+/** An exponent or footnote mark that was lost altogether takes its `^` with it. */
+export const withoutDamageMarks = (text: string): string => text.replace(/\^\(\uFFFD+\)|\^?\uFFFD/g, '');
