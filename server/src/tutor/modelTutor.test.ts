@@ -210,6 +210,21 @@ describe('the answer', () => {
     expect(mock.calls.at(-1)?.text).not.toContain('answer_key');
   });
 
+  it.each(['3x + y = 5', '\\csc^2 t - 2'])(
+    'is caught when it is %s, which is no solved form',
+    async (finalAnswer) => {
+      mock.says({ feedback: `You will reach $${finalAnswer}$.`, finalAnswer }, 'Gather the terms.');
+      expect((await ask('hint', pageOf([]), { text: 'Rearrange it.' })).text).toBe('Gather the terms.');
+    },
+  );
+
+  it('stays secret from a student who has only copied the expression out', async () => {
+    mock.says({ feedback: 'It is $\\sec^2 t$.', finalAnswer: '\\sec^2 t' }, 'Which identity fits?');
+    expect((await ask('hint', pageOf(['1+\\tan^2 t']), { text: 'Simplify.' })).text).toBe(
+      'Which identity fits?',
+    );
+  });
+
   it('may be named once the student has reached it', async () => {
     mock.reads(RIGHT).says({ feedback: 'Your $x=4$ holds up.', finalAnswer: 'x = 4' });
     expect((await ask('step_check', inkPage(3))).text).toContain('Your $x=4$ holds up.');

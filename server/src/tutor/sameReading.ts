@@ -17,3 +17,11 @@ const respelt = (text: string): string =>
 
 /** Whether two transcriptions show the same symbols, however their LaTeX is spelt. */
 export const isSameReading = (first: string, second: string): boolean => respelt(first) === respelt(second);
+
+/** Whether one of the text's `$formulas$` is this formula, or ends by equalling it. */
+export function quotesFormula(text: string, formula: string): boolean {
+  const wanted = respelt(formula).replace(/^=/, '');
+  return text
+    .split(/\$+/)
+    .some((part, index) => index % 2 === 1 && `=${respelt(part)}`.endsWith(`=${wanted}`));
+}
