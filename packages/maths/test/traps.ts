@@ -31,6 +31,7 @@ export const TRAPS: Record<string, string> = {
     x^{2/3} = 4 ;; ✓ x = \pm 8
     |2x+1| = x - 5 ;; ✓ 2x + 1 = x - 5 or 2x + 1 = 5 - x
     |x| = -2 ;; x = \pm 2
+    |x| = -2 ;; |x| + 1 = -1
     |x| = x ;; x \ge 0
     \frac{1}{x} + \frac{1}{2} = 1 ;; ✗ 1 + x = 2
     \frac{2}{x} = 0 ;; 2 = 0
@@ -159,6 +160,8 @@ export const TRAPS: Record<string, string> = {
     72 km/h ;; = 72 / 3.6 ;; = 20 m/s
     3 \times 5\,\mathrm{m} ;; ✗ = 15\,\mathrm{s}
     2 \times 5\,\mathrm{m} ;; ✗ = 10\,\mathrm{m^2}
+    a = (0 - 20 m/s) / (5 s) ;; ✗ a = -4 m/s
+    a = (0 - 20 m/s) / (5 s) ;; ✓ a = -4 m/s^2
     1\,\mathrm{L} ;; ✓ = 1000\,\mathrm{cm^3}
     2\,\mathrm{kW} \times 3\,\mathrm{h} ;; ✓ = 6\,\mathrm{kWh} ;; ✓ = 21.6\,\mathrm{MJ}
     (2\,\mathrm{kg})(4186\,\mathrm{J/(kg\cdot{}^\circ C)})(10\,^\circ\mathrm{C}) ;; ✓ = 83.7\,\mathrm{kJ}
@@ -172,6 +175,7 @@ export const TRAPS: Record<string, string> = {
     KE = 1/2 m v^2 ;; KE = 0.5 * 2 * 3^2 ;; ✗ KE = 18 J`,
 
   'awkward inequalities': tex`
+    1/x<1 ;; ✗ 1<x
     2x > 4 ;; ✗ x \ge 2
     x + 1 > 3 ;; ✓ x > 2 ;; ✓ (2, \infty)
     -x > 0 ;; ✗ x > 0

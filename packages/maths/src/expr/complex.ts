@@ -13,7 +13,7 @@ const OPERATIONS: Partial<Record<Expr['op'], (a: Complex, b: Complex) => unknown
   div: divide,
   pow,
   neg: (a) => multiply(a, -1),
-  abs,
+  abs: (a) => abs(a),
   root: (a, index) => (index.re === 2 ? sqrt(a) : NaN),
 };
 

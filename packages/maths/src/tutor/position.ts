@@ -9,7 +9,8 @@ import { isSolved } from '../compare/equations';
 import { isSolvedInequality } from '../compare/inequalities';
 import { evaluate } from '../expr/evaluate';
 import { maths } from '../expr/print';
-import { isConstant, partsOf, sameNames, symbol } from '../expr/tree';
+import { isSimplified } from '../expr/simplified';
+import { hasOp, isConstant, partsOf, sameNames, symbol } from '../expr/tree';
 import { printStatement } from '../read/printStatement';
 import { isInequality, lastSide, subjectOf, unknownsOf, type Statement } from '../read/statement';
 import { arithmeticMove } from './arithmeticMoves';
@@ -120,7 +121,10 @@ function moveFrom(
   const tail = reached && lastSide(reached.written.parts[0]);
   if (goal.kind === 'value') {
     const expr = tail && isConstant(tail) ? tail : goal.value;
-    return arithmeticMove(expr) ?? (expr === tail ? checkingMove(topic) : undefined);
+    return (
+      arithmeticMove(expr) ??
+      (expr === tail && isSimplified(expr) && !hasOp(expr, 'unit') ? checkingMove(topic) : undefined)
+    );
   }
   const hasDifferentiated = ancestorsOf(reached).some(
     (entry) =>

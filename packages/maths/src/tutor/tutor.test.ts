@@ -57,6 +57,12 @@ describe('hintLadder', () => {
     );
   });
 
+  it('does not take a calculation with units for an answer', () => {
+    expect(
+      hintLadder(working('Find the acceleration.', 'a = (0 - 20 m/s) / (5 s)', 'a = -4 m/s')),
+    ).toBeUndefined();
+  });
+
   it("works from the student's own first line when the problem is in words", () => {
     expect(hintLadder(working('Ann has 3 more than twice what Tom has.', '2x + 3 = 11'))?.hints[2]).toContain(
       '$2x = 8$',
