@@ -1,5 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
-import type { Preview } from '@storybook/react-native-web-vite';
+import type { Decorator, Loader, Preview } from '@storybook/react-native-web-vite';
 import { createStandIn } from '@whiteboard/contract/stand-in';
 import { loadAsync } from 'expo-font';
 import { View } from 'react-native';
@@ -9,28 +9,30 @@ import { fontFiles } from '../src/lib/fontFiles';
 import { queryClient } from '../src/lib/queryClient';
 import { space } from '../src/lib/theme';
 
-const preview: Preview = {
-  parameters: { layout: 'fullscreen' },
-  loaders: [
-    () => loadAsync(fontFiles),
-    // A story's `entitlement` parameter changes what the stand-in server reports.
-    ({ parameters }) =>
-      void queryClient.setQueryData(entitlementQuery.queryKey, {
-        ...createStandIn().entitlement,
-        ...parameters.entitlement,
-      }),
-  ],
-  decorators: (Story) => (
-    <div style={{ display: 'flex', height: '100vh' }}>
-      <Providers>
-        <NavigationContainer>
-          <View testID="story" style={{ flex: 1, padding: space.xxl, maxWidth: 560 }}>
-            <Story />
-          </View>
-        </NavigationContainer>
-      </Providers>
-    </div>
-  ),
+const loadFonts: Loader = () => loadAsync(fontFiles);
+
+/** A story's `entitlement` parameter changes what the stand-in server reports. */
+const loadEntitlement: Loader = ({ parameters }) => {
+  queryClient.setQueryData(entitlementQuery.queryKey, {
+    ...createStandIn().entitlement,
+    ...parameters.entitlement,
+  });
 };
 
-export default preview;
+const inApp: Decorator = (Story) => (
+  <div style={{ display: 'flex', height: '100vh' }}>
+    <Providers>
+      <NavigationContainer>
+        <View testID="story" style={{ flex: 1, padding: space.xxl, maxWidth: 560 }}>
+          <Story />
+        </View>
+      </NavigationContainer>
+    </Providers>
+  </div>
+);
+
+export default {
+  parameters: { layout: 'fullscreen' },
+  loaders: [loadFonts, loadEntitlement],
+  decorators: [inApp],
+} satisfies Preview;
