@@ -82,6 +82,11 @@ for (const [name, viewport] of SIZES) {
       await picture(page, 'feedback');
       await expectAccessible(page);
       await expectKeptAfterReload(page, 'Built-in tutor');
+
+      await ask(page, 'Hint');
+      await expect(marks(page)).toHaveCount(1);
+      await expect(marks(page)).toHaveAccessibleName(/^Pin 2/);
+      await expect(page.getByRole('img', { name: 'Your handwriting for line 2' })).toBeVisible();
     });
 
     test('marks lead to their feedback, dim when outdated, and can be hidden or cleared', async ({

@@ -117,7 +117,7 @@ export function MarksLayer(): ReactElement | null {
   const asked = request && askedPageOf(request, pageId);
   const outdated = useNotebookState(({ pages }) => asked !== undefined && standingOf(asked, pages).outdated);
   const visible = useMarksLayer((layer) => layer.visible);
-  const { data } = useQuery({ ...tutorQueries.marks(request?.id), structuralSharing: false });
+  const { data } = useQuery(tutorQueries.marks(request?.id));
   const marks = useMemo(() => data?.filter((mark) => mark.pageId === pageId), [data, pageId]);
   useKeepFocusInView(request);
   if (!visible || request?.marks !== 'shown' || !marks?.length) return null;

@@ -29,6 +29,8 @@ export const tutorQueries = {
   marks: (requestId: string | undefined): Query<stored.TutorMark[]> => ({
     queryKey: ['tutor', 'marks', requestId],
     queryFn: requestId ? () => stored.listMarks(requestId) : skipToken,
+    staleTime: Infinity,
+    structuralSharing: false,
   }),
   snapshots: (requestId: string): Query<Pick<NewRequest, 'snapshots' | 'photo'>> => ({
     queryKey: ['tutor', 'snapshots', requestId],
@@ -38,11 +40,9 @@ export const tutorQueries = {
   }),
 };
 
-async function requestChanged({ id, sessionId }: Pick<StoredRequest, 'id' | 'sessionId'>): Promise<void> {
-  await Promise.all([
-    queryClient.invalidateQueries(tutorQueries.requests(sessionId)),
-    queryClient.invalidateQueries(tutorQueries.marks(id)),
-  ]);
+/** Also when the notebook is closed, so that the student can be told how the request ended. */
+function requestChanged({ sessionId }: Pick<StoredRequest, 'sessionId'>): Promise<void> {
+  return queryClient.invalidateQueries({ ...tutorQueries.requests(sessionId), refetchType: 'all' });
 }
 
 function bodyOf({ id, asked, snapshots, photo }: NewRequest): TutorRequest {
@@ -63,7 +63,10 @@ function bodyOf({ id, asked, snapshots, photo }: NewRequest): TutorRequest {
 async function keepReply(notebook: Notebook, id: string, reply: TutorReply, snapshots: Snapshot[]) {
   const currentInk = async (pageId: string) =>
     notebook.findPage(pageId) ? (await notebook.readPage(pageId)).strokes : [];
-  await stored.saveReply(id, reply, await drawMarks(reply, snapshots, currentInk));
+  const marks = await drawMarks(reply, snapshots, currentInk);
+  await stored.saveReply(id, reply, marks);
+  // The marks then appear with the feedback, without waiting for another read.
+  queryClient.setQueryData(tutorQueries.marks(id).queryKey, marks);
 }
 
 /** Every ending is stored with the request. It rejects only when the device cannot store it. */
@@ -75,9 +78,11 @@ async function deliver(notebook: Notebook, request: NewRequest, isNew: boolean):
   try {
     if (isNew) await stored.insertRequest(request);
     await stored.setRequestState(id, 'sending');
+    const { snapshots, photo } = request;
+    queryClient.setQueryData(tutorQueries.snapshots(id).queryKey, { snapshots, photo });
     void requestChanged(request);
     try {
-      await keepReply(notebook, id, await askTutor(bodyOf(request), controller.signal), request.snapshots);
+      await keepReply(notebook, id, await askTutor(bodyOf(request), controller.signal), snapshots);
     } catch (error) {
       const code = failureCodeOf(error);
       const message = error instanceof ApiFailure ? error.reply?.message : undefined;
@@ -115,5 +120,6 @@ export async function recheckRequest(
 
 export async function changeMarks(request: StoredRequest, marks: StoredRequest['marks']): Promise<void> {
   await stored.setMarks(request.id, marks);
+  if (marks === 'cleared') queryClient.setQueryData(tutorQueries.marks(request.id).queryKey, []);
   await requestChanged(request);
 }
