@@ -21,7 +21,7 @@ export interface Asked extends Omit<TutorRequest, 'id' | 'image' | 'photo' | 'pa
 export interface StoredRequest {
   id: string;
   sessionId: string;
-  state: 'queued' | 'sending' | 'done' | 'failed' | 'cancelled';
+  state: 'sending' | 'done' | 'failed' | 'cancelled';
   asked: Asked;
   reply: TutorReply | null;
   errorCode: FailureCode | null;
@@ -55,7 +55,7 @@ export interface TutorMark {
 export function insertRequest({ id, sessionId, asked, snapshots, photo }: NewRequest): Promise<void> {
   return database.transaction(async (tx) => {
     await tx.run(
-      "INSERT INTO tutorRequests (id, sessionId, state, asked, createdAt, photo) VALUES (?, ?, 'queued', ?, ?, ?)",
+      "INSERT INTO tutorRequests (id, sessionId, state, asked, createdAt, photo) VALUES (?, ?, 'sending', ?, ?, ?)",
       [id, sessionId, JSON.stringify(asked), Date.now(), photo],
     );
     for (const { pageId, picture, ink, lines } of snapshots) {

@@ -1,14 +1,16 @@
 import BottomSheet from '@gorhom/bottom-sheet';
+import { useFocusEffect } from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { sheetChrome } from '../../components/sheetChrome';
+import { onHardwareBack } from '../../lib/onHardwareBack';
 import { colors, radius, shadow, space } from '../../lib/theme';
 import { useFormFactor } from '../../lib/useFormFactor';
 import { useNotebook } from '../notebook/NotebookContext';
@@ -94,6 +96,17 @@ function OpenSheet() {
     notebook.setBottomInset(low);
     return () => notebook.setBottomInset(0);
   }, [notebook, low]);
+  // Under the paywall the sheet is still open, and Back is not for it.
+  useFocusEffect(
+    useCallback(
+      () =>
+        onHardwareBack(() => {
+          store.setState({ open: false });
+          return true;
+        }),
+      [store],
+    ),
+  );
   // Picking out a line is asking to see it.
   useEffect(() => store.subscribe((now, before) => now.focus !== before.focus && setRaised(false)), [store]);
   return (

@@ -76,8 +76,7 @@ async function deliver(notebook: Notebook, request: NewRequest, isNew: boolean):
   const controller = new AbortController();
   underWay.set(id, controller);
   try {
-    if (isNew) await stored.insertRequest(request);
-    await stored.setRequestState(id, 'sending');
+    await (isNew ? stored.insertRequest(request) : stored.setRequestState(id, 'sending'));
     const { snapshots, photo } = request;
     queryClient.setQueryData(tutorQueries.snapshots(id).queryKey, { snapshots, photo });
     void requestChanged(request);

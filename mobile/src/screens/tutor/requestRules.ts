@@ -10,7 +10,7 @@ export const feedbackOf = ({ reply }: StoredRequest): Feedback | undefined =>
 export const refusalOf = ({ reply }: StoredRequest): Refusal | undefined =>
   reply && 'refusal' in reply ? reply : undefined;
 
-export const isUnderWay = ({ state }: StoredRequest): boolean => state === 'queued' || state === 'sending';
+export const isUnderWay = ({ state }: StoredRequest): boolean => state === 'sending';
 
 export const checksWorking = (mode: TutorMode): boolean => mode === 'step_check' || mode === 'review';
 
