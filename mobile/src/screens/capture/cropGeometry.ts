@@ -1,3 +1,5 @@
+import { clamp } from '@whiteboard/ink';
+
 export interface Size {
   width: number;
   height: number;
@@ -29,8 +31,6 @@ export type Grip = Corner | 'whole';
 
 export const UNCROPPED: Crop = { turns: 0, frame: { left: 0, top: 0, right: 1, bottom: 1 } };
 const SMALLEST = 0.04;
-
-const clamp = (value: number, low: number, high: number): number => Math.min(high, Math.max(low, value));
 
 export function dragFrame(frame: Frame, grip: Grip, dx: number, dy: number): Frame {
   const { left, top, right, bottom } = frame;
