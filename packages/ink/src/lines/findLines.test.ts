@@ -64,6 +64,11 @@ describe('findLines', () => {
     expect(findLines([highlight])).toEqual([]);
   });
 
+  it('calls a lone dot a stray', () => {
+    const { strokes } = written([...column([row('x=0.5')]), ...column([row('.')], { y: 6 })]);
+    expect(findLines(strokes).map((line) => line.kind)).toEqual(['writing', 'stray']);
+  });
+
   it('bounds a line in page units', () => {
     const { strokes } = written(column([row('-')], { x: 2, y: 3 }), { size: 10 });
     expect(findLines(strokes)[0]!.box).toEqual({ x: 20, y: 30, width: 6, height: 0 });

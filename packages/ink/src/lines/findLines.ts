@@ -4,15 +4,22 @@ import { digitHeight, extentOf, measure, type Extent, type Piece } from './piece
 import { inReadingOrder } from './readingOrder';
 import { splitAtGaps } from './spatial';
 
+/** Only writing is meant to be read. A stray is a lone dot, a scribble or shading. */
+export type LineKind = 'writing' | 'diagram' | 'crossed_out' | 'stray';
+
 export interface InkLine {
+  kind: LineKind;
   /** Positions in the array given to `findLines`, ascending. */
   strokeIndices: number[];
+  /** Those of `strokeIndices` that are not to be read: an underline, a box, or a part that was scribbled out. */
+  leftOut: number[];
   /** Bounds of the strokes' centre lines, without the pen's width. */
   box: Box;
 }
 
 const OTHER_SIZE_RATIO = 1.7;
 const MIN_STROKES_TO_SIZE = 8;
+const DOT_PEN_WIDTHS = 2;
 
 const isWriting = ({ tool, points }: Stroke): boolean => tool === 'pen' && points.length > 1;
 const byOrder = (a: Piece, b: Piece): number => a.order - b.order;
@@ -55,8 +62,11 @@ export function findLines(strokes: readonly Stroke[]): InkLine[] {
 
   return inReadingOrder(lines, unit / 2).map(({ members }) => {
     const { minX, minY, maxX, maxY } = extentOf(members);
+    const isDot = Math.max(maxX - minX, maxY - minY) <= DOT_PEN_WIDTHS * strokes[members[0]!.order]!.width;
     return {
+      kind: isDot ? 'stray' : 'writing',
       strokeIndices: members.map((piece) => piece.order),
+      leftOut: [],
       box: { x: minX, y: minY, width: maxX - minX, height: maxY - minY },
     };
   });

@@ -1,1 +1,1 @@
-export { findLines, type InkLine } from './findLines';
+export { findLines, type InkLine, type LineKind } from './findLines';
