@@ -125,7 +125,7 @@ const OPERATION_NOTE =
 const GAP_BETWEEN_EQUATIONS =
   /(?<==[^=]{0,60}[\w)}])(?:\s{3,9}|\s?\\q?quad\s?)(?=[\w(][^=]{0,60}=)(?!or\b|and\b)|(?<=^([a-z]) ?=[^=]{0,60}[\d}]) {1,2}(?=\1 ?=)/g;
 
-export interface Undressed {
+export interface Unlabelled {
   text: string;
   /** It starts with a part label such as (b). */
   startsPart: boolean;
@@ -135,7 +135,7 @@ export interface Undressed {
 }
 
 /** Takes off labels and rounding notes, which only the spacing of the text as written tells from maths. */
-export function undress(written: string): Undressed {
+export function removeLabels(written: string): Unlabelled {
   const whole = written
     .trim()
     .replace(/^\\text\{([^{}]{1,14}?) ?\}(?:\\q?quad|\\[ ,;])?/, (all, label: string) =>

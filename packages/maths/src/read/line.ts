@@ -1,7 +1,7 @@
 import { keyOf } from '../expr/tree';
 import { MATHS_LIMITS, spend } from '../limits';
 import { readingsOf } from '../typed';
-import { clausesOf, undress, type Remarks, type Undressed } from './clauses';
+import { clausesOf, removeLabels, type Remarks, type Unlabelled } from './clauses';
 import { notationOf, type Notation } from './notation';
 import { isEquality, readStatement, sidesOf, unknownsOf, type Statement } from './statement';
 import { tokenize, Unreadable, type Choose, type Doubt } from './tokens';
@@ -14,7 +14,7 @@ export interface Claim extends Remarks {
 }
 
 /** A line as LaTeX, before the page's notation is known. */
-export interface Written extends Undressed {
+export interface Written extends Unlabelled {
   latex: string[];
 }
 
@@ -24,11 +24,11 @@ const NOT_ALGEBRA =
 const SYSTEM_BRACE = /\\(?:begin|end)\{(?:cases|aligned)\}/g;
 
 export function write(text: string): Written {
-  if (text.length > MATHS_LIMITS.lineLength) return { ...undress(''), latex: [] };
+  if (text.length > MATHS_LIMITS.lineLength) return { ...removeLabels(''), latex: [] };
   spend(100 + 30 * text.length);
   const isSystem = text.includes('\\begin{cases}');
-  const undressed = undress(text.replace(SYSTEM_BRACE, '').replaceAll('\\\\', isSystem ? ',' : ';'));
-  return { ...undressed, latex: NOT_ALGEBRA.test(undressed.text) ? [] : readingsOf(undressed.text) };
+  const unlabelled = removeLabels(text.replace(SYSTEM_BRACE, '').replaceAll('\\\\', isSystem ? ',' : ';'));
+  return { ...unlabelled, latex: NOT_ALGEBRA.test(unlabelled.text) ? [] : readingsOf(unlabelled.text) };
 }
 
 export const notationFor = (lines: readonly (Written | undefined)[]): Notation =>
