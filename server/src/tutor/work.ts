@@ -60,7 +60,9 @@ export function workOf(request: TutorRequest): Work {
     problem: request.text?.trim() || undefined,
     ask: request.ask?.trim() || undefined,
     questionId: request.questionId,
-    earlier: request.earlier?.filter((text) => text.trim()) ?? [],
+    earlier: (request.earlier ?? [])
+      .map((line) => (typeof line === 'string' ? line : line.text))
+      .filter((text) => text.trim()),
     pages: pageRefs.map(({ pageId, lines }, index) => ({
       pageId,
       number: (hasRepeats(numbers) ? undefined : numbers[index]) ?? index + 1,

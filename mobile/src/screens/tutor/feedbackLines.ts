@@ -23,7 +23,13 @@ export const isSameLine = (a: LineRef, b: LineRef | undefined): boolean =>
 /** The tutor cannot go on until the student says what the line is. */
 export const needsStudent = ({ status }: FeedbackLine): boolean => status === 'unread' || status === 'unsure';
 
-const VERDICT_OF_MARK = { tick: 'follows', error: 'wrong', carried: 'carried', note: 'unchecked' } as const;
+const VERDICT_OF_MARK = {
+  tick: 'follows',
+  follows: 'follows',
+  error: 'wrong',
+  carried: 'carried',
+  note: 'unchecked',
+} as const;
 
 function statusOf({ asked, reading, text, kinds }: Omit<FeedbackLine, 'status'>): FeedbackLine['status'] {
   if (reading ? reading.ignored : asked.ignore) return 'ignored';
