@@ -2,20 +2,21 @@ import { doneSchema } from '@whiteboard/contract';
 import { sql } from 'drizzle-orm';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
-import { accountRoutes, signInRoutes } from './accounts/routes';
 import { requireStudent } from './accounts/student';
 import { drainOnClose } from './http/draining';
 import { answerError } from './http/errors';
-import { guardApi, guardServer } from './http/guards';
+import { guardServer } from './http/guards';
 import { acceptOnlyJson } from './http/jsonBody';
 import { describeApi } from './http/openApi';
 import { serveWebApp } from './http/webApp';
-import { planRoutes } from './plans/routes';
-import { practiceRoutes } from './practice/routes';
+import { accountRoutes, signInRoutes } from './routes/accounts';
+import { guardApi } from './routes/guardApi';
+import { planRoutes } from './routes/plans';
+import { practiceRoutes } from './routes/practice';
+import { reportRoutes } from './routes/reports';
+import { sourceRoutes } from './routes/sources';
+import { tutorRoutes } from './routes/tutor';
 import type { Routes, Services } from './services';
-import { sourceRoutes } from './sources/routes';
-import { reportRoutes } from './tutor/reports';
-import { tutorRoutes } from './tutor/routes';
 
 /** Every route of these needs a session. */
 export const STUDENT_ROUTES: Routes[] = [

@@ -1,12 +1,11 @@
 import type { SessionReply } from '@whiteboard/contract';
 import { addDays } from 'date-fns';
 import { and, eq, gt } from 'drizzle-orm';
-import { countToday, nextDay } from '../allowance/dailyCaps';
+import { countToday, nextDay } from '../caps/dailyCaps';
 import { onlyRow, type Database } from '../db/database';
 import { ApiError } from '../http/ApiError';
-import type { Services } from '../services';
 import { accounts, lockers, signIns } from './schema';
-import { signedOut } from './student';
+import { signedOut, type AccountServices } from './student';
 import { ACCESS_TOKEN_SECONDS, hashToken, randomToken, type AccessClaims } from './tokens';
 
 const REFRESH_TOKEN_DAYS = 90;
@@ -15,7 +14,7 @@ const CLAIMS = { signInId: signIns.id, accountId: signIns.accountId };
 type RefreshColumns = Pick<typeof signIns.$inferInsert, 'refreshTokenHash' | 'expiresAt'>;
 
 async function issueTokens(
-  { signer, now }: Services,
+  { signer, now }: AccountServices,
   store: (columns: RefreshColumns) => Promise<AccessClaims[]>,
 ): Promise<SessionReply> {
   const refreshToken = randomToken();
@@ -28,7 +27,11 @@ async function issueTokens(
 const findAccount = (db: Database, deviceKeyHash: string) =>
   db.select({ id: accounts.id }).from(accounts).where(eq(accounts.deviceKeyHash, deviceKeyHash));
 
-function createAccount({ db, settings, signer, now }: Services, deviceKeyHash: string, network: string) {
+function createAccount(
+  { db, settings, signer, now }: AccountServices,
+  deviceKeyHash: string,
+  network: string,
+) {
   return db.transaction(async (tx) => {
     const [created] = await tx
       .insert(accounts)
@@ -46,7 +49,7 @@ function createAccount({ db, settings, signer, now }: Services, deviceKeyHash: s
 }
 
 export async function signInDevice(
-  services: Services,
+  services: AccountServices,
   deviceKey: string,
   network: string,
 ): Promise<SessionReply> {
@@ -62,7 +65,7 @@ export async function signInDevice(
 }
 
 /** One statement swaps the token, so each refresh token works exactly once. */
-export function rotateTokens(services: Services, refreshToken: string): Promise<SessionReply> {
+export function rotateTokens(services: AccountServices, refreshToken: string): Promise<SessionReply> {
   return issueTokens(services, (columns) =>
     services.db
       .update(signIns)

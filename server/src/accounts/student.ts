@@ -1,11 +1,19 @@
 import { eq, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
+import type { Settings } from '../config/settings';
+import type { Database } from '../db/database';
 import { ApiError } from '../http/ApiError';
 import { purchases } from '../plans/schema';
 import type { VerifiedPurchase } from '../plans/verifiers';
-import type { Services } from '../services';
 import { accounts, lockers, signIns } from './schema';
-import type { AccessClaims } from './tokens';
+import type { AccessClaims, Signer } from './tokens';
+
+export interface AccountServices {
+  db: Database;
+  settings: Settings;
+  signer: Signer;
+  now: () => Date;
+}
 
 export interface Student {
   accountId: string;
@@ -26,13 +34,13 @@ declare module 'fastify' {
 export const signedOut = (): ApiError => new ApiError('unauthorized', 'Sign in to continue.');
 
 /** Needs no database, so that rate limiting can come before any query. */
-export async function readClaims({ signer, now }: Services, request: FastifyRequest): Promise<void> {
+export async function readClaims({ signer, now }: AccountServices, request: FastifyRequest): Promise<void> {
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   request.claims = token === undefined ? undefined : await signer.verify(token, now());
 }
 
 /** Looks the sign-in up on each request, so that signing out takes effect at once on every instance. */
-export function requireStudent({ db }: Services): (request: FastifyRequest) => Promise<void> {
+export function requireStudent({ db }: AccountServices): (request: FastifyRequest) => Promise<void> {
   const findStudent = db
     .select({
       accountId: accounts.id,

@@ -5,9 +5,9 @@ import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it, vi } 
 import { startTestServer, type TestServer, type TestStudent } from '../../test/harness';
 import { countStatuses, createProbe, heldWork, PATIENTLY } from '../../test/probe';
 import { lockers } from '../accounts/schema';
+import { countToday } from '../caps/dailyCaps';
 import type { Settings } from '../config/settings';
 import { ApiError } from '../http/ApiError';
-import { countToday } from './dailyCaps';
 import { reservations, storedReplies } from './schema';
 
 const { routes, spend } = createProbe();

@@ -1,14 +1,25 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { NO_RECIPIENT, RECIPIENT_HEADER, type CreditKind } from '@whiteboard/contract';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { LimitFunction } from 'p-limit';
+import type { Settings } from '../config/settings';
 import type { Database } from '../db/database';
 import { ApiError, cancelled } from '../http/ApiError';
 import { untilAborted, withDeadline } from '../http/deadline';
-import { standingOf } from '../plans/standing';
-import type { Services } from '../services';
+import type { Leases } from './leases';
 import { admit, release, settle, type Claim } from './ledger';
+import { standingOf } from './standing';
 
 const TWIN_POLL_MS = 250;
+
+export interface ChargeServices {
+  db: Database;
+  settings: Settings;
+  now: () => Date;
+  leases: Leases;
+  /** Queues the ledger's transactions, so that a burst of them leaves connections free for quick reads. */
+  ledgerTurn: LimitFunction;
+}
 
 export interface Outcome<Reply> {
   /** Free, and not stored, when it has a `refusal`. */
@@ -25,7 +36,7 @@ export interface ChargedJob<Reply> {
   work: (signal: AbortSignal) => Promise<Outcome<Reply>>;
 }
 
-function checkRecipient({ settings: { recipient } }: Services, request: FastifyRequest): void {
+function checkRecipient({ settings: { recipient } }: ChargeServices, request: FastifyRequest): void {
   const agreed = request.headers[RECIPIENT_HEADER];
   if (agreed === undefined || agreed === recipient || recipient === NO_RECIPIENT) return;
   throw new ApiError('recipient_changed', `This server now sends work to ${recipient}.`, { recipient });
@@ -35,7 +46,12 @@ function checkRecipient({ settings: { recipient } }: Services, request: FastifyR
 export const requestKeyOf = (request: FastifyRequest, id: string): string =>
   JSON.stringify([request.routeOptions.url, request.params, id]);
 
-function claimFor({ settings, now }: Services, request: FastifyRequest, id: string, kind: CreditKind): Claim {
+function claimFor(
+  { settings, now }: ChargeServices,
+  request: FastifyRequest,
+  id: string,
+  kind: CreditKind,
+): Claim {
   const { plan, meterId, resetAt } = standingOf(request.student, now());
   return {
     lockerId: request.student.lockerId,
@@ -47,7 +63,7 @@ function claimFor({ settings, now }: Services, request: FastifyRequest, id: stri
   };
 }
 
-async function admitAfterTwins({ db, ledgerTurn }: Services, claim: Claim, signal: AbortSignal) {
+async function admitAfterTwins({ db, ledgerTurn }: ChargeServices, claim: Claim, signal: AbortSignal) {
   for (;;) {
     const admission = await ledgerTurn(() => {
       signal.throwIfAborted();
@@ -63,7 +79,7 @@ async function admitAfterTwins({ db, ledgerTurn }: Services, claim: Claim, signa
  * reply, which the same id then gets again for free. Anything else leaves no trace.
  */
 export async function charge<Reply extends object>(
-  services: Services,
+  services: ChargeServices,
   response: FastifyReply,
   { id, kind, work }: ChargedJob<Reply>,
 ): Promise<Reply> {

@@ -1,5 +1,5 @@
 import type { CreditKind } from '@whiteboard/contract';
-import { date, index, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { lockerColumn } from '../accounts/schema';
 import { jsonText, moment } from '../db/columns';
 
@@ -34,10 +34,4 @@ export const storedReplies = pgTable(
     createdAt: moment('created_at').notNull(),
   },
   (table) => [primaryKey({ columns: [table.lockerId, table.requestKey] }), index().on(table.createdAt)],
-);
-
-export const dailyCounts = pgTable(
-  'daily_counts',
-  { name: text('name').notNull(), day: date('day').notNull(), count: integer('count').notNull() },
-  (table) => [primaryKey({ columns: [table.name, table.day] })],
 );

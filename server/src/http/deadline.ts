@@ -1,10 +1,10 @@
 import type { FastifyReply } from 'fastify';
-import type { Services } from '../services';
+import type { Settings } from '../config/settings';
 import { ApiError, cancelled } from './ApiError';
 
 /** Gives `work` a signal that aborts, with an ApiError, at the request's deadline or when its caller leaves. */
 export async function withDeadline<Result>(
-  { settings }: Services,
+  { settings }: { settings: Settings },
   response: FastifyReply,
   work: (signal: AbortSignal, abort: (reason: ApiError) => void) => Promise<Result>,
 ): Promise<Result> {

@@ -1,3 +1,4 @@
+import { InvalidWork } from '@whiteboard/tutor';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { isOrphanedWrite, isOutage } from '../db/faults';
@@ -7,6 +8,7 @@ const FIELDS_NAMED = 5;
 
 function toApiError(error: FastifyError): ApiError {
   if (error instanceof ApiError) return error;
+  if (error instanceof InvalidWork) return new ApiError('invalid_request', error.message);
   if (hasZodFastifySchemaValidationErrors(error)) {
     const faults = error.validation.slice(0, FIELDS_NAMED).map(({ instancePath, message }) => {
       const field = instancePath.split('/').filter(Boolean).join('.');

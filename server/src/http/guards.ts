@@ -1,12 +1,9 @@
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
-import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
-import { readClaims } from '../accounts/student';
 import type { Settings } from '../config/settings';
-import type { Services } from '../services';
 import { ApiError } from './ApiError';
-import { hostFilter, networkOf } from './network';
+import { hostFilter } from './network';
 
 const SELF = "'self'";
 const NONE = "'none'";
@@ -54,21 +51,4 @@ export async function guardServer(app: FastifyInstance, settings: Settings): Pro
     methods: ['GET', 'POST', 'DELETE'],
     maxAge: 3600,
   });
-}
-
-/** Counts each account apart, so that a classroom behind one address does not share a limit. */
-export async function guardApi(api: FastifyInstance, services: Services): Promise<void> {
-  await api.register(rateLimit, {
-    global: false,
-    max: services.settings.rateLimitPerMinute,
-    timeWindow: 60_000,
-    keyGenerator: ({ claims, ip }) => claims?.accountId ?? networkOf(ip),
-    errorResponseBuilder: (_request, { after }) =>
-      new ApiError('rate_limited', `Too many requests. Try again in ${after}.`),
-  });
-  api.addHook('onRequest', async (request, reply) => {
-    reply.header('cache-control', 'no-store');
-    await readClaims(services, request);
-  });
-  api.addHook('onRequest', api.rateLimit());
 }

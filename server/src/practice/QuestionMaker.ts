@@ -1,15 +1,31 @@
 import { randomUUID } from 'node:crypto';
 import type { Difficulty, Engine, Question, Refusal } from '@whiteboard/contract';
+import {
+  Asked,
+  writeQuestions,
+  type Goal,
+  type Plan,
+  type SavedQuestion,
+  type Unsaved,
+} from '@whiteboard/sources';
+import type { Settings } from '../config/settings';
+import type { Database } from '../db/database';
 import { ApiError } from '../http/ApiError';
-import type { Services } from '../services';
+import { askerOf, type Provider } from '../provider';
 import { readPart } from '../sources/store';
+import type { MathsPool } from '../workers/MathsPool';
 import { WorkerLimitError, WorkerPool } from '../workers/WorkerPool';
-import { Asked, type SavedQuestion } from './asked';
-import { writeQuestions } from './modelQuestions';
-import type { Goal, Plan, PlanTask, Unsaved } from './practice.worker';
+import type { PackedPlanTask } from './practice.worker';
 import { questionsFrom } from './store';
 
-export interface Order {
+interface MakerServices {
+  db: Database;
+  settings: Settings;
+  provider?: Provider;
+  maths: MathsPool;
+}
+
+export interface SetOrder {
   sourceId: string;
   difficulty: Difficulty;
   goal: Goal;
@@ -31,7 +47,7 @@ function nothingToAsk(goal: Goal, earlier: SavedQuestion[]): string {
 
 /** Makes questions from a stored source, with the model provider if there is one. */
 export class QuestionMaker {
-  private readonly planners = new WorkerPool<PlanTask, Plan>({
+  private readonly planners = new WorkerPool<PackedPlanTask, Plan>({
     name: 'practice',
     timeLimitMs: 30_000,
     memoryMb: 640,
@@ -39,10 +55,10 @@ export class QuestionMaker {
     maxWaiting: 200,
   });
 
-  constructor(private readonly services: Services) {}
+  constructor(private readonly services: MakerServices) {}
 
   async make(
-    { sourceId, difficulty, goal }: Order,
+    { sourceId, difficulty, goal }: SetOrder,
     signal: AbortSignal,
   ): Promise<{ questions: [Question, ...Question[]]; engine: Engine } | Refusal> {
     const { db, provider, maths, settings } = this.services;
@@ -58,8 +74,8 @@ export class QuestionMaker {
     const engine = provider ? 'model' : 'built-in';
     const made = provider
       ? await writeQuestions({
-          provider,
-          maths,
+          askModel: askerOf(provider),
+          isKeyWrong: async (prompt, key) => (await maths.call('verifyAnswerKey', prompt, key)) === 'wrong',
           goal,
           difficulty,
           earlier,

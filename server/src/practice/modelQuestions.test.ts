@@ -1,12 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { DAMAGE, type WrittenQuestion } from '@whiteboard/sources';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { startTestServer, type TestServer, type TestStudent } from '../../test/harness';
 import { lessonPage, makeTextPdf } from '../../test/makePdf';
 import { ProviderMock, type MockCall } from '../../test/providerMock';
 import { addSource, requestSet } from '../../test/sourceClient';
-import { DAMAGE } from '../sources/passage';
-import type { WrittenQuestion } from './prompts';
-import { findQuote } from './quotes';
 
 let mock: ProviderMock;
 let server: TestServer;
@@ -132,9 +130,4 @@ it('asks a model for a drill on the same passage, and for the next question on a
   expect((await ask('similar')).reference).toEqual(parent.reference);
   expect(mock.calls.at(-1)?.text).toContain(`<parent>\n{"prompt":"${parent.prompt}"`);
   expect((await ask('next')).reference.page).toBe(parent.reference.page! + 1);
-});
-
-it('gives a quote as the source has it, and does not take other values for it', () => {
-  expect(findQuote('So the ﬁeld is x² − 1, as “shown”.', 'the field is x2 - 1')).toBe('the ﬁeld is x² − 1');
-  expect(findQuote('The mass is 12 kg.', 'The mass is 13 kg.')).toBeUndefined();
 });

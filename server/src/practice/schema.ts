@@ -1,9 +1,9 @@
 import type { Difficulty } from '@whiteboard/contract';
+import type { SavedQuestion } from '@whiteboard/sources';
 import { index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { lockerColumn } from '../accounts/schema';
 import { jsonText } from '../db/columns';
 import { sources } from '../sources/schema';
-import type { SavedQuestion } from './asked';
 
 export const questions = pgTable(
   'questions',

@@ -1,9 +1,9 @@
 import type { Question } from '@whiteboard/contract';
+import type { SavedQuestion } from '@whiteboard/sources';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { storedReplies } from '../allowance/schema';
 import type { Database } from '../db/database';
 import { ApiError } from '../http/ApiError';
-import type { SavedQuestion } from './asked';
 import { questions } from './schema';
 
 export type StoredQuestion = typeof questions.$inferSelect;

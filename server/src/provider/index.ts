@@ -1,4 +1,3 @@
-export { answerOf } from './answerOf';
-export { asData } from './asData';
+export { askerOf } from './askerOf';
 export { createProvider } from './provider';
 export type * from './types';

@@ -1,9 +1,10 @@
 import { LLMock } from '@copilotkit/aimock';
+import { asData } from '@whiteboard/contract/model';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { z } from 'zod';
 import { ProviderMock } from '../../test/providerMock';
 import type { ProviderSettings } from '../config/settings';
-import { asData, createProvider } from '.';
+import { createProvider } from '.';
 import { parseReplyJson } from './replyJson';
 
 const PROVIDERS = ['openai', 'anthropic', 'google', 'openai-compatible'] as const;

@@ -1,9 +1,10 @@
+import type { ModelCall } from '@whiteboard/contract/model';
 import { APICallError, generateText, jsonSchema, Output, RetryError, type UserContent } from 'ai';
 import { z } from 'zod';
 import type { ProviderSettings } from '../config/settings';
 import { languageModelFor } from './languageModel';
 import { parseReplyJson } from './replyJson';
-import type { ModelCall, ModelOutcome, Provider } from './types';
+import type { ModelOutcome, Provider } from './types';
 
 // The SDK prints its warnings to the console, past our logger and its redaction.
 globalThis.AI_SDK_LOG_WARNINGS = false;

@@ -1,20 +1,4 @@
-import type { z } from 'zod';
-
-export interface Picture {
-  base64: string;
-  mediaType: 'image/png' | 'image/jpeg' | 'image/webp';
-}
-
-export interface ModelCall<T> {
-  /** Names the reply's schema: letters, digits and underscores. */
-  name: string;
-  /** Our own words only. Whatever a student or a source wrote goes in `input`. */
-  instructions: string;
-  input: (string | Picture)[];
-  /** Strict providers want every field: use `.nullable()`, not `.optional()`, and `.catch()` to be lenient. */
-  schema: z.ZodType<T>;
-  signal: AbortSignal;
-}
+import type { ModelCall } from '@whiteboard/contract/model';
 
 export type FailureCause = 'truncated' | 'off_schema' | 'rate_limited' | 'rejected' | 'unavailable';
 

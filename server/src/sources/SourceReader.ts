@@ -1,7 +1,7 @@
 import type { SourceKind, SourcePageReply } from '@whiteboard/contract';
+import { SourceRefusal, type RefusalCause } from '@whiteboard/sources';
 import { ApiError } from '../http/ApiError';
 import { WorkerLimitError, WorkerPool } from '../workers/WorkerPool';
-import { SourceRefusal, type RefusalCause } from './refusal';
 import type { JobName, Jobs, Reading, SourceOutcome, SourceTask } from './sources.worker';
 
 /** How many threads read one PDF. Each more would cost the memory of another copy of PDFium. */

@@ -1,11 +1,10 @@
 import type { SourceKind, SourceReply } from '@whiteboard/contract';
+import { assemblePdf, SourceRefusal, type ParsedSource, type RefusalCause } from '@whiteboard/sources';
 import { packSource } from './packing';
-import type { ParsedSource } from './passage';
 import { compilePdfium } from './pdf/pdfium';
-import { assemblePdf, readPages, type Share } from './pdf/readPdf';
+import { readPages, type Share } from './pdf/readPdf';
 import { renderPage } from './pdf/renderPage';
 import { readSource } from './readSource';
-import { SourceRefusal, type RefusalCause } from './refusal';
 
 export type Reading = Omit<SourceReply, 'remoteId'> & { passages: Uint8Array };
 

@@ -4,8 +4,8 @@ import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { startTestServer, type TestServer, type TestStudent } from '../../test/harness';
 import { blankPng, inkPage, marksOf, pageOf, tutorRequest, verdictsOf } from '../../test/tutorRequests';
 import { storedReplies } from '../allowance/schema';
-import { sweepReadings } from './readings';
 import { feedbackReports, tutorReadings } from './schema';
+import { sweepReadings } from './store';
 
 let server: TestServer;
 let student: TestStudent;

@@ -1,13 +1,8 @@
 import { LIMITS, type TutorRequest } from '@whiteboard/contract';
+import type { Picture } from '@whiteboard/contract/model';
+import type { Pictures } from '@whiteboard/tutor';
 import { imageDimensionsFromData } from 'image-dimensions';
 import { ApiError } from '../http/ApiError';
-import type { Picture } from '../provider';
-
-export interface Pictures {
-  /** The ink of each page that has any, by page id. */
-  ink: Map<string, Picture>;
-  photo?: Picture;
-}
 
 const DATA_URL_PREFIX = /^data:[\w/+.-]{0,40};base64,/;
 

@@ -1,8 +1,8 @@
 import type { ReportRequest } from '@whiteboard/contract';
+import type { Checked } from '@whiteboard/tutor';
 import { index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { lockerColumn } from '../accounts/schema';
 import { jsonText, moment } from '../db/columns';
-import type { Checked } from './recheck';
 
 /** What was read of a request, kept so that it can be checked again. Pictures are never stored. */
 export const tutorReadings = pgTable(

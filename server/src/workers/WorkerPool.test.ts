@@ -6,11 +6,13 @@ const folder = scratchFolder({
   'package.json': '{"type": "module"}',
   'sample.worker.js': `
     import { setTimeout as sleep } from 'node:timers/promises';
+    import { threadId } from 'node:worker_threads';
     export function ready() {}
     export default async function (task) {
       if (task === 'spin') for (;;);
       if (task === 'hoard') for (const kept = []; ; ) kept.push(new Array(1e5).fill(1.5));
       if (task === 'throw') throw new Error('thrown');
+      if (task === 'id') return threadId;
       if (task === 'exit') process.exit(1);
       return task === 'env' ? Object.keys(process.env) : sleep(task, task);
     }`,
@@ -47,6 +49,13 @@ it.each([
   const pool = openPool();
   await expect(pool.run(task)).rejects.toMatchObject(error);
   expect(await pool.run(1)).toBe(1);
+});
+
+it('keeps the thread of a task that throws', async () => {
+  const pool = openPool();
+  const thread = await pool.run('id');
+  await expect(pool.run('throw')).rejects.toThrow('thrown');
+  expect(await pool.run('id')).toBe(thread);
 });
 
 it('leaves start-up and queueing off the clock', async () => {

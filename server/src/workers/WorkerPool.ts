@@ -1,14 +1,15 @@
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
 import { Piscina } from 'piscina';
 import { BUNDLE_DIR } from '../config/paths';
 import { faultCode } from '../db/faults';
 import { ApiError } from '../http/ApiError';
-import { untilAborted } from '../http/deadline';
+import type { NumberedTask } from './thread.worker';
 
 export interface PoolOptions {
   /**
-   * NAME of a NAME.worker.ts. That file's default export does a task, and its `ready` export runs
+   * NAME of a NAME.worker.ts. That file's default export does a task, and its `ready` export, if any, runs
    * once in each new thread, off the clock.
    */
   name: string;
@@ -30,19 +31,15 @@ export class WorkerLimitError extends Error {
   }
 }
 
-/** One thread in a Piscina of its own, because a shared one does not say when a task starts to run. */
-interface Lane {
-  thread: Piscina;
-  ready: Promise<unknown>;
-}
+const IDLE_THREAD_MS = 60_000;
 
 /** Runs untrusted input off the event loop. A thread that passes a limit is ended and replaced. */
 export class WorkerPool<Task, Result> {
   private readonly options: Required<PoolOptions>;
-  private readonly lanes = new Set<Lane>();
-  private readonly idle: Lane[] = [];
-  private readonly waiting: ((lane: Lane) => void)[] = [];
-  private closed = false;
+  /** For each unfinished task, what starts its clock. */
+  private readonly clocks = new Map<number, () => void>();
+  private lastId = 0;
+  private pool?: Piscina<NumberedTask, Result>;
 
   constructor(options: PoolOptions) {
     const threads = Math.max(2, Math.min(4, availableParallelism() - 1));
@@ -51,88 +48,56 @@ export class WorkerPool<Task, Result> {
 
   /** Starts threads ahead of the first task. */
   warm(threads = 1): void {
-    while (this.lanes.size < Math.min(threads, this.options.threads)) this.handOver(this.startLane());
+    this.pool ??= this.open(threads);
   }
 
   /** Rejects with a WorkerLimitError, the signal's reason, or whatever the worker threw. */
-  async run(task: Task, signal = new AbortController().signal): Promise<Result> {
-    const lane = await this.takeLane(signal);
+  async run(task: Task, signal?: AbortSignal): Promise<Result> {
+    const { threads, maxWaiting, timeLimitMs } = this.options;
+    // Piscina's own maxQueue leaves out tasks that have a signal.
+    if (this.clocks.size >= threads + maxWaiting)
+      throw new ApiError('unavailable', 'The server is busy. Try again in a moment.');
+
+    const id = ++this.lastId;
+    const overtime = new AbortController();
+    const stop = signal ? AbortSignal.any([signal, overtime.signal]) : overtime.signal;
     let timer: NodeJS.Timeout | undefined;
+    // After a stalled event loop, a result that is already waiting is read before the immediate.
+    const giveUp = () => setImmediate(() => overtime.abort(new WorkerLimitError('time')));
+    this.clocks.set(id, () => (timer = setTimeout(giveUp, timeLimitMs)));
     try {
-      await lane.ready;
-      const result = await untilAborted<Result>(
-        signal,
-        () =>
-          new Promise((resolve, reject) => {
-            // After a stalled event loop, a result that is already waiting is read before the immediate.
-            const giveUp = () => setImmediate(() => reject(new WorkerLimitError('time')));
-            timer = setTimeout(giveUp, this.options.timeLimitMs);
-            lane.thread.run(task).then(resolve, reject);
-          }),
-      );
-      this.handOver(lane);
-      return result;
+      this.pool ??= this.open(1);
+      return await this.pool.run({ id, task }, { signal: stop });
     } catch (error) {
-      this.replace(lane);
+      stop.throwIfAborted();
       throw faultCode(error) === 'ERR_WORKER_OUT_OF_MEMORY' ? new WorkerLimitError('memory') : error;
     } finally {
+      this.clocks.delete(id);
       clearTimeout(timer);
     }
   }
 
   async close(): Promise<void> {
-    this.closed = true;
-    await Promise.all([...this.lanes].map(({ thread }) => thread.destroy()));
+    await this.pool?.destroy();
   }
 
-  private startLane(): Lane {
-    const { folder, name, memoryMb } = this.options;
-    const thread = new Piscina({
-      filename: join(folder, `${name}.worker.js`),
-      minThreads: 1,
-      maxThreads: 1,
+  private open(warmThreads: number): Piscina<NumberedTask, Result> {
+    const { folder, name, threads, memoryMb } = this.options;
+    const pool = new Piscina<NumberedTask, Result>({
+      filename: join(BUNDLE_DIR, 'thread.worker.js'),
+      workerData: pathToFileURL(join(folder, `${name}.worker.js`)).href,
+      minThreads: Math.min(warmThreads, threads),
+      maxThreads: threads,
+      idleTimeout: IDLE_THREAD_MS,
+      stricterFIFO: true,
+      // A thread that sleeps in Atomics.wait could not go on loading.
+      atomics: 'disabled',
       resourceLimits: { maxOldGenerationSizeMb: memoryMb },
       env: {},
     });
-    const lane = { thread, ready: thread.run(undefined, { name: 'ready' }) };
-    // A fault in an idle thread is reported to the next task that it is given.
-    thread.on('error', (error) => (lane.ready = Promise.reject(error)).catch(() => {}));
-    lane.ready.catch(() => {});
-    this.lanes.add(lane);
-    return lane;
-  }
-
-  private async takeLane(signal: AbortSignal): Promise<Lane> {
-    signal.throwIfAborted();
-    const lane = this.idle.shift() ?? (this.lanes.size < this.options.threads ? this.startLane() : undefined);
-    if (lane) return lane;
-    if (this.waiting.length >= this.options.maxWaiting) {
-      throw new ApiError('unavailable', 'The server is busy. Try again in a moment.');
-    }
-    return new Promise((resolve, reject) => {
-      const onAbort = () => {
-        this.waiting.splice(this.waiting.indexOf(receive), 1);
-        reject(signal.reason);
-      };
-      const receive = (freed: Lane) => {
-        signal.removeEventListener('abort', onAbort);
-        resolve(freed);
-      };
-      signal.addEventListener('abort', onAbort, { once: true });
-      this.waiting.push(receive);
-    });
-  }
-
-  private handOver(lane: Lane): void {
-    const receive = this.waiting.shift();
-    if (receive) receive(lane);
-    else this.idle.push(lane);
-  }
-
-  private replace(lane: Lane): void {
-    this.lanes.delete(lane);
-    if (this.closed) return;
-    void lane.thread.destroy();
-    this.handOver(this.startLane());
+    pool.on('message', (id: number) => this.clocks.get(id)?.());
+    // Piscina replaces an idle thread that fails, and no task is the worse for it.
+    pool.on('error', () => {});
+    return pool;
   }
 }

@@ -1,33 +1,14 @@
-import { INDIC } from '../language';
-import { describeFont, mappedGlyph, unmappedGlyph, type Font } from './glyphs';
+import {
+  describeFont,
+  INDIC,
+  mappedGlyph,
+  unmappedGlyph,
+  type Bar,
+  type Font,
+  type PageContent,
+  type Run,
+} from '@whiteboard/sources';
 import type { PdfDocument } from './pdfium';
-
-/** Text in one font on one baseline. Coordinates are points, with y upwards and the page's text upright. */
-export interface Run {
-  text: string;
-  left: number;
-  right: number;
-  y: number;
-  size: number;
-  font: Font;
-}
-
-/** A short horizontal bar, as over a root or in a fraction. */
-export interface Bar {
-  left: number;
-  right: number;
-  y: number;
-}
-
-export interface PageContent {
-  runs: Run[];
-  bars: Bar[];
-  top: number;
-  bottom: number;
-  /** Whether pictures cover most of the page. */
-  pictured: boolean;
-  landscape: boolean;
-}
 
 const OBJECT = { path: 2, image: 3, form: 5 };
 const QUARTER_TURN = Math.PI / 2;

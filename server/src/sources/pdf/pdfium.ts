@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { init, type Methods } from '@embedpdf/pdfium';
-import { SourceRefusal } from '../refusal';
+import { SourceRefusal } from '@whiteboard/sources';
 
 /** A worker's heap limit does not cover WebAssembly memory, so PDFium gets its own. */
 const MEMORY_LIMIT_BYTES = 400 * 2 ** 20;

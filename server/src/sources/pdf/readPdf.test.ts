@@ -1,16 +1,8 @@
+import { isDamaged } from '@whiteboard/sources';
 import { degrees, StandardFonts, type PDFPage } from 'pdf-lib';
 import { describe, expect, it } from 'vitest';
 import { drawLesson, drawPdf, drawScan, lessonPage, makeTextPdf } from '../../../test/makePdf';
-import { isDamaged } from '../passage';
 import { readSource } from '../readSource';
-import {
-  composeGlyphs,
-  describeFont,
-  LOST_GLYPH,
-  mappedGlyph,
-  restoreLigatures,
-  unmappedGlyph,
-} from './glyphs';
 
 type Draw = Parameters<typeof drawPdf>[0][number];
 
@@ -158,31 +150,6 @@ describe('formulas', () => {
     });
     expect(texts.map(isDamaged)).toEqual([false, true]);
   });
-
-  it("knows TeX's glyphs by their position when the PDF does not name them", () => {
-    const [extension, symbols, letters] = [
-      describeFont('ABC+CMEX10'),
-      describeFont('CMSY10'),
-      describeFont('CMMI10'),
-    ];
-    expect(['X', 'Z', 'P'].map((glyph) => mappedGlyph(glyph.charCodeAt(0), extension))).toEqual([
-      '∑',
-      '∫',
-      '∑',
-    ]);
-    expect([
-      unmappedGlyph(0x14, symbols),
-      unmappedGlyph(0x19, letters),
-      mappedGlyph(0x21e1, letters),
-    ]).toEqual(['≤', 'π', 'π']);
-    expect(isDamaged(unmappedGlyph(0x32, extension))).toBe(true);
-  });
-
-  it('restores ligatures and accents without flattening exponents', () => {
-    expect(composeGlyphs('ﬁnd Schr¨odinger’s 𝑥²')).toBe('find Schrödinger’s x²');
-    expect(restoreLigatures(`di${LOST_GLYPH}erent and e${LOST_GLYPH}cient`)).toBe('different and efficient');
-    expect(isDamaged(restoreLigatures(`in 19${LOST_GLYPH}`))).toBe(true);
-  });
 });
 
 describe('scans', () => {
@@ -229,7 +196,7 @@ it('sets the cover, licence, contents, bibliography and index apart from the les
     titled('Bibliography', ['Newton wrote the first book on the subject in 1687.']),
     titled('Index', ['inertia, 5', 'velocity, 4']),
   );
-  expect(passages.filter(({ apparatus }) => !apparatus).map(({ text }) => text)).toEqual([
+  expect(passages.filter(({ boilerplate }) => !boilerplate).map(({ text }) => text)).toEqual([
     ...lessonPage(4),
     ...lessonPage(5),
   ]);

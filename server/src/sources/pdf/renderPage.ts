@@ -1,5 +1,5 @@
 import type { SourcePageReply } from '@whiteboard/contract';
-import { SourceRefusal } from '../refusal';
+import { SourceRefusal } from '@whiteboard/sources';
 import { openPdf } from './pdfium';
 
 const LONG_SIDE_PIXELS = 1600;

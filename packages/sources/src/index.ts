@@ -1,0 +1,13 @@
+export { Asked, type SavedQuestion } from './material/asked';
+export type { Goal, Unsaved } from './material/goal';
+export { comparable } from './material/quotes';
+export { writeQuestions } from './model/writeQuestions';
+export { INDIC } from './passages/language';
+export { DAMAGE, isDamaged, withoutDamageMarks, type ParsedSource, type Passage } from './passages/passage';
+export { SourceRefusal, type RefusalCause } from './passages/refusal';
+export { assemblePdf, linedPageOf } from './pdf/assemblePdf';
+export { describeFont, mappedGlyph, unmappedGlyph, type Font } from './pdf/glyphs';
+export type { LinedPage } from './pdf/margins';
+export type { Bar, PageContent, Run } from './pdf/pageContent';
+export { planQuestions, type Plan, type PlanTask } from './plan/planQuestions';
+export { readText } from './text/readText';

@@ -1,0 +1,21 @@
+import { toLatex, toReadable } from '@whiteboard/maths/typed';
+
+/** The symbols of a line, with nothing left of how they were spelt. */
+function respelt(text: string): string {
+  // A padded group keeps its brackets, which tell \frac{1}{2}x from \frac{1}{2x}.
+  const grouped = toLatex(text).replace(/(?<!\\)\}/g, ' }');
+  return toReadable(grouped)
+    .replace(/\s|[.,;]\s*$/g, '')
+    .replaceAll('×', '·');
+}
+
+/** Whether two transcriptions show the same symbols, however their LaTeX is spelt. */
+export const isSameReading = (first: string, second: string): boolean => respelt(first) === respelt(second);
+
+/** Whether one of the text's `$formulas$` is this formula, or ends by equalling it. */
+export function quotesFormula(text: string, formula: string): boolean {
+  const wanted = respelt(formula).replace(/^=/, '');
+  return text
+    .split(/\$+/)
+    .some((part, index) => index % 2 === 1 && `=${respelt(part)}`.endsWith(`=${wanted}`));
+}
