@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Providers } from './src/app/Providers';
-import { StartupGate } from './src/app/StartupGate';
-import { RootNavigator } from './src/navigation/RootNavigator';
 import { CrashBoundary } from './src/screens/crash/CrashBoundary';
+import { Providers } from './src/shell/Providers';
+import { RootNavigator } from './src/shell/RootNavigator';
+import { StartupGate } from './src/shell/StartupGate';
 
 export function App(): ReactElement {
   return (

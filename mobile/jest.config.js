@@ -10,6 +10,8 @@ const UNCOMPILED = [
   '@sentry',
   'rbush',
   'quickselect',
+  'p-limit',
+  'yocto-queue',
 ];
 
 const project = (platform) => {

@@ -4,10 +4,10 @@ import { createStandIn } from '@whiteboard/contract/stand-in';
 import { loadAsync } from 'expo-font';
 import { View } from 'react-native';
 import { entitlementQuery } from '../src/api/entitlement';
-import { Providers } from '../src/app/Providers';
 import { fontFiles } from '../src/lib/fontFiles';
 import { queryClient } from '../src/lib/queryClient';
 import { space } from '../src/lib/theme';
+import { Providers } from '../src/shell/Providers';
 
 const loadFonts: Loader = () => loadAsync(fontFiles);
 

@@ -1,5 +1,5 @@
 import { RECIPIENT_HEADER } from '@whiteboard/contract';
-import { hasConsent, learnRecipient, useConsent } from '../app/consent';
+import { hasConsent, learnRecipient, useConsent } from '../storage/consent';
 import { refreshEntitlement } from './entitlement';
 import { ApiFailure } from './failure';
 import type { Call } from './http';

@@ -1,8 +1,8 @@
-import type { ErrorCode, ErrorReply } from '@whiteboard/contract';
+import type { ErrorReply } from '@whiteboard/contract';
 import { common } from '../data/strings';
+import type { FailureCode } from '../lib/failureCode';
 import { i18n } from '../lib/i18n';
-
-export type FailureCode = ErrorCode | 'offline' | 'unreachable' | 'signed_out' | 'no_consent' | 'interrupted';
+import { TasksClosedError } from '../lib/tasks';
 
 export class ApiFailure extends Error {
   constructor(
@@ -16,6 +16,7 @@ export class ApiFailure extends Error {
 }
 
 export function failureCodeOf(error: unknown): FailureCode {
+  if (error instanceof TasksClosedError) return 'cancelled';
   return error instanceof ApiFailure ? error.code : 'internal';
 }
 

@@ -1,8 +1,9 @@
 import { errorReplySchema, LIMITS } from '@whiteboard/contract';
 import { getNetworkStateAsync } from 'expo-network';
 import type { ZodType } from 'zod';
+import type { FailureCode } from '../lib/failureCode';
 import { apiUrl } from '../lib/serverSettings';
-import { ApiFailure, type FailureCode } from './failure';
+import { ApiFailure } from './failure';
 
 export interface Outgoing {
   url: string;

@@ -1,12 +1,13 @@
-import { useConsent } from '../app/consent';
+import pLimit from 'p-limit';
 import { persistedStore } from '../lib/persistedStore';
+import { useConsent } from '../storage/consent';
 import { failureCodeOf } from './failure';
 import { deleteAsOwner } from './session';
 
 /** Sources and sets that the server has yet to delete. Kept outside the database, to outlive "Delete local data". */
 export const useOwedDeletions = persistedStore<{ paths: string[] }>('owedDeletions', { paths: [] });
 
-let attempts: Promise<void> = Promise.resolve();
+const inTurn = pLimit(1);
 
 async function settle(): Promise<void> {
   for (const path of useOwedDeletions.getState().paths) {
@@ -22,8 +23,7 @@ async function settle(): Promise<void> {
 
 /** Never rejects: what fails stays owed. */
 export function tryOwedDeletions(): Promise<void> {
-  attempts = attempts.then(settle).catch(() => undefined);
-  return attempts;
+  return inTurn(settle).catch(() => undefined);
 }
 
 export function oweDeletion(collection: 'sources' | 'sets', remoteId: string): void {

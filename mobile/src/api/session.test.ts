@@ -1,7 +1,8 @@
 import { entitlementSchema, feedbackSchema, LIMITS } from '@whiteboard/contract';
 import type { StandIn } from '@whiteboard/contract/stand-in';
 import { getNetworkStateAsync } from 'expo-network';
-import { answerConsent, hasConsent, learnRecipient, withdrawConsent } from '../app/consent';
+import { answerConsent, withdrawConsent } from '../app/consent/consent';
+import { hasConsent, learnRecipient } from '../storage/consent';
 import { readCachedEntitlement } from '../storage/entitlementCache';
 import { connectStandIn, freshWorkspace } from '../testing/harness';
 import { callAi } from './aiCall';

@@ -12,8 +12,18 @@ export function askTutor(body: TutorRequest, signal: AbortSignal): Promise<Tutor
   return callAi({ method: 'POST', path: '/tutor', body, reply: tutorReplySchema, signal, charged: true });
 }
 
-export function recheckLines(requestId: string, body: RecheckRequest): Promise<TutorReply> {
-  return callAi({ method: 'POST', path: `/tutor/${requestId}/recheck`, body, reply: tutorReplySchema });
+export function recheckLines(
+  requestId: string,
+  body: RecheckRequest,
+  signal: AbortSignal,
+): Promise<TutorReply> {
+  return callAi({
+    method: 'POST',
+    path: `/tutor/${requestId}/recheck`,
+    body,
+    signal,
+    reply: tutorReplySchema,
+  });
 }
 
 export async function reportFeedback(body: ReportRequest): Promise<void> {

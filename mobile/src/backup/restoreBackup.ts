@@ -11,7 +11,7 @@ async function removeFilesExcept(kept: string[]): Promise<void> {
  * Files arrive first and the database changes in one transaction, so a failure at any point leaves one
  * whole workspace: the old or the new.
  */
-export async function restoreBackup(backup: CheckedBackup): Promise<void> {
+export async function restoreBackup(backup: CheckedBackup, onReplaced?: () => void): Promise<void> {
   const before = await files.list();
   try {
     for (const path of backup.filePaths) await files.write(path, await backup.readFile(path));
@@ -20,5 +20,6 @@ export async function restoreBackup(backup: CheckedBackup): Promise<void> {
     await removeFilesExcept(before);
     throw error;
   }
+  onReplaced?.();
   await removeFilesExcept(backup.filePaths);
 }

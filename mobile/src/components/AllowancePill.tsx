@@ -1,7 +1,7 @@
 import type { CreditKind } from '@whiteboard/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAllowance } from '../app/useAllowance';
+import { useAllowance } from '../app/allowance/useAllowance';
 import { Pill } from './Pill';
 
 /** The credits left, once the device knows them. */

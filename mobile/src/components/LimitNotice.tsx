@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { CreditKind } from '@whiteboard/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAllowance } from '../app/useAllowance';
+import { useAllowance } from '../app/allowance/useAllowance';
 import { formatDay } from '../lib/dates';
 import { Banner } from './Banner';
 import { Button } from './Button';

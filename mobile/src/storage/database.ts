@@ -4,6 +4,7 @@ import {
   openDatabaseAsync,
   type SQLiteDatabase,
 } from 'expo-sqlite';
+import pLimit from 'p-limit';
 
 export type SqlValue = string | number | null | Uint8Array;
 
@@ -38,7 +39,7 @@ function queriesOn(sqlite: SQLiteDatabase): Queries {
 /** Runs calls one at a time, since expo-sqlite lets other statements into an open transaction. */
 function queuedDatabase(open: () => Promise<SQLiteDatabase>): Database {
   let connection: SQLiteDatabase | undefined;
-  let tail: Promise<unknown> = Promise.resolve();
+  const queue = pLimit(1);
 
   async function connect(): Promise<SQLiteDatabase> {
     const sqlite = await open();
@@ -50,12 +51,10 @@ function queuedDatabase(open: () => Promise<SQLiteDatabase>): Database {
   function inTurn<Result>(
     work: (queries: Queries, sqlite: SQLiteDatabase) => Promise<Result>,
   ): Promise<Result> {
-    const result = tail.then(async () => {
+    return queue(async () => {
       connection ??= await connect();
       return work(queriesOn(connection), connection);
     });
-    tail = result.catch(() => undefined);
-    return result;
   }
 
   return {

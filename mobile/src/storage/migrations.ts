@@ -1,14 +1,8 @@
 import type { Database } from './database';
-import { draftTables } from './schema/drafts';
-import { entitlementTables } from './schema/entitlement';
-import { notebookTables } from './schema/notebook';
-import { practiceTables } from './schema/practice';
-import { tutorTables } from './schema/tutor';
+import { toVersion1 } from './frozenMigrations/toVersion1';
 
 /** Entry N takes the database from version N to N + 1. A released entry never changes. */
-export const MIGRATIONS: readonly string[] = [
-  [notebookTables, draftTables, entitlementTables, practiceTables, tutorTables].join(''),
-];
+export const MIGRATIONS: readonly string[] = [toVersion1];
 
 export class NewerDatabaseError extends Error {}
 

@@ -1,7 +1,7 @@
 import type { Difficulty, Engine, Question, Reference, SetRequest } from '@whiteboard/contract';
 import { newId } from '../lib/ids';
 import { database, type Queries } from './database';
-import { listSources, practiceChanged, readSource, type Source } from './sources';
+import { listSources, readSource, type Source } from './sources';
 
 export type SetOptions = Omit<SetRequest, 'id' | 'sourceId'>;
 export type FollowUp = 'similar' | 'next';
@@ -95,12 +95,10 @@ export async function readQuestion(id: string): Promise<SavedQuestion | null> {
 
 export async function markSolved(questionId: string, solved: boolean): Promise<void> {
   await database.run('UPDATE questions SET solved = ? WHERE id = ?', [Number(solved), questionId]);
-  await practiceChanged();
 }
 
 export async function removeSet(setId: string): Promise<void> {
   await database.run('DELETE FROM studySets WHERE id = ?', [setId]);
-  await practiceChanged();
 }
 
 /**

@@ -1,7 +1,6 @@
 import type { Subject } from '@whiteboard/contract';
 import { searchWordsOf } from '@whiteboard/maths/typed';
 import { newId } from '../lib/ids';
-import { queryClient } from '../lib/queryClient';
 import { database, type Queries } from './database';
 import { files } from './files';
 import { sessionFolder } from './fileStore';
@@ -24,13 +23,6 @@ export interface NewSession extends Pick<Session, 'title' | 'subject' | 'origin'
   problemText?: string;
   questionId?: string;
   backgroundImagePath?: string;
-}
-
-/** Every query over sessions has a key that starts with this. */
-export const SESSIONS_KEY = ['sessions'] as const;
-
-export function sessionsChanged(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: SESSIONS_KEY });
 }
 
 function searchTextOf({ title, problemText }: { title: string; problemText?: string | null }): string {
@@ -61,7 +53,6 @@ export async function createSession({ id = newId(), ...session }: NewSession): P
       [newId(), id, session.backgroundImagePath ?? null, now],
     );
   });
-  void sessionsChanged();
   return id;
 }
 
@@ -72,10 +63,9 @@ export function readSession(id: string): Promise<Session | null> {
   return database.first<Session>(SELECT_SESSION, [id]);
 }
 
-export async function updateSession(
-  id: string,
-  changes: Partial<Pick<Session, 'title' | 'subject' | 'problemText'>>,
-): Promise<void> {
+export type SessionChanges = Partial<Pick<Session, 'title' | 'subject' | 'problemText'>>;
+
+export async function updateSession(id: string, changes: SessionChanges): Promise<void> {
   await database.transaction(async (tx) => {
     const before = await tx.first<Session>(SELECT_SESSION, [id]);
     if (!before) return;
@@ -85,12 +75,10 @@ export async function updateSession(
       [after.title, after.subject, after.problemText, searchTextOf(after), Date.now(), id],
     );
   });
-  await sessionsChanged();
 }
 
 export async function deleteSession(id: string): Promise<void> {
   await database.run('DELETE FROM sessions WHERE id = ?', [id]);
-  void sessionsChanged();
   await files.remove(sessionFolder(id));
 }
 

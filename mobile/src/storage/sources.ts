@@ -1,7 +1,6 @@
 import type { SourceKind, SourceReply } from '@whiteboard/contract';
-import type { FailureCode } from '../api/failure';
+import type { FailureCode } from '../lib/failureCode';
 import { newId } from '../lib/ids';
-import { queryClient } from '../lib/queryClient';
 import { database } from './database';
 import { files } from './files';
 import { sourceFolder } from './fileStore';
@@ -25,13 +24,6 @@ export interface Source {
 export type PickedFile = Pick<Source, 'filename' | 'kind' | 'sizeBytes'> & { uri: string };
 
 type SourceRow = Omit<Source, 'skippedPages'> & { skippedPages: string };
-
-/** Every query over sources, sets and questions has a key that starts with this. */
-export const PRACTICE_KEY = ['practice'] as const;
-
-export function practiceChanged(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: PRACTICE_KEY });
-}
 
 const toSource = (row: SourceRow): Source => ({
   ...row,
@@ -75,7 +67,6 @@ export async function markUpload(
     "UPDATE sources SET uploadState = ?, errorCode = ?, errorMessage = ? WHERE id = ? AND uploadState <> 'parsed'",
     [failure ? 'failed' : 'uploading', failure?.code ?? null, failure?.message ?? null, id],
   );
-  await practiceChanged();
 }
 
 /** False when the source was deleted meanwhile. */
@@ -90,13 +81,11 @@ export async function markParsed(id: string, reply: SourceReply): Promise<boolea
       id,
     ],
   );
-  await practiceChanged();
   return changed > 0;
 }
 
 /** Its sets go with it. The notebooks of their questions stay. */
 export async function removeSource(id: string): Promise<void> {
   await database.run('DELETE FROM sources WHERE id = ?', [id]);
-  await practiceChanged();
   await files.remove(sourceFolder(id));
 }

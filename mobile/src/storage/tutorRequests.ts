@@ -1,7 +1,7 @@
 import type { PageLine, PageRef, TutorReply, TutorRequest } from '@whiteboard/contract';
 import type { Stroke } from '@whiteboard/ink';
 import type { MarkShape } from '@whiteboard/ink/marks';
-import type { FailureCode } from '../api/failure';
+import type { FailureCode } from '../lib/failureCode';
 import { database } from './database';
 import { bundleStrokes, unbundleStrokes } from './strokeBundle';
 

@@ -17,10 +17,15 @@ const UUID_BYTES = 16;
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const HEX = Array.from({ length: 256 }, (_, byte) => byte.toString(16).padStart(2, '0'));
 
-/** FNV-1a, folded to 16 bits. */
-function checksum(bytes: ArrayLike<number>, length: number): number {
+/** The 32-bit FNV-1a hash of the first `length` bytes. Stored data depends on it. */
+export function fnv1a(bytes: ArrayLike<number>, length = bytes.length): number {
   let hash = 0x811c9dc5;
   for (let i = 0; i < length; i++) hash = Math.imul(hash ^ bytes[i]!, 0x01000193);
+  return hash >>> 0;
+}
+
+function checksum(bytes: ArrayLike<number>, length: number): number {
+  const hash = fnv1a(bytes, length);
   return ((hash >>> 16) ^ hash) & 0xffff;
 }
 

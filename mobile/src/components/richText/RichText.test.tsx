@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { Image, Linking, ScrollView } from 'react-native';
-import { MathLine, RichText } from '.';
+import { MathLine, RichText } from './';
 import { typeset } from './typeset';
 
 const formulas = () => screen.queryAllByRole('img').map((formula) => formula.props['aria-label']);

@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { startSession } from '../../app/sessions/changes';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { formatDay } from '../../lib/dates';
@@ -10,7 +11,6 @@ import { useProblemForm, useStoredDraft, type Details } from '../problem/useProb
 import { CropStep } from './CropStep';
 import { MethodPicker, type Method } from './MethodPicker';
 import { PictureCard } from './PictureCard';
-import { startSession } from './startSession';
 import { usePicture } from './usePicture';
 
 const BLANK: Draft = { text: '', title: null, subject: null };

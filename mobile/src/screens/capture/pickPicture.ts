@@ -4,8 +4,9 @@ import {
   requestCameraPermissionsAsync,
   type ImagePickerOptions,
 } from 'expo-image-picker';
+import { discardTemporary } from '../../storage/temporaryFiles';
 import { formatFor, type Picture } from './picture';
-import { discardTemporary, makeWorkingCopy } from './pictureFiles';
+import { makeWorkingCopy } from './pictureFiles';
 
 export type PictureSource = 'camera' | 'image';
 export type PictureFault = 'denied' | 'noCamera' | 'unreadable';

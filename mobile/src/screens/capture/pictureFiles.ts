@@ -1,4 +1,3 @@
-import { File } from 'expo-file-system';
 import { ImageManipulator, type SaveFormat } from 'expo-image-manipulator';
 import { shrunkTo } from './cropGeometry';
 import { savePicture, WORKING_SIDE, type Picture } from './picture';
@@ -11,12 +10,4 @@ export async function makeWorkingCopy(uri: string, format: SaveFormat): Promise<
   const size = shrunkTo(upright, WORKING_SIDE);
   upright.release();
   return savePicture(context.resize(size), format);
-}
-
-export function discardTemporary(uri: string): void {
-  try {
-    new File(uri).delete();
-  } catch {
-    // It lies in the cache folder, which the system empties in time.
-  }
 }

@@ -14,7 +14,3 @@ export async function makeWorkingCopy(uri: string, format: SaveFormat): Promise<
   const blob = await canvas.convertToBlob({ type: `image/${format}`, quality: JPEG_QUALITY });
   return { ...size, uri: URL.createObjectURL(blob), format };
 }
-
-export function discardTemporary(uri: string): void {
-  URL.revokeObjectURL(uri);
-}

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
+import { discardTemporary } from '../../storage/temporaryFiles';
 import type { Crop } from './cropGeometry';
 import { pickPicture, type PictureFault, type PictureSource } from './pickPicture';
 import { cropPicture, type Picture } from './picture';
-import { discardTemporary } from './pictureFiles';
 
 export interface PictureFlow {
   /** Picked, and waiting to be cropped. */

@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createServer, request } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { Text } from 'react-native';
+import { currentWorkspace } from '../../app/workspace/workspace';
 import { freshWorkspace, renderInApp } from '../../testing/harness';
-import * as autosave from '../notebook/autosave';
 import { CrashBoundary } from './CrashBoundary';
 import { reportCrash, startCrashReports } from './crashReports';
 import { loadSentry } from './loadSentry';
@@ -16,7 +16,7 @@ function Broken(): never {
 
 it('shows a way back after a crash, and saves the ink', async () => {
   await freshWorkspace();
-  const flush = jest.spyOn(autosave, 'flushAllSaves');
+  const flush = jest.spyOn(currentWorkspace().notebooks, 'saveAll');
   jest.spyOn(console, 'error').mockImplementation(() => {});
   renderInApp(<CrashBoundary>{(recovered) => (recovered ? <Text>Home</Text> : <Broken />)}</CrashBoundary>);
   await screen.findByText('Your ink is saved.');

@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useNotebookSession, useNotebookState } from '../../app/notebook/NotebookContext';
+import { usePreferences } from '../../app/notebook/preferences';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { space } from '../../lib/theme';
 import { useFormFactor } from '../../lib/useFormFactor';
-import { useNotebookSession, useNotebookState } from './NotebookContext';
 import { NotebookNotices, SaveStatus } from './NotebookNotices';
 import { PageArea } from './PageArea';
 import { PageStrip } from './PageStrip';
-import { usePreferences } from './preferences';
 import { ProblemStrip } from './ProblemStrip';
 import { HeaderActions, Problem, Sheets, SidePanel } from './slots';
 import { Toolbar } from './Toolbar';

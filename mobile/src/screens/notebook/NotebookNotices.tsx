@@ -1,11 +1,11 @@
 import { LIMITS } from '@whiteboard/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useNotebook, useNotebookState } from '../../app/notebook/NotebookContext';
+import { usePageActions } from '../../app/notebook/usePageActions';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { useNotebook, useNotebookState } from './NotebookContext';
-import { usePageActions } from './usePageActions';
 
 export function SaveStatus(): ReactElement {
   const { t } = useTranslation('notebook');

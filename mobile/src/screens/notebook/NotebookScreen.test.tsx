@@ -5,16 +5,14 @@ import { MAX_STROKES } from '@whiteboard/ink';
 import { spotsAlong, strokeThrough, TestBoard } from '@whiteboard/ink/testing';
 import { selectionAsync } from 'expo-haptics';
 import { Profiler } from 'react';
+import { usePreferences } from '../../app/notebook/preferences';
 import { makeRasterSurface } from '../../canvas/rasterSurface';
 import type { StackRoutes } from '../../navigation/routes';
 import { database } from '../../storage/database';
 import { listPages } from '../../storage/pages';
 import { createSession } from '../../storage/sessions';
-import { freshWorkspace, renderInApp } from '../../testing/harness';
-import { flushAllSaves } from './autosave';
+import { flushAllSaves, freshWorkspace, holdNotebook, renderInApp } from '../../testing/harness';
 import { NotebookScreen } from './NotebookScreen';
-import { holdNotebook } from './openNotebooks';
-import { usePreferences } from './preferences';
 
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => undefined) }));
 

@@ -1,15 +1,16 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Notebook } from '../../app/notebook/notebook';
+import { NotebookContext } from '../../app/notebook/NotebookContext';
+import { useBoardWiring, useOpening, useSaveOnLeaving } from '../../app/notebook/useNotebookScreen';
+import { useWorkspace } from '../../app/workspace/workspace';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import type { RouteProps } from '../../navigation/routes';
 import type { Session } from '../../storage/sessions';
-import type { Notebook } from './notebook';
-import { NotebookContext } from './NotebookContext';
 import { NotebookLayout } from './NotebookLayout';
 import { Providers } from './slots';
-import { useBoardWiring, useOpening, useSaveOnLeaving } from './useNotebookScreen';
 
 function OpenNotebook({ notebook, session }: { notebook: Notebook; session: Session }) {
   useBoardWiring(notebook);
@@ -26,7 +27,7 @@ function OpenNotebook({ notebook, session }: { notebook: Notebook; session: Sess
 
 export function NotebookScreen({ route, navigation }: RouteProps<'Notebook'>): ReactElement {
   const { t } = useTranslation(['notebook', 'common']);
-  const opening = useOpening(route.params.sessionId);
+  const opening = useOpening(useWorkspace().notebooks, route.params.sessionId);
   if (opening.status === 'open')
     return (
       <OpenNotebook key={opening.notebook.sessionId} notebook={opening.notebook} session={opening.session} />

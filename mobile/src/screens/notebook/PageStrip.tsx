@@ -4,14 +4,14 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/shallow';
+import { useNotebook, useNotebookState } from '../../app/notebook/NotebookContext';
+import { usePageActions } from '../../app/notebook/usePageActions';
 import { AppText } from '../../components/AppText';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
 import { colors, radius, shadow, space } from '../../lib/theme';
-import { useNotebook, useNotebookState } from './NotebookContext';
 import { PageThumbnail, THUMBNAIL } from './PageThumbnail';
-import { usePageActions } from './usePageActions';
 
 const OUTLINE = 2;
 const ITEM_WIDTH = THUMBNAIL.width + 2 * OUTLINE + space.sm;

@@ -1,8 +1,8 @@
 import { BACKGROUND_AREA, PAGE_SIZE } from '@whiteboard/ink';
 import { memo, useEffect, useState, type ReactElement } from 'react';
 import Svg, { Image, Path } from 'react-native-svg';
+import type { OpenPage } from '../../app/notebook/openPage';
 import { files } from '../../storage/files';
-import type { OpenPage } from './openPage';
 import { sketchOf, type Sketch } from './sketch';
 
 export const THUMBNAIL = { width: 48, height: (48 * PAGE_SIZE.height) / PAGE_SIZE.width };

@@ -3,11 +3,11 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useNotebookSession } from '../../app/notebook/NotebookContext';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { space } from '../../lib/theme';
 import { useFormFactor } from '../../lib/useFormFactor';
-import { useNotebookSession } from './NotebookContext';
 import { Problem } from './slots';
 
 /** A practice question brings its controls with it. */

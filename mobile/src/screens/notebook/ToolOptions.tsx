@@ -5,13 +5,13 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useCallback, useEffect, useSyncExternalStore, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useNotebook } from '../../app/notebook/NotebookContext';
+import { usePreferences } from '../../app/notebook/preferences';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
 import { colors, MIN_TARGET, radius, shadow, space } from '../../lib/theme';
-import { useNotebook } from './NotebookContext';
-import { usePreferences } from './preferences';
 import { ColourChoices, WidthChoices } from './toolButtons';
 
 const WIDTH = 5 * MIN_TARGET + 2 * space.md;

@@ -2,13 +2,13 @@ import Settings from 'lucide-react-native/icons/settings-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useNotebookState } from '../../app/notebook/NotebookContext';
+import { nibToolOf, usePreferences } from '../../app/notebook/preferences';
 import { INK_COLORS } from '../../canvas/look';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
 import { colors, MIN_TARGET, radius, shadow, space } from '../../lib/theme';
-import { useNotebookState } from './NotebookContext';
-import { nibToolOf, usePreferences } from './preferences';
 import {
   ColourChoices,
   FingerSwitch,

@@ -2,12 +2,12 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useNotebookSession } from '../../app/notebook/NotebookContext';
+import { usePreferences } from '../../app/notebook/preferences';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { TutorBubble } from '../../components/TutorBubble';
 import { space } from '../../lib/theme';
-import { useNotebookSession } from './NotebookContext';
-import { usePreferences } from './preferences';
 
 const COMPACT_HEIGHT = 96;
 

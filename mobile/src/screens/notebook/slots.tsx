@@ -1,10 +1,10 @@
 // Where other features join the Notebook. All of them are inside its context.
 import type { PropsWithChildren, ReactElement } from 'react';
+import { useNotebookSession } from '../../app/notebook/NotebookContext';
 import { QuestionPanel } from '../practice/QuestionPanel';
 import { OpenProblemEditor, ProblemCard } from '../problem/ProblemCard';
 import { MarksLayer } from '../tutor/MarksLayer';
 import { TutorButtons, TutorProvider, TutorSheet, TutorSidePanel } from '../tutor/TutorSlots';
-import { useNotebookSession } from './NotebookContext';
 
 export function Providers({ children }: PropsWithChildren): ReactElement {
   return <TutorProvider>{children}</TutorProvider>;

@@ -9,13 +9,13 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useNotebook, useNotebookState } from '../../app/notebook/NotebookContext';
+import { nibToolOf, restyleNib, usePreferences } from '../../app/notebook/preferences';
+import { tick } from '../../app/notebook/useNotebookScreen';
 import { INK_COLORS, NIB_WIDTHS, type InkColor, type NibWidth } from '../../canvas/look';
 import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
 import { colors, radius } from '../../lib/theme';
-import { useNotebook, useNotebookState } from './NotebookContext';
-import { nibToolOf, restyleNib, usePreferences } from './preferences';
-import { tick } from './useNotebookScreen';
 
 const TOOL_ICONS = { pen: Pen, highlighter: Highlighter, eraser: Eraser, lasso: Lasso };
 /** How thick each width's sample is drawn, in points. */

@@ -3,7 +3,7 @@ import { DEFAULT_ALLOWANCES, periodSchema, type Period } from '@whiteboard/contr
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useEntitlement } from '../../app/useAllowance';
+import { useEntitlement } from '../../app/allowance/useAllowance';
 import { billing } from '../../billing';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';

@@ -5,7 +5,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { postAnswer } from '../../api/practice';
-import { requestConsent } from '../../app/consent';
+import { requestConsent } from '../../app/consent/consent';
+import { useMarkSolved } from '../../app/practice/queries';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -15,7 +16,6 @@ import { MathLine, RichText } from '../../components/richText';
 import { TextField } from '../../components/TextField';
 import { colors, radius, space } from '../../lib/theme';
 import { PracticeDialog } from './PracticeDialog';
-import { useMarkSolved } from './queries';
 
 const VERDICT_TONES = { right: 'success', wrong: 'danger', undecided: 'info' } as const;
 

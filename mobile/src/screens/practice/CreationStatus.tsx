@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+import { useStore } from 'zustand';
 import { failureCodeOf } from '../../api/failure';
-import { useAllowance } from '../../app/useAllowance';
+import { useAllowance } from '../../app/allowance/useAllowance';
+import type { CreationState } from '../../app/practice/useCreation';
+import { useWorkspace } from '../../app/workspace/workspace';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { FailureNotice } from '../../components/FailureNotice';
@@ -10,12 +13,10 @@ import { LimitNotice } from '../../components/LimitNotice';
 import { TutorBubble } from '../../components/TutorBubble';
 import { colors } from '../../lib/theme';
 import { UploadProgress } from './UploadProgress';
-import { useUploads } from './uploads';
-import type { CreationState } from './useCreation';
 
 export function Waiting({ sourceId, message }: { sourceId: string; message: string }): ReactElement {
   const { t } = useTranslation('practice');
-  const share = useUploads((uploads) => uploads[sourceId]?.share);
+  const share = useStore(useWorkspace().uploads.store, (uploads) => uploads[sourceId]?.share);
   return (
     <>
       <View role="status">

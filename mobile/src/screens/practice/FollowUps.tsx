@@ -2,16 +2,17 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAllowance } from '../../app/useAllowance';
+import { useAllowance } from '../../app/allowance/useAllowance';
+import { sessionForQuestion } from '../../app/practice/creations';
+import { useCreation } from '../../app/practice/useCreation';
+import { useWorkspace } from '../../app/workspace/workspace';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { LimitNotice } from '../../components/LimitNotice';
 import { space } from '../../lib/theme';
 import type { FollowUp, SavedQuestion } from '../../storage/practice';
-import { generateFollowUp, sessionForQuestion } from './creations';
 import { CreationSetback, Waiting } from './CreationStatus';
 import { PracticeDialog } from './PracticeDialog';
-import { useCreation } from './useCreation';
 
 const RELATIONS: readonly FollowUp[] = ['similar', 'next'];
 
@@ -24,9 +25,10 @@ export function FollowUps({
 }): ReactElement {
   const { t } = useTranslation(['practice', 'common']);
   const navigation = useNavigation();
+  const { creations } = useWorkspace();
   const balance = useAllowance('creations');
   const creation = useCreation(
-    (relation: FollowUp, signal) => generateFollowUp(question, relation, signal),
+    (relation: FollowUp, signal) => creations.generateFollowUp(question, relation, signal),
     async (id) =>
       navigation.dispatch(StackActions.replace('Notebook', { sessionId: await sessionForQuestion(id) })),
   );

@@ -4,19 +4,19 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAllowance } from '../../app/useAllowance';
+import { useAllowance } from '../../app/allowance/useAllowance';
+import { useCreation } from '../../app/practice/useCreation';
+import { useWorkspace } from '../../app/workspace/workspace';
 import { AllowancePill } from '../../components/AllowancePill';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { space } from '../../lib/theme';
 import type { SetOptions, ShelvedSource } from '../../storage/practice';
-import { generateSet } from './creations';
 import { CreationSetback, Waiting } from './CreationStatus';
 import { PracticeDialog } from './PracticeDialog';
 import { SetFields } from './SetFields';
 import { DEFAULT_OPTIONS, setFormSchema, toSetForm } from './setForm';
-import { useCreation } from './useCreation';
 
 interface Props {
   entry: ShelvedSource;
@@ -26,13 +26,14 @@ interface Props {
 export function GenerateDialog({ entry: { source, unanswered }, onClose }: Props): ReactElement {
   const { t } = useTranslation(['practice', 'common']);
   const navigation = useNavigation();
+  const { creations } = useWorkspace();
   const spent = useAllowance('creations')?.spent;
   const { control, handleSubmit } = useForm({
     defaultValues: toSetForm(unanswered ?? DEFAULT_OPTIONS),
     resolver: zodResolver(setFormSchema(source.pages ?? 0)),
   });
   const creation = useCreation(
-    (options: SetOptions, signal) => generateSet(source.id, options, signal),
+    (options: SetOptions, signal) => creations.generateSet(source.id, options, signal),
     (setId) => {
       onClose();
       navigation.navigate('StudySet', { setId });

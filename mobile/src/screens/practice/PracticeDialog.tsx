@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { useConsentQuestion } from '../../app/consent';
+import { useConsentQuestion } from '../../app/consent/consent';
 import { Dialog } from '../../components/Dialog';
 
 /** A dialog that steps aside while the consent sheet is up, since iOS shows one modal at a time. */

@@ -4,7 +4,9 @@ import type { StandIn } from '@whiteboard/contract/stand-in';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { tryOwedDeletions, useOwedDeletions } from '../../api/owedDeletions';
-import { answerConsent } from '../../app/consent';
+import { answerConsent } from '../../app/consent/consent';
+import { sessionForQuestion } from '../../app/practice/creations';
+import { currentWorkspace } from '../../app/workspace/workspace';
 import type { StackRoutes } from '../../navigation/routes';
 import { files } from '../../storage/files';
 import { listShelf, readSet } from '../../storage/practice';
@@ -12,11 +14,9 @@ import { readSession } from '../../storage/sessions';
 import { keepSource } from '../../storage/sources';
 import { connectStandIn, freshWorkspace, renderInApp } from '../../testing/harness';
 import { connectUploads, HeldUpload } from '../../testing/uploadRequest';
-import { generateFollowUp, generateSet, sessionForQuestion } from './creations';
 import { PracticeScreen } from './PracticeScreen';
 import { QuestionPanel } from './QuestionPanel';
 import { StudySetScreen } from './StudySetScreen';
-import { deleteSource, uploadSource } from './uploads';
 
 jest.mock('expo-document-picker');
 
@@ -45,12 +45,14 @@ function willPick(name: string, size = 32) {
 
 async function uploadedSource() {
   const sourceId = await keepSource({ uri: pickedFile(), filename: 'Notes.md', kind: 'md', sizeBytes: 32 });
-  await uploadSource(sourceId);
+  await currentWorkspace().uploads.upload(sourceId);
   return sourceId;
 }
 
 async function savedSet() {
-  const { id } = (await generateSet(await uploadedSource(), OPTIONS)) as { id: string };
+  const { id } = (await currentWorkspace().creations.generateSet(await uploadedSource(), OPTIONS)) as {
+    id: string;
+  };
   return (await readSet(id))!;
 }
 
@@ -133,9 +135,13 @@ it('retries a failed set under the same id, and opens it', async () => {
 it('takes a new id for other options, and keeps none after a refusal', async () => {
   const sourceId = await uploadedSource();
   standIn.fault = 'provider_failed';
-  await expect(generateSet(sourceId, OPTIONS)).rejects.toMatchObject({ code: 'provider_failed' });
+  await expect(currentWorkspace().creations.generateSet(sourceId, OPTIONS)).rejects.toMatchObject({
+    code: 'provider_failed',
+  });
   standIn.fault = 'refusal';
-  await expect(generateSet(sourceId, { ...OPTIONS, count: 6 })).resolves.toHaveProperty('refusal');
+  await expect(
+    currentWorkspace().creations.generateSet(sourceId, { ...OPTIONS, count: 6 }),
+  ).resolves.toHaveProperty('refusal');
   expect(new Set(idsSentTo('/sets')).size).toBe(2);
   expect(await listShelf()).toEqual([{ source: expect.anything(), sets: [] }]);
 });
@@ -145,7 +151,7 @@ it('sends the source and the set again when the server has forgotten them', asyn
   const notFound = { code: 'not_found', message: 'Gone.' };
   answerOnce('/similar', 404, notFound);
   answerOnce('/sets/restore', 404, notFound);
-  await generateFollowUp(questions[1], 'similar');
+  await currentWorkspace().creations.generateFollowUp(questions[1], 'similar');
 
   const after = (await readSet(set.id))!;
   expect(callsTo('/sources')).toHaveLength(2);
@@ -162,7 +168,7 @@ it('owes a deletion while offline, and keeps the notebooks', async () => {
   const sessionId = await sessionForQuestion(questions[0].id);
   expect(await sessionForQuestion(questions[0].id)).toBe(sessionId);
   standIn.fault = 'offline';
-  await deleteSource(source);
+  await currentWorkspace().uploads.deleteSource(source);
   await tryOwedDeletions();
   expect(useOwedDeletions.getState().paths).toEqual([`/sources/${source.remoteId}`]);
   expect([await listShelf(), await files.list()]).toEqual([[], []]);

@@ -5,8 +5,11 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOwedDeletions } from '../../api/owedDeletions';
-import { requestConsent } from '../../app/consent';
-import { useAllowance } from '../../app/useAllowance';
+import { useAllowance } from '../../app/allowance/useAllowance';
+import { requestConsent } from '../../app/consent/consent';
+import { addSource, type PickFault } from '../../app/practice/addSource';
+import { useShelf } from '../../app/practice/queries';
+import { useWorkspace } from '../../app/workspace/workspace';
 import { AllowancePill } from '../../components/AllowancePill';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
@@ -18,12 +21,9 @@ import { Screen } from '../../components/Screen';
 import { space } from '../../lib/theme';
 import { useFormFactor } from '../../lib/useFormFactor';
 import type { ShelvedSource } from '../../storage/practice';
-import { addSource, type PickFault } from './addSource';
 import { DeleteDialog } from './DeleteDialog';
 import { GenerateDialog } from './GenerateDialog';
-import { useShelf } from './queries';
 import { SourceCard, type SourceAction } from './SourceCard';
-import { deleteSource } from './uploads';
 
 const TWO_COLUMN_WIDTH = 760;
 const CELL_PADDING = space.md / 2;
@@ -33,6 +33,7 @@ export function PracticeScreen(): ReactElement {
   const { t } = useTranslation(['practice', 'common']);
   const { width, gutter, isTablet, textZoom } = useFormFactor();
   const shelf = useShelf();
+  const { uploads } = useWorkspace();
   const spent = useAllowance('creations')?.spent ?? false;
   const owed = useOwedDeletions(({ paths }) => paths.length);
   const [fault, setFault] = useState<PickFault>();
@@ -50,7 +51,7 @@ export function PracticeScreen(): ReactElement {
       compact={compact}
       icon={Plus}
       label={t('add')}
-      onPress={() => void addSource().then(setFault, () => setFault('notCopied'))}
+      onPress={() => void addSource(uploads).then(setFault, () => setFault('notCopied'))}
     />
   );
 
@@ -103,7 +104,7 @@ export function PracticeScreen(): ReactElement {
         <DeleteDialog
           title={t('source.deleteTitle')}
           message={t('source.deleteMessage', { filename: dialog.entry.source.filename })}
-          onDelete={() => deleteSource(dialog.entry.source)}
+          onDelete={() => uploads.deleteSource(dialog.entry.source)}
           onClose={closeDialog}
         />
       )}

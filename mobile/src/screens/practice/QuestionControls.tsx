@@ -4,12 +4,12 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useMarkSolved } from '../../app/practice/queries';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Touchable } from '../../components/Touchable';
 import { colors, radius, space } from '../../lib/theme';
 import type { SavedQuestion } from '../../storage/practice';
-import { useMarkSolved } from './queries';
 import { referenceLabel } from './references';
 
 export function ReferenceButton({

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useLinkedQuestion } from '../../app/practice/queries';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { radius, space } from '../../lib/theme';
 import { AnswerDialog } from './AnswerDialog';
 import { FollowUps } from './FollowUps';
-import { useLinkedQuestion } from './queries';
 import { ReferenceButton, SolvedToggle } from './QuestionControls';
 import { ReferenceDialog } from './ReferenceDialog';
 

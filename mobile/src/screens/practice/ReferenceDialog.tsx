@@ -1,17 +1,17 @@
-import { useQuery } from '@tanstack/react-query';
 import type { Reference } from '@whiteboard/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Image, ScrollView, StyleSheet, View } from 'react-native';
 import { failureCodeOf } from '../../api/failure';
-import { requestConsent } from '../../app/consent';
+import { requestConsent } from '../../app/consent/consent';
+import { usePagePicture } from '../../app/practice/pagePicture';
+import { useWorkspace } from '../../app/workspace/workspace';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { FailureNotice } from '../../components/FailureNotice';
 import { colors, radius } from '../../lib/theme';
 import type { Source } from '../../storage/sources';
-import { loadPagePicture } from './pagePicture';
 import { Passage } from './Passage';
 import { PracticeDialog } from './PracticeDialog';
 import { referenceLabel } from './references';
@@ -28,12 +28,7 @@ export function ReferenceDialog({ source, reference, onClose }: Props): ReactEle
   const { t } = useTranslation(['practice', 'common']);
   const [enlarged, setEnlarged] = useState(false);
   const { page } = reference;
-  const picture = useQuery({
-    queryKey: ['sourcePage', source.id, page],
-    queryFn: ({ signal }) => loadPagePicture(source.id, page ?? 1, signal),
-    enabled: page !== undefined,
-    gcTime: 0,
-  });
+  const picture = usePagePicture(useWorkspace().uploads, source.id, page);
   const fetchAgain = (): void => void requestConsent().then((allowed) => allowed && void picture.refetch());
 
   function pageView(): ReactElement | null {

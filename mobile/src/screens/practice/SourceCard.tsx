@@ -6,8 +6,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { ApiFailure } from '../../api/failure';
-import { requestConsent } from '../../app/consent';
+import { requestConsent } from '../../app/consent/consent';
+import { useWorkspace } from '../../app/workspace/workspace';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -22,7 +24,6 @@ import type { Source } from '../../storage/sources';
 import { pageList } from './references';
 import { SetRow } from './SetRow';
 import { UploadProgress } from './UploadProgress';
-import { cancelUpload, startUpload, useUploads } from './uploads';
 
 export type SourceAction = 'generate' | 'delete';
 
@@ -51,7 +52,8 @@ function summaryOf({ kind, pages, paragraphs, sizeBytes }: Source): string {
 /** Without an error code, the app was closed while the file was on its way. */
 function UploadFailure({ source: { id, errorCode, errorMessage } }: { source: Source }): ReactElement {
   const { t } = useTranslation(['practice', 'common']);
-  const retry = (): void => void requestConsent().then((allowed) => allowed && startUpload(id));
+  const { uploads } = useWorkspace();
+  const retry = (): void => void requestConsent().then((allowed) => allowed && uploads.start(id));
   if (!errorCode || errorCode === 'cancelled') {
     const action = <Button compact kind="secondary" label={t('common:retry')} onPress={retry} />;
     return <Banner tone="neutral" message={t('upload.stopped')} action={action} />;
@@ -65,7 +67,8 @@ function UploadFailure({ source: { id, errorCode, errorMessage } }: { source: So
 export const SourceCard = memo(function SourceCard({ entry, spent, onAction }: Props): ReactElement {
   const { t } = useTranslation(['practice', 'common']);
   const { source, sets, unanswered } = entry;
-  const share = useUploads((uploads) => uploads[source.id]?.share);
+  const { uploads } = useWorkspace();
+  const share = useStore(uploads.store, (running) => running[source.id]?.share);
   const { skippedPages } = source;
   const generate = (): void => onAction('generate', entry);
 
@@ -78,7 +81,7 @@ export const SourceCard = memo(function SourceCard({ entry, spent, onAction }: P
             compact
             kind="secondary"
             label={t('common:cancel')}
-            onPress={() => cancelUpload(source.id)}
+            onPress={() => uploads.cancel(source.id)}
           />
         </>
       );

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ChipGroup } from '../../components/ChipGroup';
+import { subjectOptions } from '../../components/subjectOptions';
 import { TextField } from '../../components/TextField';
-import { subjectOptions } from '../../data/subjectOptions';
 import { useFormFactor } from '../../lib/useFormFactor';
 import type { ProblemForm } from './useProblemForm';
 

@@ -4,6 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
+import { useNotebook, useNotebookSession } from '../../app/notebook/NotebookContext';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Pill } from '../../components/Pill';
@@ -11,7 +12,6 @@ import { RichText } from '../../components/richText';
 import { SUBJECT_ICONS } from '../../data/subjectIcons';
 import { colors, radius, space } from '../../lib/theme';
 import { useFormFactor } from '../../lib/useFormFactor';
-import { useNotebook, useNotebookSession } from '../notebook/NotebookContext';
 import { ProblemEditor } from './ProblemEditor';
 
 /** Not the card's own state, since the card moves and remounts when the device is turned. */

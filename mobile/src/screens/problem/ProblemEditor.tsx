@@ -2,9 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { editSession } from '../../app/sessions/changes';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import type { Draft } from '../../storage/drafts';
-import { updateSession, type Session } from '../../storage/sessions';
+import type { Session } from '../../storage/sessions';
 import { ProblemFormScreen } from './ProblemFormScreen';
 import { useProblemForm, useStoredDraft } from './useProblemForm';
 
@@ -35,7 +36,7 @@ function Editor({ session, draft, onTextChanged, onClose }: Props & { draft: Dra
     textRule: ['camera', 'image', 'drawn'].includes(session.origin) ? 'optional' : 'required',
     fallback: initial,
     async save({ text, title, subject }) {
-      await updateSession(session.id, { title, subject, problemText: text.trim() ? text : null });
+      await editSession(session.id, { title, subject, problemText: text.trim() ? text : null });
       if (text !== initial.text) await onTextChanged();
       onClose();
     },

@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { eraseAccount } from '../../api/account';
 import { refreshEntitlement } from '../../api/entitlement';
 import { describeFailure } from '../../api/failure';
+import { settlePurge } from '../../api/purge';
 import { signIn, signOut, useSignIn } from '../../api/session';
-import { withdrawConsent } from '../../app/consent';
+import { withdrawConsent } from '../../app/consent/consent';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -14,7 +15,6 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Pill } from '../../components/Pill';
 import { notify } from '../../lib/notify';
-import { settlePurge } from '../../api/purge';
 import { Section } from './Section';
 
 export function AccountSection(): ReactElement {

@@ -2,11 +2,12 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { tryPurge, usePurge } from '../../api/purge';
-import { requestConsent, useConsent, withdrawConsent } from '../../app/consent';
+import { requestConsent, withdrawConsent } from '../../app/consent/consent';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Toggle } from '../../components/Toggle';
+import { useConsent } from '../../storage/consent';
 import { Section } from './Section';
 
 export function AiSection(): ReactElement {

@@ -2,13 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { replaceWorkspace } from '../../app/workspace/replaceWorkspace';
 import { archives } from '../../backup/archives';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { TextField } from '../../components/TextField';
 import { notify } from '../../lib/notify';
 import { wipeWorkspace } from '../../storage/wipe';
-import { replaceWorkspace } from './replaceWorkspace';
 
 const CONFIRMATION_WORD = 'DELETE';
 
@@ -16,7 +16,7 @@ function Confirmation({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const [typed, setTyped] = useState('');
   const wipe = useMutation({
-    mutationFn: () => replaceWorkspace(() => wipeWorkspace().then(archives.clearScratch)),
+    mutationFn: () => replaceWorkspace((onReplaced) => wipeWorkspace(onReplaced).then(archives.clearScratch)),
     onSuccess() {
       onClose();
       notify(t('data.deleted'), 'success');

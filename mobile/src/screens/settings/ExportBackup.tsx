@@ -2,11 +2,11 @@ import { useMutation } from '@tanstack/react-query';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { currentWorkspace } from '../../app/workspace/workspace';
 import { exportBackup } from '../../backup/exportBackup';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ProgressBar } from '../../components/ProgressBar';
-import { flushAllSaves } from '../notebook/autosave';
 
 export function ExportBackup(): ReactElement {
   const { t } = useTranslation('settings');
@@ -14,7 +14,7 @@ export function ExportBackup(): ReactElement {
   const backup = useMutation({
     async mutationFn() {
       setShare(0);
-      await flushAllSaves();
+      await currentWorkspace().notebooks.saveAll();
       await exportBackup(setShare);
     },
   });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Gauge from 'lucide-react-native/icons/gauge';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useEntitlement } from '../../app/useAllowance';
+import { useEntitlement } from '../../app/allowance/useAllowance';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Pill } from '../../components/Pill';

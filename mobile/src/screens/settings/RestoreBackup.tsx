@@ -3,6 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { replaceWorkspace } from '../../app/workspace/replaceWorkspace';
 import { archives } from '../../backup/archives';
 import { BackupRefused } from '../../backup/format';
 import { readBackup, type CheckedBackup } from '../../backup/readBackup';
@@ -14,7 +15,6 @@ import { formatDay } from '../../lib/dates';
 import { notify } from '../../lib/notify';
 import { database } from '../../storage/database';
 import { countSessions } from '../../storage/sessions';
-import { replaceWorkspace } from './replaceWorkspace';
 
 const ZIP_TYPES = ['application/zip', 'application/x-zip-compressed', 'application/octet-stream'];
 
@@ -28,7 +28,8 @@ export function RestoreBackup(): ReactElement {
     gcTime: 0,
   });
   const restore = useMutation({
-    mutationFn: (backup: CheckedBackup) => replaceWorkspace(() => restoreBackup(backup)),
+    mutationFn: (backup: CheckedBackup) =>
+      replaceWorkspace((onReplaced) => restoreBackup(backup, onReplaced)),
     onSuccess: () => notify(t('data.restored'), 'success'),
     onSettled: close,
     gcTime: 0,

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { loadCachedEntitlement } from '../../api/entitlement';
-import { answerConsent } from '../../app/consent';
+import { answerConsent } from '../../app/consent/consent';
 import { billing } from '../../billing';
 import { LimitNotice } from '../../components/LimitNotice';
 import { database } from '../../storage/database';

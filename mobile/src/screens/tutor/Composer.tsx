@@ -4,8 +4,13 @@ import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { requestConsent } from '../../app/consent';
-import { useAllowance } from '../../app/useAllowance';
+import { useAllowance } from '../../app/allowance/useAllowance';
+import { requestConsent } from '../../app/consent/consent';
+import { useNotebook, useNotebookState } from '../../app/notebook/NotebookContext';
+import type { Question } from '../../app/tutor/prepareRequest';
+import { isUnderWay, nextHintLevel } from '../../app/tutor/requestRules';
+import { useRequests, useTutorState, useTutorStore } from '../../app/tutor/tutorState';
+import { useTutorActions } from '../../app/tutor/useTutorActions';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -14,11 +19,6 @@ import { LimitNotice } from '../../components/LimitNotice';
 import { TextField } from '../../components/TextField';
 import { space } from '../../lib/theme';
 import { useFormFactor } from '../../lib/useFormFactor';
-import { useNotebook, useNotebookState } from '../notebook/NotebookContext';
-import type { Question } from './prepareRequest';
-import { isUnderWay, nextHintLevel } from './requestRules';
-import { useRequests, useTutorState, useTutorStore } from './tutorState';
-import { useTutorActions } from './useTutorActions';
 
 const MODE_WIDTH = 130;
 

@@ -5,6 +5,10 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useNotebookState } from '../../app/notebook/NotebookContext';
+import { isSameLine, type FeedbackLine } from '../../app/tutor/feedbackLines';
+import { useTutorState } from '../../app/tutor/tutorState';
+import { useTutorActions } from '../../app/tutor/useTutorActions';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { Pill } from '../../components/Pill';
@@ -12,12 +16,8 @@ import { MathLine, RichText } from '../../components/richText';
 import { Touchable } from '../../components/Touchable';
 import { colors, radius, space, type Tone } from '../../lib/theme';
 import type { StoredRequest } from '../../storage/tutorRequests';
-import { useNotebookState } from '../notebook/NotebookContext';
-import { isSameLine, type FeedbackLine } from './feedbackLines';
 import { Handwriting } from './Handwriting';
 import { useScrollTarget } from './panelScroll';
-import { useTutorState } from './tutorState';
-import { useTutorActions } from './useTutorActions';
 
 const TONES: Record<FeedbackLine['status'], Tone> = {
   follows: 'success',

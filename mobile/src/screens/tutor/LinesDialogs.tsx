@@ -5,7 +5,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { failureCodeOf } from '../../api/failure';
-import { useAllowance } from '../../app/useAllowance';
+import { useAllowance } from '../../app/allowance/useAllowance';
+import { useNotebook } from '../../app/notebook/NotebookContext';
+import { isSameLine, needsStudent, sortFeedback, type LineRef } from '../../app/tutor/feedbackLines';
+import type { Question } from '../../app/tutor/prepareRequest';
+import { tutorQueries } from '../../app/tutor/queries';
+import { useTutor } from '../../app/tutor/tutorState';
+import { useTutorActions } from '../../app/tutor/useTutorActions';
+import { nextTypedKey, workingLinesOf, type WorkingLine } from '../../app/tutor/workingLines';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
@@ -16,13 +23,7 @@ import { TextField } from '../../components/TextField';
 import { space } from '../../lib/theme';
 import type { StoredRequest } from '../../storage/tutorRequests';
 import { saveTypedLine } from '../../storage/typedLines';
-import { useNotebook } from '../notebook/NotebookContext';
-import { recheckRequest, tutorQueries } from './delivery';
-import { isSameLine, needsStudent, sortFeedback, type LineRef } from './feedbackLines';
 import { Handwriting } from './Handwriting';
-import type { Question } from './prepareRequest';
-import { useTutorActions } from './useTutorActions';
-import { nextTypedKey, workingLinesOf, type WorkingLine } from './workingLines';
 
 interface FieldProps {
   line: WorkingLine;
@@ -150,6 +151,7 @@ export function CorrectDialog({
 }): ReactElement {
   const { t } = useTranslation('tutor');
   const notebook = useNotebook();
+  const { requests } = useTutor();
   const { pageId } = chosen;
   const snapshot = useQuery(tutorQueries.snapshots(request.id)).data?.snapshots.find(
     (each) => each.pageId === pageId,
@@ -167,7 +169,7 @@ export function CorrectDialog({
         text: text.trim() ? text : undefined,
         ignore: ignored || !text.trim(),
       }));
-      await recheckRequest(notebook, request, corrections);
+      await requests.recheck(notebook, request, corrections);
     },
     onSuccess: onClose,
   });

@@ -3,17 +3,17 @@ import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useNotebookState, usePageOverlay } from '../../app/notebook/NotebookContext';
+import type { PageOverlay } from '../../app/notebook/types';
+import { isSameLine, sortFeedback } from '../../app/tutor/feedbackLines';
+import { tutorQueries } from '../../app/tutor/queries';
+import { askedPageOf, markingRequest, standingOf } from '../../app/tutor/requestRules';
+import { useMarksLayer, useRequests, useTutorState, useTutorStore } from '../../app/tutor/tutorState';
+import { useTutorActions } from '../../app/tutor/useTutorActions';
 import { MIN_TARGET } from '../../lib/theme';
 import type { StoredRequest, TutorMark } from '../../storage/tutorRequests';
-import { useNotebookState, usePageOverlay } from '../notebook/NotebookContext';
-import { PageAnchor } from '../notebook/PageAnchor';
-import type { PageOverlay } from '../notebook/types';
-import { tutorQueries } from './delivery';
-import { isSameLine, sortFeedback } from './feedbackLines';
 import { centreOf, drawnSoFar, markAt, marksPainter } from './marksOverlay';
-import { askedPageOf, markingRequest, standingOf } from './requestRules';
-import { useMarksLayer, useRequests, useTutorState, useTutorStore } from './tutorState';
-import { useTutorActions } from './useTutorActions';
+import { PageAnchor } from './PageAnchor';
 
 const DRAW_IN_MS = 550;
 

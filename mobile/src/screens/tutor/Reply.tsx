@@ -3,20 +3,20 @@ import type { TutorReply } from '@whiteboard/contract';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAllowance } from '../../app/useAllowance';
+import { useAllowance } from '../../app/allowance/useAllowance';
+import { useNotebookState } from '../../app/notebook/NotebookContext';
+import { isSameLine, sortFeedback, type FeedbackLine } from '../../app/tutor/feedbackLines';
+import { tutorQueries } from '../../app/tutor/queries';
+import { checksWorking, nextHintLevel } from '../../app/tutor/requestRules';
+import { useRequests, useTutorState, useTutorStore } from '../../app/tutor/tutorState';
+import { useTutorActions } from '../../app/tutor/useTutorActions';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { RichText } from '../../components/richText';
 import { TutorBubble } from '../../components/TutorBubble';
 import { space } from '../../lib/theme';
 import type { StoredRequest } from '../../storage/tutorRequests';
-import { useNotebookState } from '../notebook/NotebookContext';
-import { tutorQueries } from './delivery';
-import { isSameLine, sortFeedback, type FeedbackLine } from './feedbackLines';
 import { LineRow } from './LineRow';
-import { checksWorking, nextHintLevel } from './requestRules';
-import { useRequests, useTutorState, useTutorStore } from './tutorState';
-import { useTutorActions } from './useTutorActions';
 
 const FIRST_LINES = 20;
 

@@ -4,6 +4,10 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { ApiFailure } from '../../api/failure';
+import { useNotebookState } from '../../app/notebook/NotebookContext';
+import { isOutdated, isUnderWay, refusalOf, standingOf } from '../../app/tutor/requestRules';
+import { useTutor, useTutorStore } from '../../app/tutor/tutorState';
+import { useTutorActions } from '../../app/tutor/useTutorActions';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { FailureNotice } from '../../components/FailureNotice';
@@ -12,16 +16,12 @@ import { Touchable } from '../../components/Touchable';
 import { TutorBubble } from '../../components/TutorBubble';
 import { colors, radius, space } from '../../lib/theme';
 import type { StoredRequest } from '../../storage/tutorRequests';
-import { useNotebookState } from '../notebook/NotebookContext';
-import { cancelRequest } from './delivery';
 import { useScrollTarget } from './panelScroll';
 import { Reply } from './Reply';
-import { isOutdated, isUnderWay, refusalOf, standingOf } from './requestRules';
-import { useTutorStore } from './tutorState';
-import { useTutorActions } from './useTutorActions';
 
 function Waiting({ id }: { id: string }) {
   const { t } = useTranslation(['tutor', 'common']);
+  const { requests } = useTutor();
   const [seconds, setSeconds] = useState(0);
   useEffect(() => {
     const started = Date.now();
@@ -39,7 +39,7 @@ function Waiting({ id }: { id: string }) {
           </AppText>
         </View>
       </View>
-      <Button compact kind="secondary" label={t('common:cancel')} onPress={() => cancelRequest(id)} />
+      <Button compact kind="secondary" label={t('common:cancel')} onPress={() => requests.cancel(id)} />
     </TutorBubble>
   );
 }

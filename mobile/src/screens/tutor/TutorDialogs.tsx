@@ -4,6 +4,13 @@ import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 import { reportFeedback } from '../../api/tutor';
+import { useNotebookState } from '../../app/notebook/NotebookContext';
+import { replyText } from '../../app/tutor/feedbackLines';
+import { pictureUri } from '../../app/tutor/pictures';
+import { tutorQueries } from '../../app/tutor/queries';
+import { standingOf } from '../../app/tutor/requestRules';
+import { useTutorState, useTutorStore } from '../../app/tutor/tutorState';
+import { useTutorActions } from '../../app/tutor/useTutorActions';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -14,14 +21,7 @@ import { FailureNotice } from '../../components/FailureNotice';
 import { TextField } from '../../components/TextField';
 import { notify } from '../../lib/notify';
 import type { StoredRequest } from '../../storage/tutorRequests';
-import { useNotebookState } from '../notebook/NotebookContext';
-import { tutorQueries } from './delivery';
-import { replyText } from './feedbackLines';
 import { CorrectDialog, TypeDialog } from './LinesDialogs';
-import { pictureUri } from './pictures';
-import { standingOf } from './requestRules';
-import { useTutorState, useTutorStore } from './tutorState';
-import { useTutorActions } from './useTutorActions';
 
 interface Props {
   request: StoredRequest;

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import Maximize from 'lucide-react-native/icons/maximize-2';
 import MessageCirclePlus from 'lucide-react-native/icons/message-circle-plus';
 import Minimize from 'lucide-react-native/icons/minimize-2';
@@ -6,6 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRequestsQuery, useTutorState, useTutorStore } from '../../app/tutor/tutorState';
 import { AllowancePill } from '../../components/AllowancePill';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
@@ -13,18 +13,15 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { TutorBubble } from '../../components/TutorBubble';
 import { MIN_TARGET, space } from '../../lib/theme';
-import { useNotebook } from '../notebook/NotebookContext';
 import { Composer } from './Composer';
-import { tutorQueries } from './delivery';
 import { PanelScroll } from './panelScroll';
 import { RequestCard } from './RequestCard';
-import { useTutorState, useTutorStore } from './tutorState';
 
 const FIRST_REQUESTS = 15;
 
 function History() {
   const { t } = useTranslation('tutor');
-  const { data: requests, isError } = useQuery(tutorQueries.requests(useNotebook().sessionId));
+  const { data: requests, isError } = useRequestsQuery();
   const chosenId = useTutorState((state) => state.openRequestId);
   const [showsAll, setShowsAll] = useState(false);
   if (!requests) return isError && <Banner tone="danger" message={t('historyFailed')} />;

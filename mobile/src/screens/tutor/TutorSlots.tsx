@@ -3,20 +3,27 @@ import { useFocusEffect } from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useCallback, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useNotebook } from '../../app/notebook/NotebookContext';
+import {
+  createTutorStore,
+  TutorContext,
+  useMarksLayer,
+  useTutorState,
+  useTutorStore,
+} from '../../app/tutor/tutorState';
+import { useWorkspace } from '../../app/workspace/workspace';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { sheetChrome } from '../../components/sheetChrome';
 import { onHardwareBack } from '../../lib/onHardwareBack';
 import { colors, radius, shadow, space } from '../../lib/theme';
 import { useFormFactor } from '../../lib/useFormFactor';
-import { useNotebook } from '../notebook/NotebookContext';
 import { TutorDialogs } from './TutorDialogs';
 import { TutorPanel } from './TutorPanel';
-import { createTutorStore, TutorContext, useMarksLayer, useTutorState, useTutorStore } from './tutorState';
 
 const PANEL_WIDTH = { wide: 380, narrow: 330 };
 const SHEET_SHARE = { usual: 0.52, largeText: 0.62 };
@@ -24,6 +31,8 @@ const GRIP_HEIGHT = 28;
 
 export function TutorProvider({ children }: PropsWithChildren): ReactElement {
   const [store] = useState(createTutorStore);
+  const requests = useWorkspace().tutor;
+  const tutor = useMemo(() => ({ store, requests }), [store, requests]);
   const notebook = useNotebook();
   useEffect(() => {
     const stop = store.subscribe(({ open }) => notebook.setSidePanelOpen(open));
@@ -33,7 +42,7 @@ export function TutorProvider({ children }: PropsWithChildren): ReactElement {
     };
   }, [store, notebook]);
   return (
-    <TutorContext value={store}>
+    <TutorContext value={tutor}>
       {children}
       <TutorDialogs />
     </TutorContext>

@@ -1,6 +1,6 @@
 import { createContext, use, useEffect, useRef, type RefObject } from 'react';
 import type { View } from 'react-native';
-import { useTutorState, useTutorStore, type TutorState } from './tutorState';
+import { useTutorState, useTutorStore, type TutorState } from '../../app/tutor/tutorState';
 
 /** Long enough for what has just unfolded to be laid out. */
 const LAYOUT_MS = 80;

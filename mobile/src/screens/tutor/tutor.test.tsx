@@ -3,22 +3,21 @@ import { LIMITS, type TutorRequest } from '@whiteboard/contract';
 import type { StandIn } from '@whiteboard/contract/stand-in';
 import fc from 'fast-check';
 import { signIn } from '../../api/session';
-import { answerConsent, withdrawConsent } from '../../app/consent';
+import { answerConsent, withdrawConsent } from '../../app/consent/consent';
+import type { Notebook } from '../../app/notebook/notebook';
+import { NotebookContext } from '../../app/notebook/NotebookContext';
+import { UNREAD_GAP } from '../../app/tutor/earlierWorking';
+import { prepareRequest, type Question } from '../../app/tutor/prepareRequest';
+import { isOutdated } from '../../app/tutor/requestRules';
+import { workingLinesOf } from '../../app/tutor/workingLines';
+import { currentWorkspace } from '../../app/workspace/workspace';
 import { createSession, readSession, type Session } from '../../storage/sessions';
-import { listPages } from '../../storage/pages';
 import { listMarks, listRequests } from '../../storage/tutorRequests';
 import { saveTypedLine } from '../../storage/typedLines';
-import { connectStandIn, freshWorkspace, renderInApp } from '../../testing/harness';
-import { Notebook } from '../notebook/notebook';
-import { NotebookContext } from '../notebook/NotebookContext';
-import { cancelRequest, sendRequest } from './delivery';
-import { UNREAD_GAP } from './earlierWorking';
+import { connectStandIn, freshWorkspace, holdNotebook, renderInApp } from '../../testing/harness';
 import { MarksLayer } from './MarksLayer';
-import { prepareRequest, type Question } from './prepareRequest';
-import { isOutdated } from './requestRules';
 import { TutorPanel } from './TutorPanel';
 import { TutorProvider } from './TutorSlots';
-import { workingLinesOf } from './workingLines';
 
 let standIn: StandIn;
 let notebook: Notebook;
@@ -67,7 +66,7 @@ async function prepare(question: Partial<Question> = {}) {
 }
 
 async function ask(question?: Partial<Question>) {
-  await sendRequest(notebook, await prepare(question));
+  await currentWorkspace().tutor.send(notebook, await prepare(question));
   return (await listRequests(session.id))[0]!;
 }
 
@@ -76,7 +75,7 @@ async function openNotebook() {
   session = (await readSession(
     await createSession({ title: 'T', subject: 'maths', origin: 'typed', problemText: '2x = 8' }),
   ))!;
-  notebook = new Notebook(session.id, await listPages(session.id));
+  notebook = await holdNotebook(session.id).notebook;
   notebook.board.camera.resize({ width: 800, height: 800, pixelRatio: 1 });
   await notebook.goToPage(pageId());
   writeLine(1);
@@ -200,12 +199,12 @@ describe('a request', () => {
   });
 
   it.each([
-    ['cancelled by the student', cancelRequest],
+    ['cancelled by the student', (id: string) => currentWorkspace().tutor.cancel(id)],
     ['cancelled by withdrawing consent', withdrawConsent],
   ])('can be %s', async (_how, cancel) => {
     standIn.fault = 'timeout';
     const request = await prepare();
-    const sending = sendRequest(notebook, request);
+    const sending = currentWorkspace().tutor.send(notebook, request);
     await waitFor(() => expect(sent()).toHaveLength(1));
     cancel(request.id);
     await sending;

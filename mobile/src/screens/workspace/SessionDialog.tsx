@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { discardSession, editSession } from '../../app/sessions/changes';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -13,7 +14,6 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { Dialog } from '../../components/Dialog';
 import { TextField } from '../../components/TextField';
 import type { SessionSummary } from '../../storage/sessionList';
-import { deleteSession, updateSession } from '../../storage/sessions';
 import { titleSchema } from '../problem/problemRules';
 
 export type DialogStep = 'menu' | 'rename' | 'delete';
@@ -37,8 +37,8 @@ export function SessionDialog({ session, step, onStep, onClose }: Props): ReactE
   });
   const { field, fieldState } = useController({ control: form.control, name: 'title' });
   const change = useMutation({ mutationFn: (work: () => Promise<void>) => work(), onSuccess: onClose });
-  const rename = form.handleSubmit(({ title }) => change.mutate(() => updateSession(session.id, { title })));
-  const remove = (): void => change.mutate(() => deleteSession(session.id));
+  const rename = form.handleSubmit(({ title }) => change.mutate(() => editSession(session.id, { title })));
+  const remove = (): void => change.mutate(() => discardSession(session.id));
 
   const actions = (
     <ButtonRow>

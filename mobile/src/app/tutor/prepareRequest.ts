@@ -1,0 +1,84 @@
+import { LIMITS, type TutorMode } from '@whiteboard/contract';
+import { newId } from '../../lib/ids';
+import type { Session } from '../../storage/sessions';
+import type { AskedLine, AskedPage, NewRequest, Snapshot, StoredRequest } from '../../storage/tutorRequests';
+import type { Notebook } from '../notebook/notebook';
+import { earlierWorking } from './earlierWorking';
+import { inkPicture, photoPicture } from './pictures';
+import { nextHintLevel } from './requestRules';
+import { workingLinesOf, type WorkingLine } from './workingLines';
+
+export interface Question {
+  mode: TutorMode;
+  pageIds: readonly string[];
+  ask?: string;
+  /** The strokes that the student lassoed to ask about. */
+  focus?: readonly string[];
+}
+
+export class TooManyLinesError extends Error {
+  constructor(readonly pageNumber: number) {
+    super('The page has more lines than one request can carry');
+  }
+}
+
+function askedLine({ id, key, box, text, ignored, strokes }: WorkingLine, focus: Set<string>): AskedLine {
+  return {
+    id,
+    key,
+    box,
+    text: text.trim() ? text : undefined,
+    ignore: ignored || undefined,
+    focus: strokes.some((stroke) => focus.has(stroke.id)) || undefined,
+  };
+}
+
+/** Gathers the pages as they are now, and all that goes with them. A page's next change then raises its revision. */
+export async function prepareRequest(
+  notebook: Notebook,
+  session: Session,
+  history: readonly StoredRequest[],
+  { mode, pageIds, ask, focus }: Question,
+): Promise<NewRequest> {
+  const { pages } = notebook.store.getState();
+  const photoPage = pages.find(({ backgroundImagePath }) => backgroundImagePath);
+  const focused = new Set(focus);
+  const pageRefs: AskedPage[] = [];
+  const snapshots: Snapshot[] = [];
+  for (const [index, { id: pageId }] of pages.entries()) {
+    if (!pageIds.includes(pageId)) continue;
+    const page = await notebook.markReferenced(pageId);
+    const lines = await workingLinesOf(page);
+    if (lines.length > LIMITS.linesPerPage) throw new TooManyLinesError(index + 1);
+    const written = lines.filter(({ box }) => box).map(({ strokes }) => strokes);
+    const seen = { pageId, ink: page.strokes, lines: written };
+    snapshots.push({ ...seen, picture: inkPicture(seen, photoPage !== undefined) });
+    pageRefs.push({
+      pageId,
+      revision: page.revision,
+      number: index + 1,
+      lines: lines.map((line) => askedLine(line, focused)),
+    });
+  }
+  const [first] = pageRefs;
+  if (!first) throw new Error('The pages have been deleted');
+
+  const earlier = await earlierWorking(notebook, first.pageId, history);
+  return {
+    id: newId(),
+    sessionId: session.id,
+    snapshots,
+    photo: photoPage ? await photoPicture(await notebook.readPage(photoPage.id)) : null,
+    asked: {
+      mode,
+      pageRefs,
+      subject: session.subject,
+      text: session.problemText ?? undefined,
+      questionId: session.questionId ?? undefined,
+      ask: ask?.trim() || undefined,
+      hintLevel:
+        mode === 'hint' ? nextHintLevel(history, { id: first.pageId, revision: first.revision }) : undefined,
+      earlier: earlier.length > 0 ? earlier : undefined,
+    },
+  };
+}

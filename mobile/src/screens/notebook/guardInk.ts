@@ -1,9 +1,0 @@
-import { AppState } from 'react-native';
-import { flushAllSaves } from './autosave';
-
-/** From now on, saves at once whenever the app leaves the foreground, after which it may be killed. */
-export async function guardInk(): Promise<void> {
-  AppState.addEventListener('change', (state) => {
-    if (state !== 'active') void flushAllSaves();
-  });
-}
