@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     projects: [
-      { test: { name: 'packages', include: ['{packages,bench}/**/*.test.ts'], testTimeout: 60_000 } },
+      { test: { name: 'packages', include: ['{packages,bench,scripts}/**/*.test.ts'], testTimeout: 60_000 } },
       {
         test: {
           name: 'server',

@@ -29,7 +29,7 @@ const CHECKS: Record<string, () => Promise<unknown>> = {
   static: () =>
     Promise.all([
       hasSqliteDriver() || sh('npm rebuild better-sqlite3'),
-      sh('npm run lint && npm run typecheck && npx tsx scripts/checkPermissions.ts'),
+      sh('npm run lint && npm run lint:folders && npm run typecheck && npx tsx scripts/checkPermissions.ts'),
     ]),
   unit: () => sh('npx vitest run'),
   app: () => sh('npx jest --silent', inMobile),

@@ -9,13 +9,13 @@ import { pathToFileURL } from 'node:url';
 import { chromium } from '@playwright/test';
 import type { Feedback } from '@whiteboard/contract';
 import { PDFDocument } from 'pdf-lib';
-import { launchApp } from '../e2e/support/app';
-import { lineBetween, strokeCount, waitForSaved, writeStrokes } from '../e2e/support/pen';
 import { name } from '../package.json';
+import { chromiumOptions } from '../scripts/chromium';
+import { launchServer } from '../scripts/launchServer';
+import { ROOT } from '../scripts/shell';
 import { signIn } from '../server/test/client';
-import { chromiumOptions } from './chromium';
-import { launchServer } from './launchServer';
-import { ROOT } from './shell';
+import { launchApp } from './support/app';
+import { lineBetween, strokeCount, waitForSaved, writeStrokes } from './support/pen';
 
 const scratch = mkdtempSync(join(tmpdir(), 'whiteboard-install-'));
 
