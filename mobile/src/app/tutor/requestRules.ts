@@ -1,4 +1,4 @@
-import type { Feedback, HintLevel, Refusal, TutorMode } from '@whiteboard/contract';
+import { checksWorking, type Feedback, type HintLevel, type Refusal } from '@whiteboard/contract';
 import type { AskedPage, StoredRequest } from '../../storage/tutorRequests';
 import type { NotebookPage } from '../notebook/types';
 
@@ -11,8 +11,6 @@ export const refusalOf = ({ reply }: StoredRequest): Refusal | undefined =>
   reply && 'refusal' in reply ? reply : undefined;
 
 export const isUnderWay = ({ state }: StoredRequest): boolean => state === 'sending';
-
-export const checksWorking = (mode: TutorMode): boolean => mode === 'step_check' || mode === 'review';
 
 export const askedPageOf = ({ asked }: StoredRequest, pageId: string): AskedPage | undefined =>
   asked.pageRefs.find((ref) => ref.pageId === pageId);

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import type { TutorReply } from '@whiteboard/contract';
+import { checksWorking, type TutorReply } from '@whiteboard/contract';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +7,7 @@ import { useAllowance } from '../../app/allowance/useAllowance';
 import { useNotebookState } from '../../app/notebook/NotebookContext';
 import { isSameLine, sortFeedback, type FeedbackLine } from '../../app/tutor/feedbackLines';
 import { tutorQueries } from '../../app/tutor/queries';
-import { checksWorking, nextHintLevel } from '../../app/tutor/requestRules';
+import { nextHintLevel } from '../../app/tutor/requestRules';
 import { useRequests, useTutorState, useTutorStore } from '../../app/tutor/tutorState';
 import { useTutorActions } from '../../app/tutor/useTutorActions';
 import { AppText } from '../../components/AppText';
