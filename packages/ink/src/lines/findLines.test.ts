@@ -2,7 +2,21 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import type { Stroke } from '../types';
 import { findLines } from './findLines';
-import { column, fraction, matrix, row, WORKING, workingOf, written, type Path } from './working.fixture';
+import {
+  column,
+  exponent,
+  fraction,
+  matrix,
+  root,
+  row,
+  space,
+  subscript,
+  withLimits,
+  WORKING,
+  workingOf,
+  written,
+  type Path,
+} from './working.fixture';
 
 const linesOf = (strokes: Stroke[]) => findLines(strokes).map((line) => line.strokeIndices);
 const between = (min: number, max: number) => fc.double({ min, max, noNaN: true });
@@ -42,6 +56,33 @@ describe('findLines', () => {
 
   it('keeps a fraction that is a whole line together', () => {
     expectLines(column([fraction(row('12'), row('20')), fraction(row('1'), row('2'))], { gap: 0.6 }));
+  });
+
+  it.each([
+    ['a limit', row(withLimits('lim', 'x→0'), '2x+1')],
+    ['a limit before a fraction', row(withLimits('lim', 'x→0'), fraction(row('x+1'), row('2x-7')))],
+    ['the limits of a sum', row('y=', withLimits('Σ', 'i=1', '5'), '2i')],
+    ['the limits of an integral', row('∫', exponent('2'), space(-0.9), subscript('0'), 'x+1')],
+    ['low subscripts', row('x', subscript('i+2'), '=x', subscript('i'), '+1')],
+    ['a long exponent', row('2', exponent('2x+7y-1'), '=5')],
+    [
+      'nested fractions',
+      fraction(row('1+', fraction(row('1'), row('x'))), fraction(root(row('2')), row('y'))),
+    ],
+    ['wide spaces around an equals sign', row('x', space(3), '=', space(3), 'y')],
+  ])('keeps %s in one line, alone or between others', (_, ink) => {
+    expectLines(column([ink]));
+    for (const gap of [0.3, 1]) expectLines(column([row('2x+5=7'), ink, row('x=1'), row('12')], { gap }));
+  });
+
+  it('does not take a short line, or the top of a T, for part of the line before', () => {
+    expectLines(
+      column([row('x+', fraction(row('1'), row('2')), '=7'), row('x=7'), row('T=2'), row('7')], { gap: 0.3 }),
+    );
+  });
+
+  it('keeps two equations side by side apart', () => {
+    expectLines([...column([row('x=2')]), ...column([row('y=5')], { x: 6.5 })]);
   });
 
   it('keeps a matrix in one line', () => {

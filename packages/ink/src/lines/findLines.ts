@@ -1,6 +1,6 @@
 import type { Box, Stroke } from '../types';
 import { groupIntoLines } from './grouping';
-import { digitHeight, extentOf, measure, type Extent, type Piece } from './pieces';
+import { byOrder, digitHeight, extentOf, measure, type Extent, type Piece } from './pieces';
 import { inReadingOrder } from './readingOrder';
 import { splitAtGaps } from './spatial';
 
@@ -22,7 +22,6 @@ const MIN_STROKES_TO_SIZE = 8;
 const DOT_PEN_WIDTHS = 2;
 
 const isWriting = ({ tool, points }: Stroke): boolean => tool === 'pen' && points.length > 1;
-const byOrder = (a: Piece, b: Piece): number => a.order - b.order;
 
 function levelled({ minX, minY, maxX, maxY, x }: Piece, slant: number): Extent {
   const drop = x * Math.tan(slant);

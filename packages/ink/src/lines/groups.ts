@@ -1,4 +1,4 @@
-import type { Piece } from './pieces';
+import { extentOf, overlapX, overlapY, type Extent, type Piece } from './pieces';
 
 interface Span {
   top: number;
@@ -8,6 +8,7 @@ interface Span {
 /** Pieces known to share a line. */
 export interface Group {
   pieces: Piece[];
+  extent: Extent;
   /** For each narrow column that the group has symbols in, the top and bottom of their middles. */
   columns: Map<number, Span>;
 }
@@ -17,6 +18,10 @@ const SYMBOL_MIN_HEIGHT = 0.4;
 const SYMBOL_MAX_SIZE = 1.8;
 /** Symbols whose middles are this far apart vertically are one above the other. */
 const STACKED_DISTANCE = 0.85;
+
+/** From this size on, a group that lies clear over another is a line even where no two symbols are stacked. */
+const LINE_STROKES = 5;
+const LINE_WIDTH = 2;
 
 function cover(group: Group, column: number, span: Span): void {
   const { top, bottom } = group.columns.get(column) ?? span;
@@ -29,7 +34,7 @@ function coverAcross(group: Group, left: number, right: number, span: Span): voi
 }
 
 function groupOfOne(piece: Piece): Group {
-  const group: Group = { pieces: [piece], columns: new Map() };
+  const group: Group = { pieces: [piece], extent: piece, columns: new Map() };
   const { x, y, width, height } = piece;
   const isSymbol = !piece.isDash && height > SYMBOL_MIN_HEIGHT && Math.max(width, height) < SYMBOL_MAX_SIZE;
   if (isSymbol) coverAcross(group, x - width / 4, x + width / 4, { top: y, bottom: y });
@@ -55,6 +60,8 @@ export class Groups {
   /** Whether one group has symbols above the other's, as two lines do. */
   areStacked(a: Piece, b: Piece): boolean {
     const [small, large] = this.bySize(a, b);
+    const isWhole = small.pieces.length >= LINE_STROKES && overlapX(small.extent, large.extent) > LINE_WIDTH;
+    if (isWhole && overlapY(small.extent, large.extent) < 0) return true;
     let stacked = 0;
     for (const [column, span] of small.columns) {
       const other = large.columns.get(column);
@@ -71,6 +78,7 @@ export class Groups {
       large.pieces.push(piece);
       this.byOrder[piece.order] = large;
     }
+    large.extent = extentOf([large.extent, small.extent]);
     for (const [column, span] of small.columns) cover(large, column, span);
   }
 
@@ -87,7 +95,7 @@ export class Groups {
     coverAcross(group, bar.minX, bar.maxX, span);
   }
 
-  private bySize(a: Piece, b: Piece): [Group, Group] {
+  bySize(a: Piece, b: Piece): [Group, Group] {
     const [first, second] = [this.of(a), this.of(b)];
     return first.pieces.length < second.pieces.length ? [first, second] : [second, first];
   }

@@ -27,6 +27,7 @@ export interface Piece extends Extent {
 const DASH_MAX_SLOPE = 0.45;
 const DASH_MAX_THICKNESS = 0.3;
 
+export const byOrder = (a: Piece, b: Piece): number => a.order - b.order;
 export const overlapX = (a: Extent, b: Extent): number => Math.min(a.maxX, b.maxX) - Math.max(a.minX, b.minX);
 export const overlapY = (a: Extent, b: Extent): number => Math.min(a.maxY, b.maxY) - Math.max(a.minY, b.minY);
 
@@ -93,7 +94,7 @@ export function measure({ points }: Stroke, order: number, unit: number, slant: 
 }
 
 export function quantile(values: readonly number[], share: number): number | undefined {
-  return Float64Array.from(values).sort()[Math.floor(share * (values.length - 1))];
+  return Float64Array.from(values).sort()[Math.ceil(share * (values.length - 1))];
 }
 
 /** The height of a digit in this hand. Dashes and dots say nothing about it, and brackets are too tall. */

@@ -1,5 +1,6 @@
 import type { Groups } from './groups';
 import type { FindPieces } from './spatial';
+import { isEqualsSign } from './signs';
 import { dashY, grow, isExponentOf, overlapX, overlapY, type Piece } from './pieces';
 
 /** The widest space inside a line. Anything further off is another column. */
@@ -41,6 +42,10 @@ function linkCost(a: Piece, b: Piece): number | undefined {
   const rise = Math.max(0, -overlapY(a, b));
   const offset = Math.abs(middleNear(a, b) - middleNear(b, a));
   const cost = 0.4 * space + offset + rise;
+  if (steps === 1 && isEqualsSign([a, b], 0) && offset < 0.5) return Math.min(cost, SURE_COST);
+  // The foot of an I or the bar of a ≤ touches the rest of its symbol.
+  if (steps <= 2 && b.isDash && b.width < 2 && space === 0 && rise < 0.1 && a.height > 0.5 * b.width)
+    return Math.min(cost, SURE_COST);
   if (steps <= STROKES_PER_SYMBOL && isExponentOf(b, a))
     return steps === 1 ? Math.min(cost, SURE_COST) : cost;
   if (steps === 1 && isStepInLine(a, b, space, rise)) return cost - 0.4;

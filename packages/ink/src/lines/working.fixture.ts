@@ -18,6 +18,13 @@ const GLYPHS: Record<string, string> = {
   x: '0,-.15 .55,.5|.55,-.15 0,.5',
   y: '0,-.15 .3,.45|.6,-.15 .1,.85',
   i: '.2,-.15 .2,.5|.2,-.45',
+  l: '.1,-.6 .1,.5',
+  m: '0,-.1 0,.5 0,0 .4,-.1 .4,.5 .4,0 .8,-.1 .8,.5',
+  T: '0,-.7 1.6,-.7|.8,-.68 .8,.5',
+  '→': '0,.15 .7,.15|.5,-.1 .75,.15 .5,.4',
+  Σ: '1.3,-.8 0,-.8 .7,0 0,.8 1.3,.8',
+  '∫': '.7,-1.1 .5,-1.2 .2,1.2 0,1.1',
+  '√': '0,.1 .2,.55 .4,-.75',
   '.': '.1,.5',
   '-': '0,0 .6,0',
   '+': '0,0 .6,0|.3,-.3 .3,.3',
@@ -54,6 +61,31 @@ export function row(...parts: (Ink | string)[]): Ink {
 export function exponent(text: string): Ink {
   const { paths, width } = row(text);
   return { paths: moved(paths, -0.1, -0.7, 0.6), width: 0.6 * width - 0.1 };
+}
+
+export function subscript(text: string): Ink {
+  const { paths, width } = row(text);
+  return { paths: moved(paths, -0.1, 0.9, 0.8), width: 0.8 * width - 0.1 };
+}
+
+export const space = (width: number): Ink => ({ paths: [], width });
+
+/** An operator such as Σ or lim, then the limit under it, then any limit over it. */
+export function withLimits(operator: string, under: string, over?: string): Ink {
+  const sign = row(operator);
+  const centred = (ink: Ink, y: number): Path[] =>
+    moved(ink.paths, (sign.width - 0.8 * ink.width) / 2, y, 0.8);
+  const limits = [
+    ...centred(row(under), bottom(sign) + 0.8),
+    ...(over ? centred(row(over), top(sign) - 0.7) : []),
+  ];
+  return { paths: [...sign.paths, ...limits], width: sign.width + 0.5 };
+}
+
+/** The sign and its bar are two strokes. */
+export function root(inside: Ink): Ink {
+  const { paths, width } = row('√', inside);
+  return { paths: [paths[0]!, ...traced(`.4,-.75 ${width + 0.2},-.75`).paths, ...paths.slice(1)], width };
 }
 
 export function fraction(above: Ink, below: Ink): Ink {
