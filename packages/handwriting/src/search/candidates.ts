@@ -1,0 +1,42 @@
+import type { Features } from '../geometry/features';
+import { groupFeatures } from '../geometry/groupFeatures';
+import { groupsEndingAt, type Group } from '../geometry/groups';
+import type { InkLine } from '../geometry/line';
+import { SHAPE_FEATURES } from '../geometry/shapeFeatures';
+import type { Perceptron } from '../networks/perceptron';
+import { bestCovers } from './covers';
+
+export interface Candidate extends Group {
+  shape: Features;
+  /** The log-odds that it is one whole symbol, from its own ink and what touches it. */
+  wholeness: number;
+}
+
+const PLAUSIBLE = -4.5;
+const SPARE_SHARE = 0.6;
+
+export function* scoreGroup(line: InkLine, group: Group, grouping: Perceptron): Generator<void, Candidate> {
+  const features = groupFeatures(line, group);
+  yield;
+  const { scores } = yield* grouping.run(features);
+  return { ...group, shape: features.slice(0, SHAPE_FEATURES), wholeness: scores[0]! };
+}
+
+/** The groups worth a closer look. Some choice of them always takes in each stroke once. */
+export function* findCandidates(line: InkLine, grouping: Perceptron): Generator<void, Candidate[]> {
+  const all: Candidate[] = [];
+  for (let last = 0; last < line.traces.length; last++) {
+    for (const group of groupsEndingAt(line, last)) all.push(yield* scoreGroup(line, group, grouping));
+  }
+  yield;
+  const covers = yield* bestCovers(
+    all,
+    all.map(({ wholeness }) => wholeness),
+    line.traces.length,
+  );
+  const close = covers.filter(({ score }) => score > covers[0]!.score + 2 * PLAUSIBLE);
+  const most = covers[0]!.members.length * (1 + SPARE_SHARE) + 4;
+  const kept = new Set<number>();
+  for (const { members } of close) if (kept.size < most) members.forEach((member) => kept.add(member));
+  return all.filter((_, index) => kept.has(index));
+}

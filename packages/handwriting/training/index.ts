@@ -1,0 +1,11 @@
+export { FEATURE_ONE } from '../src/geometry/features';
+export { GROUP_FEATURES } from '../src/geometry/groupFeatures';
+export { PAIR_FEATURES, PLACE_FEATURES } from '../src/geometry/placeFeatures';
+export { SHAPE_FEATURES } from '../src/geometry/shapeFeatures';
+export { Perceptron } from '../src/networks/perceptron';
+export { LABELS } from '../src/notation/labels';
+export { groupExamples, layoutExamples, shapeExamples, type Examples } from './examples';
+export { writeLine } from './grammar/writeLine';
+export { compose } from './ink/compose';
+export { Library, type CollectedSymbol } from './ink/library';
+export { Dice } from './random/dice';
