@@ -7,11 +7,12 @@ import type { LineRole } from '@whiteboard/contract';
 import type { ProviderSettings } from '../src/config/settings';
 import { readWireRequest, wireReply, type Ending, type WireBody, type WireRequest } from './providerWire';
 
-export type MockFailure = 'refusal' | 'truncated' | 'off_schema' | 'hang' | 401 | 429 | 500;
+export type MockFailure =
+  'refusal' | 'truncated' | 'off_schema' | 'hang' | 'insufficient_quota' | 'invalid_prompt' | 401 | 429 | 500;
 export type MockLine = string | { text: string; role?: LineRole; legible?: boolean };
 
 export interface MockCall extends WireRequest {
-  kind: 'reading' | 'second_reading' | 'feedback' | 'other';
+  kind: 'reading' | 'feedback' | 'other';
   headers: IncomingHttpHeaders;
   body: WireBody;
   /** The caller hung up before the reply. */
@@ -22,27 +23,31 @@ export interface MockFeedback {
   feedback?: string;
   finalAnswer?: string;
   cannotHelp?: string;
+  photoText?: string;
+  facts?: string[];
   judgements?: { page?: number; line: number; verdict: string; note?: string }[];
 }
 
 /** Returns the reply as an object or as raw text, or undefined to leave the call to the script. */
 type Responder = (call: MockCall) => object | string | undefined;
 
-function kindOf({ fields, instructions }: WireRequest): MockCall['kind'] {
+function kindOf({ fields }: WireRequest): MockCall['kind'] {
   if (fields.includes('feedback')) return 'feedback';
-  if (!fields.includes('lines')) return 'other';
-  return instructions.includes('second, independent reading') ? 'second_reading' : 'reading';
+  return fields.includes('lines') ? 'reading' : 'other';
 }
 
+const workingIn = ({
+  text,
+}: WireRequest): { page?: number; line: number; calculation: string; copy?: true }[] =>
+  JSON.parse(/^<working>\n(.*)$/m.exec(text)?.[1] ?? '[]');
+
 /** By default the mock agrees with the checker, as a model is told to. */
-function provedErrorsIn({ text }: WireRequest) {
-  const working: { page: number; line: number; calculation: string }[] = JSON.parse(
-    /^<working>\n(.*)$/m.exec(text)?.[1] ?? '[]',
-  );
-  return working
+const provedErrorsIn = (call: WireRequest) =>
+  workingIn(call)
     .filter(({ calculation }) => calculation === 'wrong')
     .map(({ page, line }) => ({ page, line, verdict: 'wrong', note: '' }));
-}
+
+const textOf = (line: MockLine = '') => (typeof line === 'string' ? line : line.text);
 
 /** A scriptable model provider on a loopback port. It speaks all four providers' protocols at once. */
 export class ProviderMock {
@@ -53,6 +58,7 @@ export class ProviderMock {
   private responder?: Responder;
   private failure?: { with: MockFailure; on?: MockCall['kind'] };
   private delayMs = 0;
+  private knowsNoEffort = false;
   private readonly server = createServer((request, response) => {
     json(request)
       .then((body) => this.serve(request.url ?? '', request.headers, body as WireBody, response))
@@ -89,7 +95,7 @@ export class ProviderMock {
     return this;
   }
 
-  /** What a second reading finds, where it should differ from the first. */
+  /** What the feedback call copies from the picture, where it should differ from the first reading. */
   rereads(...pages: MockLine[][]): this {
     this.secondPages = pages;
     return this;
@@ -117,7 +123,14 @@ export class ProviderMock {
     return this;
   }
 
+  /** Refuses a call that sets the reasoning effort, as a model that does not reason does. */
+  refusesEffort(): this {
+    this.knowsNoEffort = true;
+    return this;
+  }
+
   reset(): this {
+    this.knowsNoEffort = false;
     this.calls = [];
     this.secondPages = this.responder = undefined;
     return this.reads().says().fails(undefined).waits(0);
@@ -145,6 +158,10 @@ export class ProviderMock {
     if (failure === 'hang') return;
     // Real providers quote the request in their errors, which is how a student's work could reach a log.
     if (typeof failure === 'number') return send(failure, { error: { message: `Failed on: ${call.text}` } });
+    if (failure === 'insufficient_quota' || failure === 'invalid_prompt')
+      return send(failure === 'invalid_prompt' ? 400 : 429, { error: { message: call.text, code: failure } });
+    if (this.knowsNoEffort && /"(?:reasoning_effort|effort|thinkingConfig)"/.test(JSON.stringify(body)))
+      return send(400, { error: { message: 'Unsupported parameter' } });
     if (failure === 'refusal') return say('I cannot help with that.', 'refusal');
     if (failure === 'truncated') return say('{"lines": [{"line": 1, "te', 'truncated');
     if (failure === 'off_schema') return say(JSON.stringify({ surprise: call.text }), 'complete');
@@ -158,11 +175,17 @@ export class ProviderMock {
       return {
         feedback: 'Compare each line with the one above it.',
         judgements: provedErrorsIn(call),
+        copies: workingIn(call)
+          .filter(({ copy }) => copy)
+          .map(({ page, line }) => ({
+            page,
+            line,
+            text: textOf((this.secondPages ?? this.pages)[(page ?? 1) - 1]?.[line - 1]),
+          })),
         ...next,
       };
     }
-    const pages = (call.kind === 'second_reading' && this.secondPages) || this.pages;
-    const page = pages[Number(/^Page (\d+)/m.exec(call.text)?.[1] ?? 1) - 1] ?? [];
+    const page = this.pages[Number(/^Page (\d+)/m.exec(call.text)?.[1] ?? 1) - 1] ?? [];
     return {
       lines: page.map((line, index) => ({
         line: index + 1,

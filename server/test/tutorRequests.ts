@@ -33,3 +33,15 @@ export const verdictsOf = ({ lines }: Feedback) =>
 
 export const marksOf = ({ annotations }: Feedback) =>
   annotations.map(({ lineId, kind }) => `${lineId} ${kind}`);
+
+export const askedOf = ({ confirm = [] }: Feedback) => confirm.map(({ id }) => id);
+
+/** A page as the device read it: each line's reading, with its confidence unless that is high. */
+export function readPage(readings: (string | [string, number])[], pageId?: string): PageRef {
+  const page = inkPage(readings.length, pageId);
+  readings.forEach((reading, index) => {
+    const [text, confidence] = typeof reading === 'string' ? [reading, 0.99] : reading;
+    page.lines![index]!.reading = { text, confidence };
+  });
+  return page;
+}

@@ -9,6 +9,10 @@ export interface Picture {
 export interface ModelCall<T> {
   /** Names the reply's schema: letters, digits and underscores. */
   name: string;
+  /** Copying handwriting may go to a cheaper model, and needs little thought. */
+  purpose: 'reading' | 'tutoring';
+  /** Room for the reply itself. The host adds room for reasoning. */
+  maxOutputTokens: number;
   /** Our own words only. Whatever a student or a source wrote goes in `input`. */
   instructions: string;
   input: (string | Picture)[];

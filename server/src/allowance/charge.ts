@@ -7,7 +7,7 @@ import type { Database } from '../db/database';
 import { ApiError, cancelled } from '../http/ApiError';
 import { untilAborted, withDeadline } from '../http/deadline';
 import type { Leases } from './leases';
-import { admit, release, settle, type Claim } from './ledger';
+import { admit, release, settle, type Claim, type Payment } from './ledger';
 import { standingOf } from './standing';
 
 const TWIN_POLL_MS = 250;
@@ -25,7 +25,7 @@ export interface Outcome<Reply> {
   /** Free, and not stored, when it has a `refusal`. */
   reply: Reply;
   /** Stores what belongs with a charged reply, in the transaction that takes the credit. */
-  save?: (tx: Database) => Promise<unknown>;
+  save?: (tx: Database, payment: Payment) => Promise<unknown>;
 }
 
 export interface ChargedJob<Reply> {
@@ -36,7 +36,7 @@ export interface ChargedJob<Reply> {
   work: (signal: AbortSignal) => Promise<Outcome<Reply>>;
 }
 
-function checkRecipient({ settings: { recipient } }: ChargeServices, request: FastifyRequest): void {
+export function checkRecipient({ settings: { recipient } }: ChargeServices, request: FastifyRequest): void {
   const agreed = request.headers[RECIPIENT_HEADER];
   if (agreed === undefined || agreed === recipient || recipient === NO_RECIPIENT) return;
   throw new ApiError('recipient_changed', `This server now sends work to ${recipient}.`, { recipient });
@@ -100,7 +100,7 @@ export async function charge<Reply extends object>(
       await ledgerTurn(() =>
         db.transaction(async (tx) => {
           await settle(tx, claim, reservationId, { reply, createdAt: now() });
-          await save?.(tx);
+          await save?.(tx, claim);
           signal.throwIfAborted();
         }),
       );

@@ -16,6 +16,9 @@ export interface Claim {
   resetAt: Date;
 }
 
+/** Names a credit that was taken. */
+export type Payment = Pick<Claim, 'lockerId' | 'requestKey' | 'kind' | 'meterId'>;
+
 export type Admission =
   | { state: 'reserved'; reservationId: string }
   | { state: 'answered'; reply: unknown }
@@ -31,7 +34,7 @@ async function holdLocker(tx: Database, lockerId: string): Promise<void> {
   if (found.length === 0) throw cancelled();
 }
 
-const sameRequest = (table: typeof reservations | typeof storedReplies, { lockerId, requestKey }: Claim) =>
+const sameRequest = (table: typeof reservations | typeof storedReplies, { lockerId, requestKey }: Payment) =>
   and(eq(table.lockerId, lockerId), eq(table.requestKey, requestKey));
 
 async function lockMeter(tx: Database, { meterId, resetAt }: Claim) {
@@ -100,6 +103,16 @@ export async function settle(
   // A lapsed reservation may have gone to another request.
   if (!(await release(tx, reservationId))) throw interrupted();
   await tx.insert(storedReplies).values({ lockerId, requestKey, ...answer });
+}
+
+/** Gives a credit back, and forgets the reply that it bought. Call it inside a transaction. */
+export async function refund(tx: Database, payment: Payment): Promise<void> {
+  const { kind, meterId } = payment;
+  await tx
+    .update(meters)
+    .set({ [kind]: sql`${meters[kind]} - 1` })
+    .where(eq(meters.id, meterId));
+  await tx.delete(storedReplies).where(sameRequest(storedReplies, payment));
 }
 
 export async function release(db: Database, reservationId: string): Promise<boolean> {

@@ -6,11 +6,18 @@ import { readAllowances } from './plansFile';
 import { StartError } from './StartError';
 
 const PROVIDERS = ['openai', 'anthropic', 'google', 'openai-compatible'] as const;
+const EFFORTS = ['low', 'medium', 'high'] as const;
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'] as const;
+
+export type Effort = (typeof EFFORTS)[number];
 
 export interface ProviderSettings {
   name: (typeof PROVIDERS)[number];
   model: string;
+  /** Copies handwriting in place of `model`. */
+  readingModel?: string;
+  /** How hard the tutoring model thinks. Reading always gets the least. */
+  effort?: Effort;
   apiKey?: string;
   baseUrl?: string;
 }
@@ -70,6 +77,8 @@ const environmentSchema = z.object({
   TOKEN_SECRET: z.string().min(32, 'must be at least 32 characters').optional(),
   TUTOR_PROVIDER: oneOf(PROVIDERS).optional(),
   TUTOR_MODEL: z.string().optional(),
+  TUTOR_READING_MODEL: z.string().optional(),
+  TUTOR_EFFORT: oneOf(EFFORTS).optional(),
   TUTOR_API_KEY: z.string().optional(),
   TUTOR_BASE_URL: httpUrl.optional(),
   PLANS_FILE: z.string().optional(),
@@ -120,7 +129,10 @@ export function readSettings(variables: NodeJS.ProcessEnv): Settings {
     dataDir: resolve(env.DATA_DIR),
     databaseUrl: env.DATABASE_URL,
     tokenSecret: env.TOKEN_SECRET,
-    provider: name && model ? { name, model, apiKey, baseUrl } : undefined,
+    provider:
+      name && model
+        ? { name, model, apiKey, baseUrl, readingModel: env.TUTOR_READING_MODEL, effort: env.TUTOR_EFFORT }
+        : undefined,
     recipient: recipientOf(name, baseUrl),
     allowances: readAllowances(env.PLANS_FILE),
     rateLimitPerMinute: env.RATE_LIMIT_PER_MINUTE,

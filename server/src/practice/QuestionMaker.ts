@@ -8,6 +8,7 @@ import {
   type SavedQuestion,
   type Unsaved,
 } from '@whiteboard/sources';
+import type { FastifyBaseLogger } from 'fastify';
 import type { Settings } from '../config/settings';
 import type { Database } from '../db/database';
 import { ApiError } from '../http/ApiError';
@@ -60,6 +61,7 @@ export class QuestionMaker {
   async make(
     { sourceId, difficulty, goal }: SetOrder,
     signal: AbortSignal,
+    log: FastifyBaseLogger,
   ): Promise<{ questions: [Question, ...Question[]]; engine: Engine } | Refusal> {
     const { db, provider, maths, settings } = this.services;
     const lastCall = AbortSignal.timeout(Math.floor(LAST_CALL * settings.deadlineMs));
@@ -74,7 +76,7 @@ export class QuestionMaker {
     const engine = provider ? 'model' : 'built-in';
     const made = provider
       ? await writeQuestions({
-          askModel: askerOf(provider),
+          askModel: askerOf(provider, log),
           isKeyWrong: async (prompt, key) => (await maths.call('verifyAnswerKey', prompt, key)) === 'wrong',
           goal,
           difficulty,

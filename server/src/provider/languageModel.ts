@@ -2,14 +2,19 @@ import { createAnthropic } from '@ai-sdk/anthropic';
 import { createGoogleGenerativeAI } from '@ai-sdk/google';
 import { createOpenAI } from '@ai-sdk/openai';
 import { createOpenAICompatible } from '@ai-sdk/openai-compatible';
-import type { LanguageModel } from 'ai';
+import type { wrapLanguageModel } from 'ai';
 import type { ProviderSettings } from '../config/settings';
+
+type LanguageModel = Parameters<typeof wrapLanguageModel>[0]['model'];
 
 /**
  * The address and key are always passed: left out, the SDK takes them from its own environment
  * variables, and could send the work to somebody whom the student has not agreed to.
  */
-export function languageModelFor({ name, model, apiKey = '', baseUrl }: ProviderSettings): LanguageModel {
+export function languageModelFor(
+  { name, apiKey = '', baseUrl }: ProviderSettings,
+  model: string,
+): LanguageModel {
   switch (name) {
     case 'openai':
       // Chat Completions, because the SDK reports a refusal there and not in the Responses API.

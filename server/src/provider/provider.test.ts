@@ -11,9 +11,11 @@ const PROVIDERS = ['openai', 'anthropic', 'google', 'openai-compatible'] as cons
 const PICTURE = { base64: 'iVBORw0KGgoAAAANSUhEUg==', mediaType: 'image/png' } as const;
 const schema = z.object({ answer: z.string(), remark: z.string().nullable().catch(null) });
 
-const ask = (settings: ProviderSettings, signal = new AbortController().signal) =>
+const ask = (settings: ProviderSettings, signal = new AbortController().signal, purpose = 'tutoring') =>
   createProvider(settings).ask({
     name: 'probe',
+    purpose,
+    maxOutputTokens: 500,
     instructions: 'Our words',
     input: ['Their words', PICTURE],
     schema,
@@ -40,6 +42,7 @@ describe.each(PROVIDERS)('the %s adapter', (provider) => {
     expect(await ask(mock.settings(provider))).toEqual({
       kind: 'answered',
       value: { answer: '\\frac{1}{2}', remark: null },
+      tokens: { input: expect.any(Number), output: 6 },
     });
     const [call] = mock.calls;
     expect(call).toMatchObject({
@@ -68,8 +71,30 @@ describe.each(PROVIDERS)('the %s adapter', (provider) => {
     [500, { kind: 'failed', cause: 'unavailable', status: 500 }, 3],
   ] as const)('reports %s', async (failure, outcome, tries) => {
     mock.fails(failure);
-    expect(await ask(mock.settings(provider))).toEqual(outcome);
+    expect(await ask(mock.settings(provider))).toMatchObject(outcome);
     expect(mock.calls).toHaveLength(tries);
+  });
+
+  it('sets the effort and a cap, and does without the effort for a model that refuses it', async () => {
+    const tutor = createProvider({ ...mock.settings(provider), effort: 'high' });
+    const call = {
+      name: 'probe',
+      purpose: 'tutoring',
+      maxOutputTokens: 500,
+      instructions: 'Ours',
+      input: ['Theirs'],
+      schema,
+      signal: new AbortController().signal,
+    };
+    mock.answers(() => ({ answer: 'yes' })).refusesEffort();
+    for (let turn = 0; turn < 2; turn++) expect(await tutor.ask(call)).toMatchObject({ kind: 'answered' });
+    const sent = mock.calls.map(({ body }) => JSON.stringify(body));
+    expect(sent.map((body) => /(?:effort|thinkingLevel)":"high"/.test(body))).toEqual([true, false, false]);
+    expect(sent.map((body) => /(?:max_tokens|maxOutputTokens)":(\d+)/.exec(body)?.[1])).toEqual([
+      '24500',
+      '4500',
+      '4500',
+    ]);
   });
 
   it('hangs up when it is aborted', async () => {
@@ -81,6 +106,26 @@ describe.each(PROVIDERS)('the %s adapter', (provider) => {
     expect(await outcome).toEqual({ kind: 'aborted' });
     await vi.waitUntil(() => mock.calls[0]?.aborted, 20_000);
   });
+});
+
+it.each(['openai', 'openai-compatible'] as const)(
+  'through %s, a spent quota is tried once, and a flagged prompt is a refusal',
+  async (provider) => {
+    mock.fails('insufficient_quota');
+    expect(await ask(mock.settings(provider))).toMatchObject({ cause: 'quota_spent' });
+    mock.fails('invalid_prompt');
+    expect(await ask(mock.settings(provider))).toEqual({ kind: 'refused' });
+    expect(mock.calls).toHaveLength(2);
+  },
+);
+
+it('reads with the reading model at low effort, and tutors with the other', async () => {
+  const settings = { ...mock.settings('openai'), readingModel: 'small', effort: 'medium' };
+  for (const purpose of ['reading', 'tutoring']) await ask(settings, undefined, purpose);
+  expect(mock.calls.map(({ body }) => [body.model, body.reasoning_effort])).toEqual([
+    ['small', 'low'],
+    ['mock-model', 'medium'],
+  ]);
 });
 
 it('tells OpenAI not to store the call', async () => {
@@ -101,6 +146,19 @@ describe("a model's JSON", () => {
   it('keeps real line breaks, tabs and quotes', () => {
     const value = { a: 'for x in xs:\r\n\ttotal += x\n\ttext = "é"\nnext\ne = 2\nnot yet' };
     expect(parseReplyJson(JSON.stringify(value))).toEqual(value);
+  });
+
+  it.each(['$$\nu = x^2\n$$', 'So $x$\ne = 2 \not now, \to', 'Let \nu = \\frac{1}{2}'])(
+    'leaves sound text alone: %j',
+    (a) => {
+      expect(parseReplyJson(JSON.stringify({ a }))).toEqual({ a });
+    },
+  );
+
+  it('keeps a line break after $$ in a reply that needs repair', () => {
+    expect(parseReplyJson(String.raw`{"a":"$$\nu = \frac{1}{2}$$"}`)).toEqual({
+      a: '$$\nu = \\frac{1}{2}$$',
+    });
   });
 
   it('may stand in a fence, after thinking', () => {

@@ -64,7 +64,11 @@ export const practiceRoutes: Routes = async (app, { services }) => {
         kind: 'creations',
         async work(signal) {
           checkRange(await findSource(db, lockerId, sourceId), pageRange);
-          const made = await maker.make({ sourceId, difficulty, goal: { count, pageRange } }, signal);
+          const made = await maker.make(
+            { sourceId, difficulty, goal: { count, pageRange } },
+            signal,
+            request.log,
+          );
           if ('refusal' in made) return { reply: made };
           const origin = { lockerId, sourceId, difficulty, setId: id, requestKey: requestKeyOf(request, id) };
           return {
@@ -99,7 +103,11 @@ export const practiceRoutes: Routes = async (app, { services }) => {
               difficulty,
               content: parent,
             } = await findQuestion(db, lockerId, request.params.id);
-            const made = await maker.make({ sourceId, difficulty, goal: { relation, parent } }, signal);
+            const made = await maker.make(
+              { sourceId, difficulty, goal: { relation, parent } },
+              signal,
+              request.log,
+            );
             if ('refusal' in made) return { reply: made };
             const origin = {
               lockerId,

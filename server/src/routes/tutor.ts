@@ -7,13 +7,32 @@ import {
   tutorRequestSchema,
   type TutorReply,
 } from '@whiteboard/contract';
-import { builtInTutor, modelTutor, recheck, workOf, type Work } from '@whiteboard/tutor';
-import { charge } from '../allowance/charge';
+import {
+  feedbackSaying,
+  following,
+  mayRepeat,
+  refusalOfRepeat,
+  tutor,
+  tutorAgain,
+  workOf,
+  type TutorTask,
+  type Work,
+} from '@whiteboard/tutor';
+import type { FastifyRequest } from 'fastify';
+import { charge, checkRecipient } from '../allowance/charge';
+import { withDeadline } from '../http/deadline';
 import { findAnswerKey } from '../practice/store';
 import { askerOf } from '../provider';
 import type { Routes } from '../services';
+import {
+  finishTurn,
+  lastExchangeLike,
+  refundTurn,
+  saveExchange,
+  sweepExchanges,
+  takeTurn,
+} from '../tutor/exchanges';
 import { picturesOf } from '../tutor/pictures';
-import { saveReading, sweepReadings, takeRecheck, updateReading } from '../tutor/store';
 
 const LINES_BYTES = 4 * 2 ** 20;
 /** A picture for each page of a review and the photo, in base64. */
@@ -21,11 +40,22 @@ const PICTURES_BYTES = Math.ceil(((LIMITS.pagesPerReview + 1) * LIMITS.imageByte
 
 export const tutorRoutes: Routes = async (app, { services }) => {
   const { db, maths, provider, now, upkeep } = services;
-  upkeep.add(sweepReadings);
+  upkeep.add(sweepExchanges);
 
-  /** A question that the server no longer knows is tutored without its key. */
-  const answerKeyOf = async (lockerId: string, { questionId }: Work): Promise<string | undefined> =>
-    questionId && findAnswerKey(db, lockerId, questionId);
+  /** A practice question that the server no longer knows is tutored without its key. */
+  async function taskFor(
+    { student, log }: FastifyRequest,
+    work: Work,
+    signal?: AbortSignal,
+  ): Promise<TutorTask> {
+    const { answerKey, questionId } = work;
+    return {
+      maths,
+      work,
+      answerKey: answerKey ?? (questionId && (await findAnswerKey(db, student.lockerId, questionId))),
+      model: provider && signal && { ask: askerOf(provider, log), signal },
+    };
+  }
 
   app.post(
     '/tutor',
@@ -37,20 +67,29 @@ export const tutorRoutes: Routes = async (app, { services }) => {
         response: { 200: tutorReplySchema },
       },
     },
-    async ({ body, student: { lockerId } }, response) => {
-      const given = { maths, work: workOf(body), pictures: picturesOf(body) };
+    async (request, response) => {
+      const {
+        body,
+        student: { lockerId },
+      } = request;
+      const [asked, pictures] = [workOf(body), picturesOf(body)];
       return charge<TutorReply>(services, response, {
         id: body.id,
         kind: 'checks',
         async work(signal) {
-          const task = { ...given, answerKey: await answerKeyOf(lockerId, given.work) };
-          const { work, reply } = await (provider
-            ? modelTutor(askerOf(provider), signal, task)
-            : builtInTutor(task));
+          const last = mayRepeat(asked) ? await lastExchangeLike(db, lockerId, asked) : undefined;
+          const { work, reply } = await tutor({
+            ...(await taskFor(request, following(asked, last), signal)),
+            pictures,
+          });
           if ('refusal' in reply) return { reply };
+          const repeat = last && refusalOfRepeat({ work, reply }, last);
+          if (repeat) return { reply: repeat };
+          const key = { lockerId, requestId: body.id };
           return {
             reply,
-            save: (tx) => saveReading(tx, { lockerId, requestId: body.id }, { work, reply }, now()),
+            save: (tx, payment) =>
+              saveExchange(tx, key, { work, reply, refundable: reply.confirm && payment }, now()),
           };
         },
       });
@@ -62,18 +101,28 @@ export const tutorRoutes: Routes = async (app, { services }) => {
     {
       bodyLimit: LINES_BYTES,
       schema: {
-        summary: 'Correct what was read, and check it again by calculation, for free',
+        summary: 'Confirm or correct what was read, and get the reply again, for free',
         params: idParamsSchema,
         body: recheckRequestSchema,
         response: { 200: feedbackSchema },
       },
     },
-    async ({ params, body, student: { lockerId } }) => {
-      const key = { lockerId, requestId: params.id };
-      const before = await takeRecheck(db, key);
-      const after = await recheck(maths, before, body.lines, await answerKeyOf(lockerId, before.work));
-      await updateReading(db, key, after);
-      return after.reply;
+    async (request, response) => {
+      checkRecipient(services, request);
+      const key = { lockerId: request.student.lockerId, requestId: request.params.id };
+      const turn = await takeTurn(db, key, request.body.lines);
+      const { exchange, mayConsult } = turn;
+      const { work, reply } = await withDeadline(services, response, async (signal) =>
+        tutorAgain(await taskFor(request, exchange.work, mayConsult ? signal : undefined)),
+      );
+      const isRefusal = 'refusal' in reply;
+      if (isRefusal && exchange.refundable && (await refundTurn(db, turn, exchange.refundable)))
+        return feedbackSaying(work, { ...reply, refusal: `${reply.refusal} Nothing was charged.` });
+
+      const feedback = isRefusal ? feedbackSaying(work, reply) : reply;
+      const refundable = isRefusal || feedback.confirm ? exchange.refundable : undefined;
+      await finishTurn(db, turn, { ...exchange, work, reply: feedback, refundable });
+      return feedback;
     },
   );
 };

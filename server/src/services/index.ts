@@ -1,3 +1,4 @@
+import { formatDistanceStrict } from 'date-fns';
 import type { FastifyBaseLogger } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import pLimit from 'p-limit';
@@ -5,7 +6,7 @@ import type { AccountServices } from '../accounts/student';
 import { createSigner } from '../accounts/tokens';
 import type { ChargeServices } from '../allowance/charge';
 import { Leases } from '../allowance/leases';
-import { countToday } from '../caps/dailyCaps';
+import { countToday, nextDay } from '../caps/dailyCaps';
 import type { Settings } from '../config/settings';
 import type { Connection } from '../db/database';
 import { ApiError } from '../http/ApiError';
@@ -43,7 +44,10 @@ export async function createServices(
   async function countProviderCall() {
     if (await countingTurn(countToday, db, 'provider calls', settings.providerCallsPerDay, now())) return;
     log.warn('PROVIDER_CALLS_PER_DAY is reached');
-    throw new ApiError('unavailable', 'The tutor has reached its limit for today. Nothing was charged.');
+    const resetAt = nextDay(now());
+    const wait = formatDistanceStrict(resetAt, now(), { roundingMethod: 'ceil' });
+    const message = `The tutor has reached its limit for today, and is back in ${wait}. Nothing was charged.`;
+    throw new ApiError('unavailable', message, { resetAt: resetAt.toISOString() });
   }
   return {
     settings,

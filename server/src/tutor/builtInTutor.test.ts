@@ -4,8 +4,8 @@ import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { startTestServer, type TestServer, type TestStudent } from '../../test/harness';
 import { blankPng, inkPage, marksOf, pageOf, tutorRequest, verdictsOf } from '../../test/tutorRequests';
 import { storedReplies } from '../allowance/schema';
+import { sweepExchanges } from './exchanges';
 import { feedbackReports, tutorReadings } from './schema';
-import { sweepReadings } from './store';
 
 let server: TestServer;
 let student: TestStudent;
@@ -35,9 +35,10 @@ describe('Check step', () => {
 
   it('vouches for the answer only when the set-up was checked', async () => {
     const page = pageOf(['2x + 3 = 11', '2x = 8', 'x = 4']);
-    expect((await ask('step_check', page)).text).toContain('your answer satisfies it');
-    const { text } = await ask('step_check', page, { text: 'Ann has three more than twice as many as Bo.' });
-    expect(text).toContain('cannot tell whether your set-up fits');
+    expect((await ask('step_check', page)).answer).toBe('right');
+    const reply = await ask('step_check', page, { text: 'Ann has three more than twice as many as Bo.' });
+    expect([reply.answer, ...marksOf(reply)]).toEqual(['unconfirmed', '2 follows', '3 follows']);
+    expect(reply.text).toContain('cannot tell whether your set-up fits');
   });
 
   it('does not blame a line for a slip that may be in the unread line above it', async () => {
@@ -168,9 +169,9 @@ describe('a recheck', () => {
 
   it('ends within a day, when nothing of the page is left on the server', async () => {
     const { db } = server.services;
-    await sweepReadings(db, addHours(new Date(), 12));
+    await sweepExchanges(db, addHours(new Date(), 12));
     expect((await student.post(path, fix(2, '2x = 8'))).status).toBe(200);
-    await sweepReadings(db, addHours(new Date(), 23.5));
+    await sweepExchanges(db, addHours(new Date(), 23.5));
     expect([await db.$count(tutorReadings), await db.$count(storedReplies)]).toEqual([0, 0]);
   });
 });

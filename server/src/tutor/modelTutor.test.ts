@@ -3,6 +3,7 @@ import { startTestServer, type TestServer, type TestStudent } from '../../test/h
 import { ProviderMock } from '../../test/providerMock';
 import { addSource } from '../../test/sourceClient';
 import {
+  askedOf,
   blankPng,
   inkPage,
   marksOf,
@@ -37,18 +38,16 @@ const SLIP = ['2x+3=11', '2x=14', 'x=7'];
 const STORY = { text: 'Ann has 11 sweets, three more than twice as many as Bo. How many has Bo?' };
 
 describe('reading', () => {
-  it('shows the reader the ink and nothing else, and reads an accused line twice', async () => {
+  it('shows the reader the ink and nothing else, and has the feedback call copy it again, unseen', async () => {
     mock.reads(SLIP).says('Which way does the 3 go?');
     const image = blankPng(20, 30);
     const reply = await ask('step_check', inkPage(3), { image });
     expect(marksOf(reply)).toEqual(['1 tick', '2 error', '3 carried']);
     expect(reply.text).toMatch(/Checked by calculation[^]+Line 2[^]+AI’s opinion[^]+Which way/);
-    expect(kinds()).toEqual(['reading', 'second_reading', 'feedback']);
-    expect(mock.calls.map((call) => call.images)).toEqual([[image], [image], [image]]);
-    expect(mock.calls.slice(0, 2).map((call) => call.text)).toEqual([
-      'Page 1. Copy these lines: 1, 2, 3.',
-      'Page 1. Copy these lines: 1, 2.',
-    ]);
+    expect(kinds()).toEqual(['reading', 'feedback']);
+    expect(mock.calls.map((call) => call.images)).toEqual([[image], [image]]);
+    expect(mock.calls[0]?.text).toBe('Page 1. Copy these lines: 1, 2, 3.');
+    expect(mock.calls[1]?.text).not.toMatch(/14|7/);
   });
 
   it('reads correct work once, and typed lines never', async () => {
@@ -61,16 +60,18 @@ describe('reading', () => {
   it('asks the student when two readings differ, then settles it for free', async () => {
     mock.reads(['2x+3=11', '2x=3', 'x=4']).rereads(RIGHT);
     const reply = await ask('step_check', inkPage(3), { id: 'first' });
-    expect(marksOf(reply)).toEqual(['1 tick', '2 note']);
+    expect(marksOf(reply)).toEqual(['1 tick']);
+    expect(askedOf(reply)).toEqual([2]);
     expect(reply.lines[1]).toMatchObject({ text: '2x=3', otherReading: '2x=8', verdict: 'unchecked' });
     mock.reset();
     expect(marksOf(await correct(2, '2x=8'))).toEqual(['1 tick', '2 tick', '3 tick']);
-    expect([mock.calls, await checksUsed()]).toEqual([[], 1]);
+    expect([kinds(), await checksUsed()]).toEqual([['feedback'], 1]);
   });
 
   it('accuses nothing when the line before is in doubt', async () => {
     mock.reads(['2x+3=17', '2x=8']).rereads(RIGHT);
-    expect(marksOf(await ask('step_check', inkPage(2), STORY))).toEqual(['1 note']);
+    const reply = await ask('step_check', inkPage(2), STORY);
+    expect([marksOf(reply), askedOf(reply)]).toEqual([[], [1]]);
   });
 
   it.each(['x = \\dfrac{14}2', 'x=14/2'])('takes %s for the same reading', async (second) => {
@@ -103,10 +104,11 @@ describe('reading', () => {
 });
 
 describe("the model's opinion", () => {
-  it('cannot overrule a counterexample', async () => {
+  it('turns a ring into a question when it calls the step sound, and never into a tick', async () => {
     mock.reads(SLIP).says({ feedback: 'All correct!', judgements: [{ line: 2, verdict: 'follows' }] });
     const reply = await ask('step_check', inkPage(3));
-    expect(verdictsOf(reply)).toEqual(['follows', 'wrong', 'carried']);
+    expect([reply.answer, ...marksOf(reply)]).toEqual(['unconfirmed', '1 tick', '2 note']);
+    expect(reply.annotations[1].note).toMatch(/^Calculation doubts line 2.*\?$/);
     expect(reply.text).not.toContain('All correct');
   });
 
@@ -128,11 +130,12 @@ describe("the model's opinion", () => {
     const reply = await ask('step_check', inkPage(3), { ...STORY, id: 'first' });
     expect(verdictsOf(reply)).toEqual(['wrong?', 'carried', 'carried']);
     expect(reply.annotations[0].note).toMatch(/^The AI’s opinion: Line 1 .* Who has more\?$/);
-    expect(kinds()).toEqual(['reading', 'feedback', 'second_reading']);
+    expect(kinds()).toEqual(['reading', 'feedback']);
 
-    expect(await correct(1, '2x - 3 = 11')).toEqual(reply);
+    expect(await correct(1, '2x - 3 = 11')).toEqual({ ...reply, lines: expect.any(Array) });
+    mock.says('That fits.');
     const after = await correct(1, '2x+3=17');
-    expect(marksOf(after)).toEqual(['2 tick', '3 tick']);
+    expect(marksOf(after)).toEqual(['2 follows', '3 follows']);
     expect(JSON.stringify(after)).not.toMatch(/Who has more|Read the problem/);
   });
 
@@ -143,7 +146,7 @@ describe("the model's opinion", () => {
       judgements: [{ line: 1, verdict: 'wrong_setup', note: 'Wrong sign.' }],
     });
     const reply = await ask('step_check', inkPage(1), STORY);
-    expect(marksOf(reply)).toEqual(['1 note']);
+    expect([marksOf(reply), askedOf(reply)]).toEqual([[], [1]]);
     expect(JSON.stringify(reply)).not.toContain('Wrong sign');
   });
 

@@ -106,6 +106,8 @@ class QuestionWriter {
     const instructions = instructionsFor('parent' in goal ? goal.relation : count, difficulty);
     const answer = await askModel({
       name: 'questions',
+      purpose: 'tutoring',
+      maxOutputTokens: 400 + 500 * count,
       instructions,
       input,
       schema: writtenQuestionsSchema,

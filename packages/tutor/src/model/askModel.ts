@@ -1,15 +1,14 @@
-import type { AskModel, ModelCall } from '@whiteboard/contract/model';
+import type { ModelCall } from '@whiteboard/contract/model';
+import type { TutorTask } from '../working/task';
 
-export type Ask = <T>(call: Omit<ModelCall<T>, 'signal'>) => Promise<T>;
+export type ModelTask = TutorTask & Required<Pick<TutorTask, 'model'>>;
 
 /** The model would not answer. This ends the request as a free refusal. */
 export class ModelRefusal extends Error {}
 
-/** Every call made through the result shares one signal, and so one deadline. */
-export function askingUntil(signal: AbortSignal, askModel: AskModel): Ask {
-  return async (call) => {
-    const answer = await askModel({ ...call, signal });
-    if (answer === undefined) throw new ModelRefusal();
-    return answer;
-  };
+/** All the calls of a request share one signal, and so one deadline. */
+export async function askModel<T>({ model }: ModelTask, call: Omit<ModelCall<T>, 'signal'>): Promise<T> {
+  const answer = await model.ask({ ...call, signal: model.signal });
+  if (answer === undefined) throw new ModelRefusal();
+  return answer;
 }

@@ -1,7 +1,9 @@
 import type { Annotation, Engine, Feedback, ReadLine } from '@whiteboard/contract';
-import type { Finding } from '../verdicts/verdicts';
-import { isChecking, isUnclear, type Work } from '../working/work';
-import { counterexampleOf, nameOf, opinedErrorOf, paragraphs, whichReading } from './wording';
+import type { Finding } from '../verdicts/findings';
+import type { Judgement } from '../verdicts/judgement';
+import { isChecking, type Work } from '../working/work';
+import { nameOf } from './names';
+import { counterexampleOf, disputeOf, errorCarriedBy, opinedErrorOf, paragraphs } from './wording';
 
 type Mark = Pick<Annotation, 'kind' | 'note'>;
 
@@ -19,10 +21,8 @@ function errorNote(work: Work, finding: Finding): string {
 }
 
 function markOf(work: Work, finding: Finding): Mark | undefined {
-  const { line, step, verdict, by, ringed } = finding;
+  const { line, step, verdict, by, ringed, traced } = finding;
   const name = nameOf(work, line);
-  if (isUnclear(line) && line.otherReading !== undefined)
-    return { kind: 'note', note: whichReading(work, line) };
   if (!isChecking(work))
     return ringed ? { kind: 'note', note: `Look again at ${name} before you go on.` } : undefined;
 
@@ -31,10 +31,19 @@ function markOf(work: Work, finding: Finding): Mark | undefined {
     case 'wrong':
       return { kind: ringed ? 'error' : 'note', note: errorNote(work, finding) };
     case 'carried':
-      return { kind: 'carried', note: attributed(`${name} only carries the earlier error forward.`) };
-    case 'follows':
-      return { kind: 'tick', note: paragraphs(attributed(`${name} follows.`), step.note) };
+      return {
+        kind: 'carried',
+        note: attributed(`${name} only carries ${errorCarriedBy(work, finding)} forward.`),
+      };
+    case 'follows': {
+      const claim = traced ? 'is right' : 'follows, but is not traced back to the problem';
+      return {
+        kind: traced ? 'tick' : 'follows',
+        note: paragraphs(attributed(`${name} ${claim}.`), step.note),
+      };
+    }
     case 'unchecked': {
+      if (finding.disputed) return { kind: 'note', note: disputeOf(work, finding) };
       const remark =
         line.opinion?.verdict === 'unsure' && line.opinion.note ? opined(line.opinion.note) : step.note;
       return remark && !finding.withheld ? { kind: 'note', note: remark } : undefined;
@@ -47,12 +56,20 @@ function readLineOf({ line, verdict, by }: Finding): ReadLine {
   return { pageId, id, text, verdict, by, role, ignored, otherReading };
 }
 
-export function feedbackOf(work: Work, findings: Finding[], engine: Engine, text: string): Feedback {
+const unlessEmpty = <T>(items: T[]): T[] | undefined => (items.length > 0 ? items : undefined);
+
+export function feedbackOf(work: Work, judgement: Judgement, engine: Engine, text: string): Feedback {
+  const { questions, answer, parts, assumed } = judgement;
+  const findings = judgement.findings.filter(({ line }) => !line.earlier);
   const numbered = new Set(work.pages.filter((page) => page.numbered).map((page) => page.pageId));
   const annotations = findings.flatMap((finding): Annotation[] => {
     const { pageId, id } = finding.line;
     const mark = numbered.has(pageId) ? markOf(work, finding) : undefined;
     return mark ? [{ pageId, lineId: id, ...mark }] : [];
   });
-  return { text, engine, annotations, lines: findings.map(readLineOf) };
+  const feedback = { text, engine, annotations, lines: findings.map(readLineOf) };
+  if (questions.length > 0)
+    return { ...feedback, confirm: questions.map(({ pageId, id }) => ({ pageId, id })) };
+  if (!isChecking(work)) return feedback;
+  return { ...feedback, answer, parts: unlessEmpty(parts), assumed: unlessEmpty(assumed) };
 }

@@ -1,11 +1,6 @@
 import type { Engine, Refusal } from '@whiteboard/contract';
 
 const REFUSALS = {
-  inkNeedsModel: {
-    reason: 'cannot_read_ink',
-    refusal:
-      'The built-in tutor cannot read handwriting. Type each line, and it will check them and mark your ink.',
-  },
   photoNeedsModel: {
     reason: 'needs_model',
     refusal: 'The built-in tutor cannot read photos. Type the problem and your working, and ask again.',
@@ -13,7 +8,7 @@ const REFUSALS = {
   topicNeedsModel: {
     reason: 'needs_model',
     refusal:
-      'This problem needs an AI model, and this server has none. The built-in tutor helps with equations, inequalities, fractions, rearranging a formula and derivatives.',
+      'This problem needs an AI model, and this server has none. The built-in tutor has no hint or lesson that fits it.',
   },
   stepsNeedModel: {
     reason: 'needs_model',
@@ -35,6 +30,15 @@ const REFUSALS = {
   undecided: {
     reason: 'nothing_to_check',
     refusal: 'I could not judge this working with any confidence. Add a step or two, and ask again.',
+  },
+  nothingNew: {
+    reason: 'cannot_read_ink',
+    refusal:
+      'I could not read what you have added since the last check. Type it, or write it a little larger.',
+  },
+  sameHint: {
+    reason: 'nothing_to_check',
+    refusal: 'I have nothing to add to the last hint, so this is free. Try that step, then ask again.',
   },
   declined: { reason: 'declined', refusal: 'The AI model declined to help with this request.' },
   wouldGiveAnswer: {

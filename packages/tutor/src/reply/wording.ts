@@ -1,8 +1,8 @@
-import type { Finding } from '../verdicts/verdicts';
-import type { Calculation } from '../working/calculation';
-import { isReadable, isUnclear, pageNumberOf, type Work, type WorkLine } from '../working/work';
+import type { Finding } from '../verdicts/findings';
+import type { Judgement } from '../verdicts/judgement';
+import { isConfirmed, isReadable, isUnread, ownLines, type Work } from '../working/work';
+import { nameBeside, nameOf } from './names';
 
-const list = new Intl.ListFormat('en-GB');
 const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 const sentence = (text: string): string => capitalised(/[.?!]$/.test(text) ? text : `${text}.`);
 
@@ -10,32 +10,9 @@ export const paragraphs = (...parts: (string | false | undefined)[]): string =>
   parts.filter(Boolean).join('\n\n');
 const sentences = (...parts: (string | false | undefined)[]): string => parts.filter(Boolean).join(' ');
 
-/** "2, 3 and 5 to 9" */
-function numbersOf(lines: WorkLine[]): string {
-  const runs: number[][] = [];
-  for (const { id } of lines) {
-    const run = runs.at(-1);
-    if (run?.at(-1) === id - 1) run.push(id);
-    else runs.push([id]);
-  }
-  return list.format(
-    runs.flatMap((run) => (run.length > 2 ? `${run[0]} to ${run.at(-1)}` : run.map(String))),
-  );
-}
-
-/** "line 2", or across pages "lines 2 and 3 of page 1 and line 1 of page 4" */
-export function nameOf(work: Work, ...lines: WorkLine[]): string {
-  const names = work.pages.flatMap(({ pageId, number }) => {
-    const own = lines.filter((line) => line.pageId === pageId);
-    if (own.length === 0) return [];
-    const name = `${own.length > 1 ? 'lines' : 'line'} ${numbersOf(own)}`;
-    return work.pages.length > 1 ? `${name} of page ${number}` : name;
-  });
-  return list.format(names);
-}
-
 /** A sentence about some lines, or nothing if there are none. */
-function about(work: Work, lines: WorkLine[], one: string, many: string): string | undefined {
+function about(work: Work, some: Finding[], one: string, many: string): string | undefined {
+  const lines = some.map((finding) => finding.line);
   return lines.length > 0
     ? sentence(`${nameOf(work, ...lines)} ${lines.length > 1 ? many : one}`)
     : undefined;
@@ -43,11 +20,11 @@ function about(work: Work, lines: WorkLine[], one: string, many: string): string
 
 export function counterexampleOf(work: Work, { line, step: { against, counterexample } }: Finding): string {
   const basis = typeof against === 'number' ? work.lines[against] : undefined;
-  const claim =
-    (basis &&
-      `does not follow from ${basis.pageId === line.pageId ? `line ${basis.id}` : `line ${basis.id} of page ${pageNumberOf(work, basis)}`}`) ??
-    (against === 'problem' ? 'does not agree with the problem' : undefined) ??
-    (against === 'earlier' ? 'does not follow from the working on the page before' : 'does not hold');
+  const claim = basis
+    ? `does not follow from ${nameBeside(work, basis, line)}`
+    : against === 'problem'
+      ? 'does not agree with the problem'
+      : 'does not hold';
   return sentences(sentence(`${nameOf(work, line)} ${claim}`), counterexample && sentence(counterexample));
 }
 
@@ -56,60 +33,87 @@ export function opinedErrorOf(work: Work, { line }: Finding): string {
   return sentences(sentence(`${nameOf(work, line)} ${claim}`), line.opinion?.note);
 }
 
-export const whichReading = (work: Work, line: WorkLine): string =>
-  `I read ${nameOf(work, line)} in two different ways, so I have not judged it or what follows. Which did you write? Tell me under “What I read”, and I will check it again for free.`;
+export const disputeOf = (work: Work, { line, step }: Finding): string =>
+  sentences(
+    `Calculation doubts ${nameOf(work, line)}, but the AI thinks that it is sound.`,
+    step.counterexample && sentence(step.counterexample),
+    'Does the step rest on a condition that rules this out?',
+  );
+
+/** Names the error where it is on another page, since the student cannot see its ring. */
+export function errorCarriedBy(work: Work, { line, carries }: Finding): string {
+  if (!carries || carries.pageId === line.pageId) return 'the error';
+  return `the ${isConfirmed(carries) ? 'error' : 'likely error'} in ${nameOf(work, carries)}`;
+}
 
 /** What the student should know about lines that were not read for certain. */
-export function readingNotices(work: Work): string {
-  const unclear = work.lines.filter(isUnclear);
-  const unread = unclear.filter((line) => line.source === 'unread');
+export function readingNotices(work: Work, { questions, earlierDoubt }: Judgement): string {
+  const asked = questions.filter(isReadable);
+  const unread = ownLines(work).filter(isUnread);
   return paragraphs(
-    ...unclear.filter((line) => line.source !== 'unread').map((line) => whichReading(work, line)),
+    asked.length > 0 &&
+      `Before I go on, tell me what you wrote on ${nameOf(work, ...asked)}. Answering is free.`,
     unread.length > 0 &&
       `I could not read ${nameOf(work, ...unread)}. Type ${unread.length > 1 ? 'them' : 'it'} under “What I read”, and I will check again for free.`,
+    earlierDoubt &&
+      `This page rests on ${nameOf(work, earlierDoubt)}, which I could not read for certain. Check that page first.`,
   );
 }
 
 /** Steps that all follow can still answer the wrong question, so this says how far the checking reached. */
-function reachOf({ start, answer }: Calculation): string {
+function reachOf({ start, answer }: Judgement): string | undefined {
   if (start === 'differs')
     return 'Your first line is not the same as the problem, so check how you set it up.';
   if (answer === 'wrong')
-    return 'As I read it, though, the result does not fit where the working began, so a slip lies in a step that I could not check.';
-  if (start === 'unchecked')
+    return 'The slip behind your answer lies in the set-up, or in a step that I could not check.';
+  if (start === 'unchecked' && answer !== 'right')
     return 'Calculation cannot tell whether your set-up fits the problem, so the answer is only as good as your first line.';
-  if (answer === 'right') return 'Your working starts from the problem, and your answer satisfies it.';
-  return `Your working starts from the problem${answer === 'unfinished' ? ', and is not finished yet' : ''}.`;
+  return undefined;
+}
+
+function carriedSentences(work: Work, carried: Finding[]): (string | undefined)[] {
+  return [...new Set(carried.map((finding) => errorCarriedBy(work, finding)))].map((error) =>
+    about(
+      work,
+      carried.filter((finding) => errorCarriedBy(work, finding) === error),
+      `only carries ${error} forward`,
+      `only carry ${error} forward`,
+    ),
+  );
 }
 
 /** The text of a step check or a review, with what was proved kept apart from what the model thinks. */
-export function checkSummary(
-  work: Work,
-  calculation: Calculation,
-  findings: Finding[],
-  prose?: string,
-): string {
+export function checkSummary(work: Work, judgement: Judgement, prose?: string): string {
+  const findings = judgement.findings.filter(({ line }) => !line.earlier);
   const where = (verdict: Finding['verdict'], by: Finding['by']): Finding[] =>
     findings.filter((finding) => finding.verdict === verdict && finding.by === by);
-  const linesOf = (some: Finding[]): WorkLine[] => some.map((finding) => finding.line);
 
-  const sound = linesOf(where('follows', 'calculation'));
-  const isClean = !findings.some(({ verdict, line }) => verdict === 'wrong' || isUnclear(line));
+  const sound = where('follows', 'calculation');
+  const isClean = !findings.some(
+    ({ verdict, line, withheld, disputed }) =>
+      verdict === 'wrong' || verdict === 'carried' || withheld || disputed || isUnread(line),
+  );
   const proved = sentences(
     ...where('wrong', 'calculation').map((finding) => counterexampleOf(work, finding)),
+    ...carriedSentences(work, where('carried', 'calculation')),
     about(
       work,
-      linesOf(where('carried', 'calculation')),
-      'only carries the error forward',
-      'only carry the error forward',
+      sound.filter(({ traced }) => traced),
+      'is right',
+      'are right',
     ),
-    about(work, sound, 'checks out', 'check out'),
-    isClean && sound.length > 0 && reachOf(calculation),
+    about(
+      work,
+      sound.filter(({ traced }) => !traced),
+      'follows from what comes before',
+      'follow from what comes before',
+    ),
+    isClean && (sound.length > 0 || judgement.answer === 'wrong') && reachOf(judgement),
   );
   const opined = paragraphs(
     sentences(
       ...where('wrong', 'model').map((finding) => opinedErrorOf(work, finding)),
-      !prose && about(work, linesOf(where('follows', 'model')), 'looks right', 'look right'),
+      !prose && about(work, where('follows', 'model'), 'looks right', 'look right'),
     ),
     prose,
   );
@@ -118,9 +122,10 @@ export function checkSummary(
       verdict === 'unchecked' && isReadable(line) && !step.opens && (line.role ?? 'working') === 'working',
   );
   return paragraphs(
+    ...findings.filter(({ disputed }) => disputed).map((finding) => disputeOf(work, finding)),
     proved && `**Checked by calculation**\n\n${proved}`,
     opined && `**The AI’s opinion**\n\n${opined}`,
-    isClean && about(work, linesOf(undecided), 'could not be checked', 'could not be checked'),
-    readingNotices(work),
+    isClean && about(work, undecided, 'could not be checked', 'could not be checked'),
+    readingNotices(work, judgement),
   );
 }

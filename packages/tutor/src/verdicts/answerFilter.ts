@@ -1,6 +1,6 @@
-import type { Calculator } from '../working/calculator';
 import { quotesFormula } from '../working/sameReading';
-import { isReadable, type Work } from '../working/work';
+import type { TutorTask } from '../working/task';
+import { isReadable } from '../working/work';
 
 export type AnswerFilter = (text: string) => Promise<boolean>;
 
@@ -8,16 +8,15 @@ export type AnswerFilter = (text: string) => Promise<boolean>;
 const COMPOUND = /[\w)}]\s?[-+]/;
 
 /**
- * Tells whether a text gives away the problem's answer: the one that calculation finds, or any of `answers`.
+ * Tells whether a text gives away the problem's answer: the one that calculation finds, the key, or any of `answers`.
  * An answer that the student has already reached is no secret. A text that cannot be searched in time
  * counts as giving it away.
  */
 export function answerFilter(
-  maths: Calculator,
-  work: Work,
-  answers: (string | null | undefined)[],
+  { maths, work, answerKey }: TutorTask,
+  answers: (string | null | undefined)[] = [],
 ): AnswerFilter {
-  const known = [...new Set(answers.filter((answer): answer is string => !!answer?.trim()))];
+  const known = [...new Set([answerKey, ...answers].filter((answer): answer is string => !!answer?.trim()))];
   const secrets = (known.length > 0 ? known : [undefined]).map((answer) => ({
     problem: work.problem,
     answer,
@@ -26,8 +25,7 @@ export function answerFilter(
     .filter((line) => isReadable(line) && line.role !== 'side')
     .map((line) => line.text);
   // An expression on its own is the question copied out, and of course it equals the answer.
-  const onlyRestates =
-    steps.length === 1 && work.earlier.length === 0 && !/[=<>≤≥]|\\[lg]e/.test(steps.join());
+  const onlyRestates = steps.length === 1 && !/[=<>≤≥]|\\[lg]e/.test(steps.join());
   const lastLine = onlyRestates ? undefined : steps.at(-1);
 
   // Calculation looks for solved forms, and misses an answer such as `3x + y = 5` or a factorised equation.

@@ -1,5 +1,5 @@
 import type { TutorReply } from '@whiteboard/contract';
-import type { Picture } from '@whiteboard/contract/model';
+import type { AskModel, Picture } from '@whiteboard/contract/model';
 import type { Calculator } from './calculator';
 import type { Work } from './work';
 
@@ -9,12 +9,16 @@ export interface Pictures {
   photo?: Picture;
 }
 
-/** All that a tutor is given to answer one request. */
+/** All that the tutor is given to answer one request. */
 export interface TutorTask {
   maths: Calculator;
   work: Work;
-  pictures: Pictures;
+  /** Absent in a recheck, because pictures are never stored. */
+  pictures?: Pictures;
+  /** The book's answer, or a practice question's key. */
   answerKey?: string;
+  /** Without one, the built-in tutor answers. */
+  model?: { ask: AskModel; signal: AbortSignal };
 }
 
 /** The reply, and the work as it was read and judged. */

@@ -4,11 +4,7 @@ import {
   type LineRole,
   type Subject,
   type TutorMode,
-  type TutorRequest,
 } from '@whiteboard/contract';
-
-/** A request or a correction that contradicts itself. The message names the field. */
-export class InvalidWork extends Error {}
 
 /** What the model thinks of a line. */
 export interface Opinion {
@@ -18,10 +14,19 @@ export interface Opinion {
 
 export interface WorkLine {
   pageId: string;
+  /** The page's number in the notebook. Unknown for an earlier line that was sent as bare text. */
+  page?: number;
   id: number;
-  /** `unread` is ink that nobody has read, or whose `text` is only a guess. */
-  source: 'typed' | 'read' | 'unread';
+  /** On a page before those that were asked about. It is context: never marked, read again or asked about. */
+  earlier?: true;
+  /**
+   * `typed` is the student's own word, `agreed` is what two readers both found, and `read` has one reader
+   * behind it. `unread` is ink that nobody has read, or whose `text` is only a guess.
+   */
+  source: 'typed' | 'agreed' | 'read' | 'unread';
   text: string;
+  /** The device's own estimate, when `text` is its reading. */
+  confidence?: number;
   role?: LineRole;
   ignored?: boolean;
   focus?: boolean;
@@ -37,77 +42,68 @@ export interface WorkPage {
   numbered: boolean;
 }
 
-/** A request as far as it has been read, without its pictures. It is all that a recheck needs. */
+/** Facts that a model found in the problem, as maths in text, for the checker to run with. */
+export interface ModelContext {
+  conditions: string[];
+  values: string[];
+  angleUnit?: 'degrees' | 'radians';
+}
+
+/** What came of consulting the model, apart from its opinions on single lines. */
+export interface Advice {
+  /** Empty when all that it wrote gave the answer away. */
+  text: string;
+  context?: ModelContext;
+  /** A line has been corrected since. */
+  outdated?: true;
+}
+
+/** A request as far as it has been read and judged, without its pictures. It is all that a recheck needs. */
 export interface Work {
   mode: TutorMode;
   hintLevel: HintLevel;
   subject?: Subject;
   problem?: string;
+  /** The model's copy of a photographed problem. Nobody has confirmed it, so only the model sees it. */
+  photoText?: string;
   ask?: string;
   questionId?: string;
-  earlier: string[];
+  /** The book's answer, as the student entered it. */
+  answerKey?: string;
+  /** The hint that the student was given last, for the model to go beyond. */
+  lastHint?: string;
   pages: WorkPage[];
-  /** In reading order, page after page. */
+  /** In reading order, page after page, from the earlier pages on. */
   lines: WorkLine[];
+  advice?: Advice;
 }
 
-const hasRepeats = (values: unknown[]): boolean => new Set(values).size < values.length;
-
-export function workOf(request: TutorRequest): Work {
-  const { pageRefs } = request;
-  if (hasRepeats(pageRefs.map((page) => page.pageId))) {
-    throw new InvalidWork('pageRefs: a page is listed twice');
-  }
-  if (pageRefs.some((page) => hasRepeats(page.lines?.map((line) => line.id) ?? []))) {
-    throw new InvalidWork('pageRefs.lines: two lines of a page have the same id');
-  }
-  const numbers = pageRefs.map((page, index) => page.number ?? index + 1);
-  return {
-    mode: request.mode,
-    hintLevel: request.hintLevel ?? 1,
-    subject: request.subject,
-    problem: request.text?.trim() || undefined,
-    ask: request.ask?.trim() || undefined,
-    questionId: request.questionId,
-    earlier: (request.earlier ?? [])
-      .map((line) => (typeof line === 'string' ? line : line.text))
-      .filter((text) => text.trim()),
-    pages: pageRefs.map(({ pageId, lines }, index) => ({
-      pageId,
-      number: (hasRepeats(numbers) ? undefined : numbers[index]) ?? index + 1,
-      numbered: lines !== undefined,
-    })),
-    lines: pageRefs.flatMap(({ pageId, lines = [] }) =>
-      lines
-        .filter((line) => line.box || line.text === undefined || line.text.trim())
-        .toSorted((a, b) => a.id - b.id)
-        .map(({ id, text, ignore, focus }): WorkLine => {
-          const line: WorkLine = { pageId, id, source: 'unread', text: '', ignored: ignore, focus };
-          return withTypedText(line, text ?? '');
-        }),
-    ),
-  };
-}
-
-/** The student's own word on a line settles its text, and shows that it is meant to be checked. */
-export function withTypedText(line: WorkLine, text: string): WorkLine {
-  if (!text.trim()) return { ...line, source: 'unread', text: '', otherReading: undefined };
-  const role =
-    line.role === 'crossed_out' || line.role === 'diagram' || line.role === 'prose' ? undefined : line.role;
-  return { ...line, source: 'typed', text, role, otherReading: undefined };
-}
+/** Below this confidence, a reading by the device alone earns no mark until the student confirms it. */
+const SURE_CONFIDENCE = 0.5;
 
 export const isChecking = ({ mode }: Work): boolean => checksWorking(mode);
+
+export const ownLines = ({ lines }: Work): WorkLine[] => lines.filter((line) => !line.earlier);
 
 /** Whether the line is part of the work at all. */
 export const counts = (line: WorkLine): boolean => !line.ignored && line.role !== 'crossed_out';
 
 export const isReadable = (line: WorkLine): boolean => counts(line) && line.source !== 'unread';
 
-/** Whether the line could hold a step that we have not seen for certain. */
-export const isUnclear = (line: WorkLine): boolean =>
-  counts(line) && line.role !== 'diagram' && (line.source === 'unread' || line.otherReading !== undefined);
+export const isMaths = ({ role = 'working' }: WorkLine): boolean => role === 'working' || role === 'side';
 
-export function pageNumberOf(work: Work, line: WorkLine): number | undefined {
-  return work.pages.find((page) => page.pageId === line.pageId)?.number;
-}
+/** Whether the line could hold a step that nobody has seen. */
+export const isUnread = (line: WorkLine): boolean =>
+  counts(line) && line.source === 'unread' && isMaths(line);
+
+/** Whether the text is certain enough to ring. A diagram's text is a description, which nobody can confirm. */
+export const isConfirmed = ({ source, role }: WorkLine): boolean =>
+  source === 'typed' || source === 'agreed' || role === 'diagram';
+
+/** Whether the text is too uncertain even to tick. */
+export const isDoubtful = (line: WorkLine): boolean =>
+  counts(line) &&
+  line.source === 'read' &&
+  (line.otherReading !== undefined || (line.confidence ?? 1) < SURE_CONFIDENCE);
+
+export const needsAdvice = ({ advice }: Work): boolean => !advice || !!advice.outdated;

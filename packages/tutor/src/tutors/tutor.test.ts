@@ -1,0 +1,136 @@
+import * as functions from '@whiteboard/maths';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { withCorrections } from '../working/corrections';
+import { workOf } from '../working/workOf';
+import { tutor, tutorAgain } from './tutor';
+
+const maths = { call: async (name, ...args) => functions[name](...args) };
+const PROBLEM = 'Solve $2x + 3 = 11$.';
+
+const read = (text, confidence = 0.99) => ({ reading: { text, confidence } });
+const pageOf = (lines, number = 1) => ({
+  pageId: `p${number}`,
+  number,
+  revision: 1,
+  lines: lines.map((line, index) => ({
+    id: index + 1,
+    ...(typeof line === 'string' ? { text: line } : line),
+  })),
+});
+const send = (request) =>
+  tutor({ maths, work: workOf({ id: 'a', mode: 'step_check', text: PROBLEM, ...request }) });
+const check = async (lines, rest = {}) =>
+  (await send({ pageRefs: [pageOf(lines, rest.earlier ? 2 : 1)], ...rest })).reply;
+const marksOf = ({ annotations }) => annotations.map(({ lineId, kind }) => `${lineId} ${kind}`);
+const askedOf = ({ confirm = [] }) => confirm.map(({ id }) => id);
+
+describe('questions', () => {
+  it.each([
+    [
+      'nothing of right work in a clear hand',
+      [read('2x+3=11'), read('2x=8'), read('x=4')],
+      [],
+      ['1 tick', '2 tick', '3 tick'],
+    ],
+    [
+      'a doubtful line, though it checks out',
+      [read('2x+3=11'), read('2x=8', 0.1), read('x=4')],
+      [2],
+      ['1 tick'],
+    ],
+    [
+      'the accused line and the one it is compared with',
+      [read('2x+3=11'), read('2x=8'), read('x=5')],
+      [2, 3],
+      ['1 tick'],
+    ],
+    ['no line that the student has confirmed', ['2x+3=11', read('2x=14')], [2], ['1 tick']],
+    ['the line behind a confirmed slip', [read('2x+3=11'), '2x=14'], [1], []],
+    [
+      'doubtful lines along with the accused',
+      ['2x+3=11', read('2x=14'), read('x=7', 0.1)],
+      [2, 3],
+      ['1 tick'],
+    ],
+    ['nothing below a certain ring', ['2x+3=11', '2x=14', read('x=7', 0.1)], [], ['1 tick', '2 error']],
+    ['unreadable ink that could hold the slip', ['2x+3=11', { role: 'unreadable' }, 'x=7'], [2], ['1 tick']],
+    [
+      'no diagram or crossed-out line',
+      ['2x+3=11', { role: 'diagram' }, { role: 'crossed_out' }, 'x=7'],
+      [],
+      ['1 tick', '4 error'],
+    ],
+  ])('asks about %s', async (_, lines, asked, marks) => {
+    const reply = await check(lines);
+    expect([askedOf(reply), marksOf(reply)]).toEqual([asked, marks]);
+  });
+
+  it('rings the slip that was written, and nothing else, whatever was misread', async () => {
+    const misreading = fc.record({ off: fc.constantFrom(0, 0, 10), confidence: fc.constantFrom(0.1, 0.99) });
+    const pages = fc.record({
+      x: fc.integer({ min: 2, max: 9 }),
+      slipAt: fc.integer({ min: 0, max: 4 }),
+      readings: fc.array(misreading, { minLength: 4, maxLength: 4 }),
+    });
+    await fc.assert(
+      fc.asyncProperty(pages, async ({ x, slipAt, readings }) => {
+        const lineOf = (at, root) =>
+          [`2(x+1)+3=${2 * root + 5}`, `2x+5=${2 * root + 5}`, `2x=${2 * root}`, `x=${root}`][at];
+        const rootAt = (at) => x + Number(at >= slipAt);
+        const lines = readings.map(({ off, confidence }, at) =>
+          read(lineOf(at, rootAt(at) + off), confidence),
+        );
+        let { work, reply } = await send({ text: `Solve $${lineOf(0, x)}$.`, pageRefs: [pageOf(lines)] });
+        for (let round = 0; reply.confirm && round < lines.length; round++) {
+          expect(marksOf(reply).join()).not.toContain('error');
+          const answers = reply.confirm.map((line) => ({
+            ...line,
+            text: lineOf(line.id - 1, rootAt(line.id - 1)),
+          }));
+          ({ work, reply } = await tutorAgain({ maths, work: withCorrections(work, answers) }));
+        }
+        expect(marksOf(reply).filter((mark) => mark.endsWith('error'))).toEqual(
+          slipAt < 4 ? [`${slipAt + 1} error`] : [],
+        );
+      }),
+      { seed: 11, numRuns: 60 },
+    );
+  });
+});
+
+describe('after an earlier page', () => {
+  const earlierPage = (texts, confidence?) => ({
+    earlier: texts.map((text, index) => ({ text, page: 1, line: index + 1, confidence })),
+  });
+
+  it('ticks nothing that depends on its slip, and names the line', async () => {
+    const reply = await check(['x=7'], earlierPage(['2x+3=11', '2x=14']));
+    expect(marksOf(reply)).toEqual(['1 carried']);
+    expect(reply.text).toContain('Line 1 only carries the error in line 2 of page 1 forward.');
+    expect(reply.answer).not.toBe('right');
+  });
+
+  it('takes a correct fresh start as a new attempt', async () => {
+    const reply = await check(['2x=8', 'x=4'], earlierPage(['2x+3=11', '2x=14', 'x=7']));
+    expect([reply.answer, ...marksOf(reply)]).toEqual(['right', '1 tick', '2 tick']);
+    expect(reply.text).not.toMatch(/slip|error/);
+  });
+
+  it('does so in a review too', async () => {
+    const { reply } = await send({
+      mode: 'review',
+      pageRefs: [pageOf(['2x+3=11', '2x=14']), pageOf(['2x=8', 'x=4'], 2)],
+    });
+    expect(marksOf(reply)).toEqual(['1 tick', '2 error', '1 tick', '2 tick']);
+  });
+
+  it('rings nothing on the strength of its doubtful reading', async () => {
+    const reply = await check(['x=5'], { text: 'Ann has some sweets.', ...earlierPage(['2x=8'], 0.1) });
+    expect(reply.refusal).toContain('line 1 of page 1, which I could not read for certain');
+  });
+});
+
+it('vouches for no answer while the last line is unread', async () => {
+  expect((await check(['2x=8', 'x=4', { role: 'unreadable' }])).answer).toBe('unconfirmed');
+});
