@@ -1,15 +1,7 @@
 import { findFolderCycles } from './folderCycles';
 import { ROOT } from './shell';
 
-const SOURCE = [
-  'mobile/src',
-  'packages/contract',
-  'packages/ink',
-  'packages/maths',
-  'packages/tutor',
-  'e2e',
-  'scripts',
-];
+const SOURCE = ['mobile/src', 'packages', 'server/src', 'bench', 'e2e', 'scripts'];
 
 const asked = process.argv.slice(2);
 const cycles = await findFolderCycles(asked.length > 0 ? asked : SOURCE, ROOT);

@@ -1,11 +1,11 @@
 import type { Difficulty } from '@whiteboard/contract';
+import { isTask } from '../material/exerciseWording';
 import type { StudyPassage } from '../material/material';
 import { asStatement, sentencesOf } from '../material/sentences';
 import { blankDrafts } from './blanks';
 import { blockDrafts } from './blocks';
 import { definitionDrafts, entryDrafts } from './definitions';
 import type { Draft, DraftKind } from './draft';
-import { isTask } from './exerciseWording';
 import { findExercises } from './findExercises';
 import { reasonDrafts } from './reasons';
 import { Terms } from './terms';

@@ -1,7 +1,3 @@
-import { capitalised, isHousekeeping, pointsElsewhere, sentencesOf, tidy } from '../material/sentences';
-import { isMostlySymbols, startsInLowerCase, wordsOf } from '../passages/language';
-import { isDamaged } from '../passages/passage';
-import type { Draft } from './draft';
 import {
   ANSWER,
   awaitsItems,
@@ -10,7 +6,11 @@ import {
   NUMBER_LABEL,
   PART_LABEL,
   unlabelled,
-} from './exerciseWording';
+} from '../material/exerciseWording';
+import { capitalised, isHousekeeping, pointsElsewhere, sentencesOf, tidy } from '../material/sentences';
+import { isMostlySymbols, startsInLowerCase, wordsOf } from '../passages/language';
+import { isDamaged } from '../passages/passage';
+import type { Draft } from './draft';
 import type { Paragraph } from './findExercises';
 
 const NEEDS_A_PICTURE = /\b(?:fig(?:ure)?|diagram below|(?:the|in) table|shown|pictured)\b/i;

@@ -1,7 +1,3 @@
-import type { StudyPassage } from '../material/material';
-import { endsSentence, isMostlySymbols, startsInLowerCase } from '../passages/language';
-import type { Draft } from './draft';
-import { ExerciseParts } from './exerciseParts';
 import {
   ANSWER,
   awaitsItems,
@@ -11,7 +7,11 @@ import {
   NUMBER_LABEL,
   PART_LABEL,
   unlabelled,
-} from './exerciseWording';
+} from '../material/exerciseWording';
+import type { StudyPassage } from '../material/material';
+import { endsSentence, isMostlySymbols, startsInLowerCase } from '../passages/language';
+import type { Draft } from './draft';
+import { ExerciseParts } from './exerciseParts';
 
 const EXERCISE_SECTION = /\b(?:exercises?|problems|questions|worksheet|quiz|practice|homework|exam)\b/i;
 const MAX_PASSAGE_LENGTH = 2000;

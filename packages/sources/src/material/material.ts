@@ -1,8 +1,8 @@
 import type { PageRange, Reference } from '@whiteboard/contract';
-import { isCalculation, NAMED_LABEL, unlabelled } from '../builtIn/exerciseWording';
 import { BLOCK_LABEL } from '../passages/language';
 import { withoutDamageMarks, type ParsedSource, type Passage } from '../passages/passage';
 import type { SavedQuestion } from './asked';
+import { isCalculation, NAMED_LABEL, unlabelled } from './exerciseWording';
 import { findQuote } from './quotes';
 import { isAdministrative } from './sentences';
 

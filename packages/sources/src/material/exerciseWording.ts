@@ -1,5 +1,5 @@
-import { capitalised, sentencesOf, tidy } from '../material/sentences';
 import { endsSentence } from '../passages/language';
+import { capitalised, sentencesOf, tidy } from './sentences';
 
 export const NAMED_LABEL =
   /^[*_]{0,2}(?:(?:Worked )?Example|Exercise|Problem|Question|Task|Q|Aufgabe|Exercice|Ejercicio|問題?|練習) ?(?:[\d\uFFFD][\d.\uFFFD]{0,7}(?<!\.)[a-z]?(?![\p{L}\d])|(?=[.:]))(?: ?\([^()]{1,40}\))?[.:,)]?[*_]{0,2}(?:\s+|$)/iu;
