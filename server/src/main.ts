@@ -7,6 +7,7 @@ import { openEmbedded } from './db/embedded';
 import { faultCode } from './db/faults';
 import { openPostgres } from './db/postgres';
 import { createLogger } from './http/logging';
+import { checkProvider } from './providerCheck/checkProvider';
 import { buildServer } from './server';
 import { createServices } from './services';
 
@@ -57,7 +58,21 @@ async function start(): Promise<void> {
   process.stdout.write(`Study Whiteboard Tutor is ready at ${address} (tutor: ${tutor})\n`);
 }
 
-start().catch((error: Error) => {
+async function check(): Promise<void> {
+  const settings = readSettings(process.env);
+  const passed = await checkProvider(settings, createLogger(settings), (line) =>
+    process.stdout.write(`${line}\n`),
+  );
+  process.exitCode = passed ? 0 : 1;
+}
+
+async function main([command]: string[]): Promise<void> {
+  if (command === undefined) return start();
+  if (command === 'check-provider') return check();
+  throw new StartError('Usage: study-whiteboard-tutor [check-provider]');
+}
+
+main(process.argv.slice(2)).catch((error: Error) => {
   process.stderr.write(`Cannot start.\n${error instanceof StartError ? error.message : error.stack}\n`);
   process.exit(1);
 });

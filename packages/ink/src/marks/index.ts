@@ -1,1 +1,2 @@
 export * from './placeMarks';
+export { numberPaths } from './digits';

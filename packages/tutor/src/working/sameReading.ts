@@ -2,8 +2,13 @@ import { toLatex, toReadable } from '@whiteboard/maths/typed';
 
 /** The symbols of a line, with nothing left of how they were spelt. */
 function respelt(text: string): string {
+  // One reader sets units and words upright, and another does not.
+  const upright = text
+    .replace(/\\(?:text|mathrm)\{((?:[^{}]|\{[^{}]*\})*)\}/g, ' $1')
+    .replace(/(?:\\[,;:! ]|\s)+/g, ' ')
+    .replace(/\^(-?\d+)(?![\w./])/g, '^{$1}');
   // A padded group keeps its brackets, which tell \frac{1}{2}x from \frac{1}{2x}.
-  const grouped = toLatex(text).replace(/(?<!\\)\}/g, ' }');
+  const grouped = toLatex(upright).replace(/(?<!\\)\}/g, ' }');
   return toReadable(grouped)
     .replace(/\s|[.,;]\s*$/g, '')
     .replaceAll('×', '·');
