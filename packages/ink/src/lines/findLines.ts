@@ -1,11 +1,10 @@
 import type { Box, Stroke } from '../types';
-import { groupIntoLines } from './grouping';
-import { byOrder, digitHeight, extentOf, measure, type Extent, type Piece } from './pieces';
+import { digitHeight } from './digitHeight';
+import { sortIntoLines, type LineKind } from './kinds';
+import { byOrder, extentOf, measure, type Extent, type Piece } from './pieces';
 import { inReadingOrder } from './readingOrder';
+import { sheetOf } from './sheet';
 import { splitAtGaps } from './spatial';
-
-/** Only writing is meant to be read. A stray is a lone dot, a scribble or shading. */
-export type LineKind = 'writing' | 'diagram' | 'crossed_out' | 'stray';
 
 export interface InkLine {
   kind: LineKind;
@@ -33,7 +32,7 @@ function splitBySize(pieces: readonly Piece[], unit: number): Piece[][] {
   const usual: Piece[][] = [];
   const others: Piece[][] = [];
   for (const band of splitAtGaps(pieces, 'Y', unit)) {
-    const ratio = band.length < MIN_STROKES_TO_SIZE ? 1 : digitHeight(band) / unit;
+    const ratio = band.length < MIN_STROKES_TO_SIZE ? 1 : digitHeight(band.sort(byOrder)) / unit;
     (Math.max(ratio, 1 / ratio) > OTHER_SIZE_RATIO ? others : usual).push(band);
   }
   return [usual.flat(), ...others].map((part) => part.sort(byOrder));
@@ -48,24 +47,28 @@ export function findLines(strokes: readonly Stroke[]): InkLine[] {
 
   const lines = splitBySize(pieces, unit).flatMap((part) => {
     const partStrokes = part.map((piece) => strokes[piece.order]!);
-    const { lines, slant } = groupIntoLines(partStrokes, digitHeight(part));
-    return lines.map((positions) => {
-      const members = positions.map((at) => part[at]!).sort(byOrder);
+    const sheet = sheetOf(partStrokes, digitHeight(part));
+    const onPage = (measured: readonly Piece[]): Piece[] =>
+      measured.map((piece) => part[piece.order]!).sort(byOrder);
+    return sortIntoLines(sheet).map((line) => {
+      const members = onPage(line.pieces);
       return {
+        kind: line.kind,
+        leftOut: onPage(line.leftOut),
         members,
         begun: members[0]!.order,
-        ...extentOf(members.map((piece) => levelled(piece, slant))),
+        ...extentOf(members.map((piece) => levelled(piece, sheet.slant))),
       };
     });
   });
 
-  return inReadingOrder(lines, unit / 2).map(({ members }) => {
+  return inReadingOrder(lines, unit / 2).map(({ kind, leftOut, members }) => {
     const { minX, minY, maxX, maxY } = extentOf(members);
     const isDot = Math.max(maxX - minX, maxY - minY) <= DOT_PEN_WIDTHS * strokes[members[0]!.order]!.width;
     return {
-      kind: isDot ? 'stray' : 'writing',
+      kind: isDot ? 'stray' : kind,
       strokeIndices: members.map((piece) => piece.order),
-      leftOut: [],
+      leftOut: kind === 'writing' ? leftOut.map((piece) => piece.order) : [],
       box: { x: minX, y: minY, width: maxX - minX, height: maxY - minY },
     };
   });

@@ -43,10 +43,10 @@ function groupOfOne(piece: Piece): Group {
 
 /** Disjoint sets of pieces. The smaller set always moves into the larger, so all joins take n log n. */
 export class Groups {
-  private readonly byOrder: Group[];
+  private readonly byOrder: Group[] = [];
 
-  constructor(pieces: readonly Piece[]) {
-    this.byOrder = pieces.map(groupOfOne);
+  constructor(private readonly pieces: readonly Piece[]) {
+    for (const piece of pieces) this.byOrder[piece.order] = groupOfOne(piece);
   }
 
   of(piece: Piece): Group {
@@ -54,7 +54,7 @@ export class Groups {
   }
 
   all(): Group[] {
-    return [...new Set(this.byOrder)];
+    return [...new Set(this.pieces.map((piece) => this.of(piece)))];
   }
 
   /** Whether one group has symbols above the other's, as two lines do. */

@@ -1,1 +1,2 @@
-export { findLines, type InkLine, type LineKind } from './findLines';
+export { findLines, type InkLine } from './findLines';
+export type { LineKind } from './kinds';

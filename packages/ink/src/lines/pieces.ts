@@ -1,3 +1,4 @@
+import type { Point } from '../box';
 import { POINT_STRIDE, type Stroke } from '../types';
 
 export interface Extent {
@@ -18,18 +19,39 @@ export interface Piece extends Extent {
   /** Height of the ink at the stroke's left and right ends. */
   leftY: number;
   rightY: number;
+  /** How far the pen moved across, plus how far it moved up and down. */
+  travel: number;
   /** A straight, roughly level stroke: a minus, a fraction bar, half of an equals sign. */
   isDash: boolean;
   /** The side that both ends of the stroke point to, as a bracket's do. */
   opensTo: 'left' | 'right' | undefined;
 }
 
-const DASH_MAX_SLOPE = 0.45;
+export const DASH_MAX_SLOPE = 0.45;
 const DASH_MAX_THICKNESS = 0.3;
 
 export const byOrder = (a: Piece, b: Piece): number => a.order - b.order;
 export const overlapX = (a: Extent, b: Extent): number => Math.min(a.maxX, b.maxX) - Math.max(a.minX, b.minX);
 export const overlapY = (a: Extent, b: Extent): number => Math.min(a.maxY, b.maxY) - Math.max(a.minY, b.minY);
+
+export const widthOf = (extent: Extent): number => extent.maxX - extent.minX;
+export const heightOf = (extent: Extent): number => extent.maxY - extent.minY;
+export const sizeOf = (piece: Piece): number => Math.max(piece.width, piece.height);
+/** Dashes and dots say little about where writing is. */
+export const isSymbol = (piece: Piece): boolean => !piece.isDash && piece.height > 0.3;
+export const pointExtent = ({ x, y }: Point): Extent => ({ minX: x, maxX: x, minY: y, maxY: y });
+export const holds = (extent: Extent, { x, y }: Point): boolean =>
+  x >= extent.minX && x <= extent.maxX && y >= extent.minY && y <= extent.maxY;
+
+/** The width that at least one of the parts takes up. */
+export function coveredWidth(parts: readonly Pick<Extent, 'minX' | 'maxX'>[]): number {
+  let [covered, reach] = [0, -Infinity];
+  for (const { minX, maxX } of [...parts].sort((a, b) => a.minX - b.minX)) {
+    covered += Math.max(0, maxX - Math.max(minX, reach));
+    reach = Math.max(reach, maxX);
+  }
+  return covered;
+}
 
 export function grow(extent: Extent, x: number, y: number): Extent {
   return { minX: extent.minX - x, minY: extent.minY - y, maxX: extent.maxX + x, maxY: extent.maxY + y };
@@ -64,9 +86,13 @@ export function measure({ points }: Stroke, order: number, unit: number, slant: 
   const cos = Math.cos(slant) / unit;
   const sin = Math.sin(slant) / unit;
   let [minX, minY, maxX, maxY, leftY, rightY] = [Infinity, Infinity, -Infinity, -Infinity, 0, 0];
+  let [travel, lastX, lastY] = [0, 0, 0];
   for (let at = 0; at + 1 < points.length; at += POINT_STRIDE) {
     const x = points[at]! * cos + points[at + 1]! * sin;
     const y = points[at + 1]! * cos - points[at]! * sin;
+    if (at > 0) travel += (x > lastX ? x - lastX : lastX - x) + (y > lastY ? y - lastY : lastY - y);
+    lastX = x;
+    lastY = y;
     if (x < minX) {
       minX = x;
       leftY = y;
@@ -90,19 +116,9 @@ export function measure({ points }: Stroke, order: number, unit: number, slant: 
   const startsRight = points[0]! * cos + points[1]! * sin > x;
   const endsRight = points[last]! * cos + points[last + 1]! * sin > x;
   const opensTo = startsRight !== endsRight ? undefined : startsRight ? 'right' : 'left';
-  return { opensTo, order, minX, minY, maxX, maxY, x, y, width, height, leftY, rightY, isDash };
+  return { opensTo, order, minX, minY, maxX, maxY, x, y, width, height, leftY, rightY, travel, isDash };
 }
 
 export function quantile(values: readonly number[], share: number): number | undefined {
   return Float64Array.from(values).sort()[Math.ceil(share * (values.length - 1))];
-}
-
-/** The height of a digit in this hand. Dashes and dots say nothing about it, and brackets are too tall. */
-export function digitHeight(pieces: readonly Piece[]): number {
-  const upright = pieces.filter((piece) => piece.height > DASH_MAX_SLOPE * piece.width);
-  const heights = upright.map((piece) => piece.height);
-  const rough = quantile(heights, 0.75) ?? 0;
-  const usual = heights.filter((height) => height > 0.4 * rough);
-  const widths = pieces.map((piece) => piece.width);
-  return quantile(usual, 0.75) ?? (quantile(widths, 0.5) || 1);
 }

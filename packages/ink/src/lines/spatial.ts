@@ -1,5 +1,5 @@
 import RBush from 'rbush';
-import type { Groups } from './groups';
+
 import type { Extent, Piece } from './pieces';
 
 /** Handwriting never centres more strokes than this in one digit's square. Shading and scribbles do. */
@@ -7,20 +7,23 @@ const MAX_PER_SQUARE = 10;
 
 export type FindPieces = (area: Extent) => Piece[];
 
-export function indexPieces(pieces: readonly Piece[]): FindPieces {
-  const tree = new RBush<Piece>().load(pieces);
+export function indexPieces<T extends Extent>(pieces: readonly T[]): (area: Extent) => T[] {
+  const tree = new RBush<T>().load(pieces);
   return (area) => tree.search(area);
 }
 
-/** Joins the surplus of each crowded spot to one of its strokes and returns the rest, so that no search is quadratic. */
-export function thinOut(pieces: readonly Piece[], groups: Groups): Piece[] {
-  const squares = new Map<string, { first: Piece; count: number }>();
+/** Drops the surplus of each crowded spot, so that no search is quadratic. */
+export function thinOut(
+  pieces: readonly Piece[],
+  onSurplus?: (kept: Piece, surplus: Piece) => void,
+): Piece[] {
+  const squares = new Map<number, { first: Piece; count: number }>();
   return pieces.filter((piece) => {
-    const key = `${Math.floor(piece.x)},${Math.floor(piece.y)}`;
+    const key = Math.floor(piece.y) * 2 ** 21 + Math.floor(piece.x);
     const square = squares.get(key) ?? { first: piece, count: 0 };
     squares.set(key, square);
     if (++square.count <= MAX_PER_SQUARE) return true;
-    groups.join(square.first, piece);
+    onSurplus?.(square.first, piece);
     return false;
   });
 }

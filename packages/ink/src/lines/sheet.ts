@@ -1,0 +1,26 @@
+import type { Stroke } from '../types';
+import { measure, sizeOf, type Piece } from './pieces';
+import { slantOf } from './slant';
+import { indexPieces, thinOut, type FindPieces } from './spatial';
+import { tracer, type TraceOf } from './traces';
+
+/** Few symbols are larger than this, in digit heights. */
+export const SYMBOL_MAX_SIZE = 1.8;
+
+/** Strokes written at one size, levelled and measured in digit heights. */
+export interface Sheet {
+  pieces: Piece[];
+  slant: number;
+  traceOf: TraceOf;
+  /** Searches the pieces that are no larger than a symbol. */
+  findSmall: FindPieces;
+}
+
+export function sheetOf(strokes: readonly Stroke[], unit: number): Sheet {
+  const asWritten = strokes.map((stroke, order) => measure(stroke, order, unit, 0));
+  const slant = slantOf(asWritten);
+  const pieces =
+    slant === 0 ? asWritten : strokes.map((stroke, order) => measure(stroke, order, unit, slant));
+  const small = thinOut(pieces.filter((piece) => sizeOf(piece) <= SYMBOL_MAX_SIZE));
+  return { pieces, slant, traceOf: tracer(strokes, unit, slant), findSmall: indexPieces(small) };
+}
