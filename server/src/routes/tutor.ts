@@ -20,6 +20,7 @@ import {
 } from '@whiteboard/tutor';
 import type { FastifyRequest } from 'fastify';
 import { charge, checkRecipient } from '../allowance/charge';
+import { cancelled } from '../http/ApiError';
 import { withDeadline } from '../http/deadline';
 import { findAnswerKey } from '../practice/store';
 import { askerOf } from '../provider';
@@ -31,6 +32,7 @@ import {
   saveExchange,
   sweepExchanges,
   takeTurn,
+  watchTurn,
 } from '../tutor/exchanges';
 import { picturesOf } from '../tutor/pictures';
 
@@ -112,9 +114,10 @@ export const tutorRoutes: Routes = async (app, { services }) => {
       const key = { lockerId: request.student.lockerId, requestId: request.params.id };
       const turn = await takeTurn(db, key, request.body.lines);
       const { exchange, mayConsult } = turn;
-      const { work, reply } = await withDeadline(services, response, async (signal) =>
-        tutorAgain(await taskFor(request, exchange.work, mayConsult ? signal : undefined)),
-      );
+      const { work, reply } = await withDeadline(services, response, async (signal, abort) => {
+        const task = await taskFor(request, exchange.work, mayConsult ? signal : undefined);
+        return tutorAgain(task).finally(watchTurn(db, turn, () => abort(cancelled())));
+      });
       const isRefusal = 'refusal' in reply;
       if (isRefusal && exchange.refundable && (await refundTurn(db, turn, exchange.refundable)))
         return feedbackSaying(work, { ...reply, refusal: `${reply.refusal} Nothing was charged.` });

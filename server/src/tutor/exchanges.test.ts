@@ -1,5 +1,5 @@
 import type { TutorRequest } from '@whiteboard/contract';
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { startTestServer, type TestServer, type TestStudent } from '../../test/harness';
 import { ProviderMock } from '../../test/providerMock';
 import { askedOf, blankPng, marksOf, pageOf, readPage, tutorRequest } from '../../test/tutorRequests';
@@ -152,6 +152,16 @@ describe('with a model as the second reader', () => {
     expect((await recheck({ 2: '2x=14' })).status).toBe(502);
     mock.fails(undefined);
     expect(marksOf(await answer({ 1: '2x+3=11' }))).toEqual(['1 tick', '2 error']);
+  });
+
+  it("drops a recheck's call when the student withdraws consent", async () => {
+    await ask('step_check', pageOf(SLIP));
+    mock.fails('hang');
+    const reply = recheck({ 2: '2x=8' });
+    await vi.waitUntil(() => mock.calls.length === 2, 30_000);
+    await student.delete('/account/content');
+    expect((await reply).body.code).toBe('cancelled');
+    await vi.waitUntil(() => mock.calls[1].aborted, 30_000);
   });
 
   it('sends no correction to a recipient that the student has not agreed to', async () => {

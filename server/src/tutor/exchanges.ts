@@ -16,6 +16,8 @@ const CONSULTATIONS = 4;
 /** How far back to look for the student's last request about the same page. */
 const RECENT_REQUESTS = 6;
 
+const WATCH_EVERY_MS = 1000;
+
 export interface ExchangeKey {
   lockerId: string;
   requestId: string;
@@ -91,6 +93,16 @@ export function takeTurn(db: Database, key: ExchangeKey, edits: RecheckRequest['
     await tx.update(tutorReadings).set({ checked: exchange, rechecks: number }).where(matching(key));
     return { key, number, exchange, mayConsult };
   });
+}
+
+/** Calls `onPurged` if the student's work is purged, on any instance. Returns the function that stops watching. */
+export function watchTurn(db: Database, { key }: Turn, onPurged: () => void): () => void {
+  const look = async (): Promise<void> => {
+    if ((await db.$count(tutorReadings, matching(key))) === 0) onPurged();
+  };
+  // If the database is down, storing the result will say so.
+  const timer = setInterval(() => look().catch(() => {}), WATCH_EVERY_MS);
+  return () => clearInterval(timer);
 }
 
 /** Stores a turn's result, unless a later turn has begun, which has this one's corrections too. */

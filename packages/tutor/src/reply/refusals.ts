@@ -13,7 +13,7 @@ const REFUSALS = {
   stepsNeedModel: {
     reason: 'needs_model',
     refusal:
-      'Calculation could not decide any of these lines. Judging them needs an AI model, and this server has none.',
+      'Calculation could not decide these steps. Judging them needs an AI model, and this server has none.',
   },
   illegible: {
     reason: 'cannot_read_ink',

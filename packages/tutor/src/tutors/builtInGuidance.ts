@@ -1,20 +1,33 @@
 import { answerFilter } from '../verdicts/answerFilter';
-import { workingOf, type Calculation } from '../working/calculation';
+import { calculate, workingOf, type Calculation } from '../working/calculation';
 import type { TutorTask } from '../working/task';
-import { isReadable } from '../working/work';
+import { isConfirmed, isDoubtful, isReadable, type WorkLine } from '../working/work';
 
-async function candidatesFor(
-  { maths, work }: TutorTask,
-  { restarts }: Calculation,
-): Promise<(string | undefined)[]> {
-  const attempt = work.lines.slice(restarts.at(-1) ?? 0).filter(isReadable);
+/** An explanation asks the student nothing, so it stops before the first line that would need a question. */
+async function trustedLines(task: TutorTask): Promise<WorkLine[]> {
+  const { steps, restarts } = await calculate(task);
+  const { lines } = task.work;
+  const start = restarts.at(-1) ?? 0;
+  const end = lines.findIndex(
+    (line, at) => at >= start && (isDoubtful(line) || (!isConfirmed(line) && steps[at]?.verdict === 'wrong')),
+  );
+  return lines.slice(start, end < 0 ? undefined : end).filter(isReadable);
+}
+
+async function candidatesFor(task: TutorTask, { restarts }: Calculation): Promise<(string | undefined)[]> {
+  const { maths, work } = task;
   if (work.mode === 'hint') {
-    const ladder = await maths.call('hintLadder', workingOf(work, attempt));
+    const ladder = await maths.call(
+      'hintLadder',
+      workingOf(work, work.lines.slice(restarts.at(-1) ?? 0).filter(isReadable)),
+    );
     return ladder?.hints.slice(0, work.hintLevel).reverse() ?? [];
   }
-  const lassoed = attempt.filter((line) => line.focus);
-  const working = workingOf(work, lassoed.length > 0 ? lassoed : attempt);
-  return [(await maths.call('explainConcept', { ...working, ask: work.ask }))?.text];
+  const lassoed = work.lines.filter((line) => line.focus);
+  const lines = await trustedLines(
+    lassoed.length > 0 ? { ...task, work: { ...work, lines: lassoed } } : task,
+  );
+  return [(await maths.call('explainConcept', { ...workingOf(work, lines), ask: work.ask }))?.text];
 }
 
 /** A hint or an explanation worked out from the problem itself, for the topics that calculation knows. */

@@ -5,6 +5,7 @@ import { checkSummary, paragraphs, readingNotices } from '../reply/wording';
 import { modelAgrees } from '../verdicts/findings';
 import { judge, type Judgement } from '../verdicts/judgement';
 import type { Calculation } from '../working/calculation';
+import { isCopiedFrom } from '../working/sameReading';
 import type { TutorTask } from '../working/task';
 import { isChecking, isReadable, isUnread, ownLines, type Work } from '../working/work';
 import { builtInGuidance } from './builtInGuidance';
@@ -33,19 +34,20 @@ export function refusalOfEmptyPage(task: TutorTask): Refusal {
   return refusalOf(isChecking(work) ? 'noWorking' : 'noProblem', engineOf(task));
 }
 
-function decidesSomething({ findings, answer }: Judgement): boolean {
-  const own = findings.filter(({ line }) => !line.earlier);
-  return (
-    own.some(({ verdict, disputed }) => verdict !== 'unchecked' || disputed) ||
-    (own.some(({ line }) => isReadable(line)) && (answer === 'right' || answer === 'wrong'))
-  );
+/** A tick on the problem, copied out above working that could not be judged, tells the student nothing. */
+function decidesSomething({ problem = '' }: Work, { findings, answer }: Judgement): boolean {
+  const own = findings.filter(({ line }) => !line.earlier && isReadable(line));
+  if (own.length > 0 && (answer === 'right' || answer === 'wrong')) return true;
+  const [first, ...rest] = own.filter(({ verdict, disputed }) => verdict !== 'unchecked' || disputed);
+  if (!first || rest.length > 0 || !first.traced) return !!first;
+  return own.length === 1 || !isCopiedFrom(problem, first.line.text);
 }
 
 function checkReply(task: TutorTask, judgement: Judgement): TutorReply {
   const { work } = task;
   const engine = engineOf(task);
   const prose = modelAgrees(judgement.findings) ? currentAdvice(work) : undefined;
-  if (prose || decidesSomething(judgement)) {
+  if (prose || decidesSomething(work, judgement)) {
     const text = paragraphs(checkSummary(work, judgement, prose), work.advice?.outdated && WITHDRAWN);
     return feedbackOf(work, judgement, engine, text);
   }

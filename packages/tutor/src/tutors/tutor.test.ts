@@ -134,3 +134,14 @@ describe('after an earlier page', () => {
 it('vouches for no answer while the last line is unread', async () => {
   expect((await check(['2x=8', 'x=4', { role: 'unreadable' }])).answer).toBe('unconfirmed');
 });
+
+it('refuses a check that could judge only the problem, copied out', async () => {
+  expect(await check(['2x+3=11', '\\oint \\Box'])).toMatchObject({ reason: 'needs_model' });
+  expect(marksOf(await check(['2x=8', '\\oint \\Box']))).toEqual(['1 tick']);
+});
+
+it('lets no explanation rest on an unconfirmed slip', async () => {
+  const explained = async (lines) => (await check(lines, { mode: 'explain' })).text;
+  expect(await explained([read('2x+3=11'), read('2x=14')])).toBe(await explained(['2x+3=11']));
+  expect(await explained(['2x+3=11', '2x=14'])).not.toBe(await explained(['2x+3=11']));
+});

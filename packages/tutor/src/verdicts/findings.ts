@@ -41,14 +41,16 @@ function rulingOn(line: WorkLine, step: StepCheck): Ruling {
  * The line that it was compared with, any unread line since, and the lines that nothing bears out, because
  * the checker may have taken a value from one of those.
  */
-function basisOf(before: Finding[], step: StepCheck): WorkLine[] {
+function basisOf(before: Finding[], step: StepCheck, attemptStart: number): WorkLine[] {
   const isProved = step.verdict === 'wrong';
   if (isProved && step.against === undefined) return [];
   const above = before.findLastIndex(({ line }) => isReadable(line) && line.role !== 'side');
   const compared = !isProved ? above : typeof step.against === 'number' ? step.against : -1;
   return before
     .filter(({ line, step: own }, at) =>
-      isUnread(line) ? at > compared : at === compared || (isReadable(line) && isMaths(line) && !holds(own)),
+      isUnread(line)
+        ? at > Math.max(compared, attemptStart - 1)
+        : at === compared || (at >= attemptStart && isReadable(line) && isMaths(line) && !holds(own)),
     )
     .map(({ line }) => line);
 }
@@ -86,7 +88,7 @@ export function findingsOf(work: Work, { steps, restarts }: Calculation): Findin
     if (!isFirst && (!proved || provedScopes.has(scope))) return UNCHECKED;
     if (!ruling.disputed) ringedScopes.add(scope);
     if (!ruling.disputed && proved) provedScopes.add(scope);
-    const restsOn = basisOf(findings, step).filter((other) => work.lines.indexOf(other) >= attemptStart);
+    const restsOn = basisOf(findings, step, attemptStart);
     return { ...ruling, restsOn, ringed: isFirst && !ruling.disputed };
   }
 

@@ -1,4 +1,4 @@
-import { toLatex, toReadable } from '@whiteboard/maths/typed';
+import { splitText, toLatex, toReadable } from '@whiteboard/maths/typed';
 
 /** The symbols of a line, with nothing left of how they were spelt. */
 function respelt(text: string): string {
@@ -24,3 +24,7 @@ export function quotesFormula(text: string, formula: string): boolean {
     .split(/\$+/)
     .some((part, index) => index % 2 === 1 && `=${respelt(part)}`.endsWith(`=${wanted}`));
 }
+
+/** Whether the line only copies out some of the problem's maths. */
+export const isCopiedFrom = (problem: string, line: string): boolean =>
+  splitText(problem).some((segment) => segment.kind === 'maths' && isSameReading(segment.latex, line));
