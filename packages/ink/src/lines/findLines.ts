@@ -1,6 +1,6 @@
 import type { Box, Stroke } from '../types';
 import { digitHeight } from './digitHeight';
-import { sortIntoLines, type LineKind } from './kinds';
+import { sortIntoLines, type LineKind, type SortedLine } from './kinds';
 import { byOrder, extentOf, measure, type Extent, type Piece } from './pieces';
 import { inReadingOrder } from './readingOrder';
 import { sheetOf } from './sheet';
@@ -38,38 +38,57 @@ function splitBySize(pieces: readonly Piece[], unit: number): Piece[][] {
   return [usual.flat(), ...others].map((part) => part.sort(byOrder));
 }
 
-/** Groups a page's pen strokes, given in the order of writing, into lines in reading order. */
-export function findLines(strokes: readonly Stroke[]): InkLine[] {
+interface PlacedLine extends Extent {
+  begun: number;
+  line: InkLine;
+}
+
+/** Takes a line from its sheet's measure back to the page's. `part` has the sheet's pieces as they lie on the page. */
+function placed(
+  sorted: SortedLine,
+  part: readonly Piece[],
+  slant: number,
+  strokes: readonly Stroke[],
+): PlacedLine {
+  const onPage = (pieces: readonly Piece[]): Piece[] =>
+    pieces.map((piece) => part[piece.order]!).sort(byOrder);
+  const members = onPage(sorted.pieces);
+  const begun = members[0]!.order;
+  const { minX, minY, maxX, maxY } = extentOf(members);
+  const isDot = Math.max(maxX - minX, maxY - minY) <= DOT_PEN_WIDTHS * strokes[begun]!.width;
+  const kind = isDot ? 'stray' : sorted.kind;
+  const line = {
+    kind,
+    strokeIndices: members.map((piece) => piece.order),
+    leftOut: kind === 'writing' ? onPage(sorted.leftOut).map((piece) => piece.order) : [],
+    box: { x: minX, y: minY, width: maxX - minX, height: maxY - minY },
+  };
+  return { line, begun, ...extentOf(members.map((piece) => levelled(piece, slant))) };
+}
+
+/** The work of `findLines`, which yields between its stages so that the caller can pause it or drop it. */
+export function* findingLines(strokes: readonly Stroke[]): Generator<void, InkLine[]> {
   const pieces = strokes
     .flatMap((stroke, index) => (isWriting(stroke) ? [measure(stroke, index, 1, 0)] : []))
     .filter((piece) => Number.isFinite(piece.width + piece.height));
   const unit = digitHeight(pieces);
+  const lines: PlacedLine[] = [];
+  for (const part of splitBySize(pieces, unit)) {
+    yield;
+    const sheet = sheetOf(
+      part.map((piece) => strokes[piece.order]!),
+      digitHeight(part),
+    );
+    yield;
+    for (const sorted of yield* sortIntoLines(sheet)) lines.push(placed(sorted, part, sheet.slant, strokes));
+  }
+  return inReadingOrder(lines, unit / 2).map(({ line }) => line);
+}
 
-  const lines = splitBySize(pieces, unit).flatMap((part) => {
-    const partStrokes = part.map((piece) => strokes[piece.order]!);
-    const sheet = sheetOf(partStrokes, digitHeight(part));
-    const onPage = (measured: readonly Piece[]): Piece[] =>
-      measured.map((piece) => part[piece.order]!).sort(byOrder);
-    return sortIntoLines(sheet).map((line) => {
-      const members = onPage(line.pieces);
-      return {
-        kind: line.kind,
-        leftOut: onPage(line.leftOut),
-        members,
-        begun: members[0]!.order,
-        ...extentOf(members.map((piece) => levelled(piece, sheet.slant))),
-      };
-    });
-  });
-
-  return inReadingOrder(lines, unit / 2).map(({ kind, leftOut, members }) => {
-    const { minX, minY, maxX, maxY } = extentOf(members);
-    const isDot = Math.max(maxX - minX, maxY - minY) <= DOT_PEN_WIDTHS * strokes[members[0]!.order]!.width;
-    return {
-      kind: isDot ? 'stray' : kind,
-      strokeIndices: members.map((piece) => piece.order),
-      leftOut: kind === 'writing' ? leftOut.map((piece) => piece.order) : [],
-      box: { x: minX, y: minY, width: maxX - minX, height: maxY - minY },
-    };
-  });
+/** Groups a page's pen strokes, given in the order of writing, into lines in reading order. */
+export function findLines(strokes: readonly Stroke[]): InkLine[] {
+  const work = findingLines(strokes);
+  let step = work.next();
+  while (!step.done) step = work.next();
+  return step.value;
 }

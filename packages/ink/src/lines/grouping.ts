@@ -9,13 +9,17 @@ import { indexPieces, thinOut } from './spatial';
 import { joinStrays } from './strays';
 
 /** Groups pieces of writing, given in the order of writing, into lines. */
-export function groupIntoLines(measured: readonly Piece[]): Piece[][] {
+export function* groupIntoLines(measured: readonly Piece[]): Generator<void, Piece[][]> {
   const groups = new Groups(measured);
   const pieces = thinOut(measured, (kept, surplus) => groups.join(kept, surplus));
   const find = indexPieces(pieces);
+  yield;
   const links = findLinks(pieces, find);
+  yield;
   joinRows(links.sure, groups);
+  yield;
   joinFractions(pieces, find, groups);
+  yield;
   joinBrackets(pieces, find, groups);
   joinLimits(pieces, find, groups);
   joinOnward(pieces, find, groups);

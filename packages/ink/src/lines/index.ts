@@ -1,2 +1,2 @@
-export { findLines, type InkLine } from './findLines';
+export { findingLines, findLines, type InkLine } from './findLines';
 export type { LineKind } from './kinds';

@@ -88,9 +88,10 @@ function applyMarks(
 }
 
 /** Sets aside what is not writing, groups the rest, and gives every piece to one line of some kind. */
-export function sortIntoLines(sheet: Sheet): SortedLine[] {
+export function* sortIntoLines(sheet: Sheet): Generator<void, SortedLine[]> {
   const framing = findFrames(sheet.pieces, sheet);
   const strikes = findStrikes(without(sheet.pieces, framing), sheet);
+  yield;
   const unstruck = without(sheet.pieces, strikes);
   const underlining = findUnderlines(without(unstruck, framing), sheet);
   const drawings = findDrawings(without(unstruck, underlining), framing, sheet);
@@ -100,11 +101,12 @@ export function sortIntoLines(sheet: Sheet): SortedLine[] {
     ...underlining,
   ];
 
+  yield;
   const plain = without(unstruck, emphases);
-  if (drawings.length > 0) addLabels(drawings, groupIntoLines(without(plain, drawings)), sheet);
+  if (drawings.length > 0) addLabels(drawings, yield* groupIntoLines(without(plain, drawings)), sheet);
   const lines = [
     ...drawings.map(({ pieces }): SortedLine => ({ kind: 'diagram', pieces, leftOut: [] })),
-    ...groupIntoLines(without(plain, drawings)).map((pieces): SortedLine => ({
+    ...(yield* groupIntoLines(without(plain, drawings))).map((pieces): SortedLine => ({
       kind: isStray(pieces) ? 'stray' : 'writing',
       pieces,
       leftOut: [],
