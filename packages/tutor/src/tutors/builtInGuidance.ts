@@ -3,24 +3,24 @@ import { calculate, workingOf, type Calculation } from '../working/calculation';
 import type { TutorTask } from '../working/task';
 import { isConfirmed, isDoubtful, isReadable, type WorkLine } from '../working/work';
 
+const standing = (lines: WorkLine[], abandoned: Calculation['abandoned']): WorkLine[] =>
+  lines.filter((line, at) => isReadable(line) && !abandoned.has(at));
+
 /** An explanation asks the student nothing, so it stops before the first line that would need a question. */
 async function trustedLines(task: TutorTask): Promise<WorkLine[]> {
-  const { steps, restarts } = await calculate(task);
+  const { steps, abandoned } = await calculate(task);
   const { lines } = task.work;
-  const start = restarts.at(-1) ?? 0;
   const end = lines.findIndex(
-    (line, at) => at >= start && (isDoubtful(line) || (!isConfirmed(line) && steps[at]?.verdict === 'wrong')),
+    (line, at) =>
+      !abandoned.has(at) && (isDoubtful(line) || (!isConfirmed(line) && steps[at]?.verdict === 'wrong')),
   );
-  return lines.slice(start, end < 0 ? undefined : end).filter(isReadable);
+  return standing(lines.slice(0, end < 0 ? undefined : end), abandoned);
 }
 
-async function candidatesFor(task: TutorTask, { restarts }: Calculation): Promise<(string | undefined)[]> {
+async function candidatesFor(task: TutorTask, { abandoned }: Calculation): Promise<(string | undefined)[]> {
   const { maths, work } = task;
   if (work.mode === 'hint') {
-    const ladder = await maths.call(
-      'hintLadder',
-      workingOf(work, work.lines.slice(restarts.at(-1) ?? 0).filter(isReadable)),
-    );
+    const ladder = await maths.call('hintLadder', workingOf(work, standing(work.lines, abandoned)));
     return ladder?.hints.slice(0, work.hintLevel).reverse() ?? [];
   }
   const lassoed = work.lines.filter((line) => line.focus);

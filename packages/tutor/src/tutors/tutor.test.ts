@@ -117,6 +117,23 @@ describe('after an earlier page', () => {
     expect(reply.text).not.toMatch(/slip|error/);
   });
 
+  it.each([[['2x+3=11', '2x=8', 'x=4']], [['2x=8', 'x=4']]])(
+    'does so where the set-up cannot be checked: %j',
+    async (lines) => {
+      const reply = await check(lines, {
+        text: 'Ann has some sweets.',
+        ...earlierPage(['2x+3=11', '2x=14', 'x=6']),
+      });
+      expect(marksOf(reply)).toEqual(lines.map((_, index) => `${index + 1} follows`));
+      expect(reply.text).not.toMatch(/slip|error/);
+    },
+  );
+
+  it('rings a slip of the new attempt', async () => {
+    const reply = await check(['2x=8', 'x=7'], earlierPage(['2x+3=11', '2x=14', 'x=7']));
+    expect(marksOf(reply)).toEqual(['1 tick', '2 error']);
+  });
+
   it('does so in a review too', async () => {
     const { reply } = await send({
       mode: 'review',

@@ -4,6 +4,8 @@ import { isReadable } from '../working/work';
 
 export type AnswerFilter = (text: string) => Promise<boolean>;
 
+/** An answer that the student has reached is among their last lines. */
+const LINES_SEARCHED = 40;
 /** Has more than one term. */
 const COMPOUND = /[\w)}]\s?[-+]/;
 
@@ -29,7 +31,13 @@ export function answerFilter(
   const lastLine = onlyRestates ? undefined : steps.at(-1);
 
   // Calculation looks for solved forms, and misses an answer such as `3x + y = 5` or a factorised equation.
-  const seen = [work.problem ?? '', ...work.lines.filter(isReadable).map((line) => `$${line.text}$`)];
+  const seen = [
+    work.problem ?? '',
+    ...work.lines
+      .filter(isReadable)
+      .slice(-LINES_SEARCHED)
+      .map((line) => `$${line.text}$`),
+  ];
   const unseenFormulas = known.filter(
     (answer) => COMPOUND.test(answer) && !seen.some((text) => quotesFormula(text, answer)),
   );

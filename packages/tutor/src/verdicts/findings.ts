@@ -41,26 +41,24 @@ function rulingOn(line: WorkLine, step: StepCheck): Ruling {
  * The line that it was compared with, any unread line since, and the lines that nothing bears out, because
  * the checker may have taken a value from one of those.
  */
-function basisOf(before: Finding[], step: StepCheck, attemptStart: number): WorkLine[] {
+function basisOf(before: Finding[], step: StepCheck, abandoned: ReadonlySet<number>): WorkLine[] {
   const isProved = step.verdict === 'wrong';
   if (isProved && step.against === undefined) return [];
   const above = before.findLastIndex(({ line }) => isReadable(line) && line.role !== 'side');
   const compared = !isProved ? above : typeof step.against === 'number' ? step.against : -1;
-  return before
-    .filter(({ line, step: own }, at) =>
-      isUnread(line)
-        ? at > Math.max(compared, attemptStart - 1)
-        : at === compared || (at >= attemptStart && isReadable(line) && isMaths(line) && !holds(own)),
-    )
-    .map(({ line }) => line);
+  const bearsOn = ({ line, step: own }: Finding, at: number): boolean => {
+    if (at === compared) return true;
+    if (abandoned.has(at)) return false;
+    return isUnread(line) ? at > compared : isReadable(line) && isMaths(line) && !holds(own);
+  };
+  return before.filter(bearsOn).map(({ line }) => line);
 }
 
 /** Gives each line its verdict, from the calculation and the model's opinions, taking every reading as true. */
-export function findingsOf(work: Work, { steps, restarts }: Calculation): Finding[] {
+export function findingsOf(work: Work, { steps, abandoned }: Calculation): Finding[] {
   const findings: Finding[] = [];
   const ringedScopes = new Set<string>();
   const provedScopes = new Set<string>();
-  let attemptStart = 0;
   /** The first error of the attempt or part, and whether the checker knows of it. */
   let slip: { line: WorkLine; proved: boolean; disputed?: boolean } | undefined;
 
@@ -72,8 +70,8 @@ export function findingsOf(work: Work, { steps, restarts }: Calculation): Findin
   }
 
   function judge(line: WorkLine, step: StepCheck, index: number): Omit<Finding, 'line' | 'step'> {
-    if (restarts.includes(index)) attemptStart = index;
-    if (attemptStart === index || line.role === 'label') slip = undefined;
+    const startsAfresh = abandoned.has(index - 1) && !abandoned.has(index);
+    if (startsAfresh || line.role === 'label') slip = undefined;
     if (!isReadable(line)) return UNCHECKED;
     const ruling = rulingOn(line, step);
     if (ruling.verdict === 'follows') return sound(line, step, ruling);
@@ -88,7 +86,7 @@ export function findingsOf(work: Work, { steps, restarts }: Calculation): Findin
     if (!isFirst && (!proved || provedScopes.has(scope))) return UNCHECKED;
     if (!ruling.disputed) ringedScopes.add(scope);
     if (!ruling.disputed && proved) provedScopes.add(scope);
-    const restsOn = basisOf(findings, step, attemptStart);
+    const restsOn = basisOf(findings, step, abandoned);
     return { ...ruling, restsOn, ringed: isFirst && !ruling.disputed };
   }
 

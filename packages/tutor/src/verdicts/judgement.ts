@@ -12,7 +12,7 @@ import {
 import { findingsOf, UNCHECKED, type Finding } from './findings';
 
 /** The findings that can be told, given how surely each line was read. */
-export interface Judgement extends Omit<Calculation, 'steps' | 'restarts'> {
+export interface Judgement extends Omit<Calculation, 'steps' | 'abandoned'> {
   findings: Finding[];
   /** The lines that the student must confirm before the rest can be told, in reading order. */
   questions: WorkLine[];

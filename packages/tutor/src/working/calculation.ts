@@ -14,15 +14,17 @@ export interface Calculation extends Pick<WorkingCheck, 'start'> {
   answer: AnswerState;
   parts: NonNullable<Feedback['parts']>;
   assumed: string[];
-  /** The indices of the lines at which the student began again. */
-  restarts: number[];
+  /** The indices of the lines that the student gave up on, by starting afresh on a later page. */
+  abandoned: ReadonlySet<number>;
 }
 
-interface Check extends Omit<Calculation, 'steps' | 'parts' | 'restarts'> {
+interface Check extends Omit<Calculation, 'steps' | 'parts' | 'abandoned'> {
   lines: StepCheck[];
   parts: { label?: string; answer: AnswerState }[];
 }
 
+/** Each page that is tried as a fresh start costs another run of the checker. */
+const PAGES_TRIED_AFRESH = 12;
 const UNCHECKED: StepCheck = { verdict: 'unchecked' };
 
 export const holds = ({ verdict }: StepCheck): boolean => verdict !== 'wrong' && verdict !== 'unchecked';
@@ -32,7 +34,7 @@ export const noCalculation = (work: Work): Calculation => ({
   answer: 'unconfirmed',
   parts: [],
   assumed: [],
-  restarts: [],
+  abandoned: new Set(),
   steps: work.lines.map(() => UNCHECKED),
 });
 
@@ -62,10 +64,16 @@ async function check(
   return { lines, start: found.start, answer, parts: [], assumed: [] };
 }
 
-/** Checks the readable lines from `from` on. If time runs out, every line is unchecked. */
-async function calculateFrom(task: TutorTask, from: number, context?: ModelContext): Promise<Calculation> {
+/** Checks the readable lines that were not abandoned. If time runs out, every line is unchecked. */
+async function calculateWithout(
+  task: TutorTask,
+  abandoned: ReadonlySet<number>,
+  context?: ModelContext,
+): Promise<Calculation> {
   const { work } = task;
-  const sent = work.lines.flatMap((line, index) => (index >= from && isReadable(line) ? [index] : []));
+  const sent = work.lines.flatMap((line, index) =>
+    !abandoned.has(index) && isReadable(line) ? [index] : [],
+  );
   const working = workingOf(
     work,
     sent.map((index) => work.lines[index]!),
@@ -79,31 +87,49 @@ async function calculateFrom(task: TutorTask, from: number, context?: ModelConte
     steps[index] = { ...step, against: typeof against === 'number' ? sent[against] : against };
   });
   const parts = found.parts.flatMap(({ label, answer }) => (label ? [{ label, answer }] : []));
-  return { start: found.start, answer: found.answer, assumed: found.assumed, parts, steps, restarts: [] };
+  return { start: found.start, answer: found.answer, assumed: found.assumed, parts, steps, abandoned };
 }
 
-/** The index of the first line of working on each page. */
+/** The index of the first line of working on each of the last pages. */
 function pageOpenings({ lines }: Work): number[] {
   const openings = new Map<string, number>();
   lines.forEach((line, index) => {
     if (isReadable(line) && isMaths(line) && !openings.has(line.pageId)) openings.set(line.pageId, index);
   });
-  return [...openings.values()];
+  return [...openings.values()].slice(-PAGES_TRIED_AFRESH);
 }
 
-/** A page that starts rightly from the problem, after a slip on a page before, is a new attempt. */
-async function calculateAttempts(task: TutorTask, context?: ModelContext): Promise<Calculation> {
-  let whole = await calculateFrom(task, 0, context);
-  const restarts: number[] = [];
-  for (const opening of pageOpenings(task.work)) {
-    const before = whole.steps.slice(restarts.at(-1) ?? 0, opening);
-    if (!before.some(({ verdict }) => verdict === 'wrong')) continue;
-    const afresh = await calculateFrom(task, opening, context);
-    if (afresh.steps[opening]?.verdict !== 'right') continue;
-    whole = { ...afresh, steps: [...whole.steps.slice(0, opening), ...afresh.steps.slice(opening)] };
-    restarts.push(opening);
+/** The latest slip before a line or, if that one rests on others, the first of them. */
+function slipBefore({ steps, abandoned }: Calculation, opening: number): number | undefined {
+  let slip: number | undefined;
+  let at: StepCheck['against'] = steps.findLastIndex(
+    ({ verdict }, index) => index < opening && verdict === 'wrong' && !abandoned.has(index),
+  );
+  for (; typeof at === 'number' && at >= 0; at = steps[at]?.against) {
+    if (steps[at]?.verdict === 'wrong') slip = at;
   }
-  return { ...whole, restarts };
+  return slip;
+}
+
+const isSound = (step?: StepCheck): boolean =>
+  step?.verdict === 'right' || (step?.verdict === 'follows' && step.against !== undefined);
+
+/** A page whose first line is sound once an earlier page's slip and its sequel are taken away is a new attempt. */
+async function calculateAttempts(task: TutorTask, context?: ModelContext): Promise<Calculation> {
+  const { lines } = task.work;
+  let whole = await calculateWithout(task, new Set(), context);
+  for (const opening of pageOpenings(task.work)) {
+    const slip = slipBefore(whole, opening);
+    const startsAnotherPart = whole.parts.length > 1 && isSound(whole.steps[opening]);
+    if (slip === undefined || whole.steps[opening]?.verdict === 'carried' || startsAnotherPart) continue;
+    const dropped = [...lines.keys()]
+      .slice(slip, opening)
+      .filter((at) => lines[at]?.pageId !== lines[opening]?.pageId);
+    const afresh = await calculateWithout(task, new Set([...whole.abandoned, ...dropped]), context);
+    if (isSound(afresh.steps[opening]))
+      whole = { ...afresh, steps: [...whole.steps.slice(0, opening), ...afresh.steps.slice(opening)] };
+  }
+  return whole;
 }
 
 /** A model's context can lift a ring. It is only the model's word, so it proves no line right or wrong. */

@@ -3,6 +3,9 @@ import { isSameReading } from './sameReading';
 import { isReadable, type Work, type WorkLine } from './work';
 import { InvalidWork } from './workOf';
 
+/** Comparing spellings takes time, so past this many, a line that was typed again counts as changed. */
+const MOST_RESPELT = 40;
+
 /** The student's own word on a line settles its text, and shows that it is meant to be checked. */
 function withTypedText(line: WorkLine, text: string): WorkLine {
   const settled = { ...line, confidence: undefined, otherReading: undefined };
@@ -39,8 +42,10 @@ export function withCorrections(work: Work, edits: RecheckRequest['lines']): Wor
     };
   });
   if (unused.size > 0) throw new InvalidWork('lines: the request had no line with that pageId and id');
-  const firstChange = work.lines.findIndex(
-    (line, index) => line !== lines[index] && !saysTheSame(line, lines[index]!),
-  );
+  const edited = [...lines.keys()].filter((at) => lines[at] !== work.lines[at]);
+  const retyped = edited.filter((at) => lines[at]!.text !== work.lines[at]!.text);
+  const isChange = (at: number): boolean =>
+    retyped.indexOf(at) >= MOST_RESPELT || !saysTheSame(work.lines[at]!, lines[at]!);
+  const firstChange = edited.find(isChange) ?? -1;
   return withdrawnFrom({ ...work, lines }, firstChange);
 }

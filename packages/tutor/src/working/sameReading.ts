@@ -1,7 +1,11 @@
 import { splitText, toLatex, toReadable } from '@whiteboard/maths/typed';
 
+/** Respelling runs on the caller's thread. No line of handwriting is longer than this. */
+const LONGEST_RESPELT = 300;
+
 /** The symbols of a line, with nothing left of how they were spelt. */
 function respelt(text: string): string {
+  if (text.length > LONGEST_RESPELT) return text.replace(/\s/g, '');
   // One reader sets units and words upright, and another does not.
   const upright = text
     .replace(/\\(?:text|mathrm)\{((?:[^{}]|\{[^{}]*\})*)\}/g, ' $1')
@@ -15,7 +19,8 @@ function respelt(text: string): string {
 }
 
 /** Whether two transcriptions show the same symbols, however their LaTeX is spelt. */
-export const isSameReading = (first: string, second: string): boolean => respelt(first) === respelt(second);
+export const isSameReading = (first: string, second: string): boolean =>
+  first === second || respelt(first) === respelt(second);
 
 /** Whether one of the text's `$formulas$` is this formula, or ends by equalling it. */
 export function quotesFormula(text: string, formula: string): boolean {
