@@ -94,9 +94,10 @@ export function findDrawings(pieces: readonly Piece[], frames: readonly Emphasis
   const drawings = parts.filter(
     (part) => part.pieces.some((piece) => numberLines.has(piece)) || isFigure(part, frameOf, sheet),
   );
+  const figures = new Set(drawings);
   return gathered(
     drawings,
-    parts.filter((part) => !drawings.includes(part) && !part.pieces.some((piece) => frameOf.has(piece))),
+    parts.filter((part) => !figures.has(part) && !part.pieces.some((piece) => frameOf.has(piece))),
     sheet,
   );
 }

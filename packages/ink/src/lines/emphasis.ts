@@ -103,6 +103,11 @@ function underlinedBy(rule: Piece, { pieces, findSmall }: Sheet): Piece[] | unde
     (gap < 0.2 || heightOf(span) < 0.6 || !hasEqualsSign(rowOver.filter((piece) => piece.x < span.minX)))
   )
     return undefined;
+  if (
+    isOneSymbol &&
+    around.some((piece) => piece.minX > span.maxX && piece.y > span.minY && piece.y < rule.y)
+  )
+    return undefined;
   if (!isOneSymbol && widthOf(extentOf(writing)) < 0.6 * rule.width) return undefined;
   const isOnAxis = around.some((piece) => overlapX(piece, rule) < 0 && Math.abs(drop(piece, piece.y)) < 0.2);
   // A radical's bar, or the top of a T, can pass under the line before.

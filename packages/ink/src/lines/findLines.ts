@@ -1,7 +1,7 @@
 import type { Box, Stroke } from '../types';
 import { digitHeight } from './digitHeight';
 import { sortIntoLines, type LineKind, type SortedLine } from './kinds';
-import { byOrder, extentOf, measure, type Extent, type Piece } from './pieces';
+import { byOrder, extentOf, measure, quantile, sizeOf, type Extent, type Piece } from './pieces';
 import { inReadingOrder } from './readingOrder';
 import { sheetOf } from './sheet';
 import { splitAtGaps } from './spatial';
@@ -33,7 +33,9 @@ function splitBySize(pieces: readonly Piece[], unit: number): Piece[][] {
   const others: Piece[][] = [];
   for (const band of splitAtGaps(pieces, 'Y', unit)) {
     const ratio = band.length < MIN_STROKES_TO_SIZE ? 1 : digitHeight(band.sort(byOrder)) / unit;
-    (Math.max(ratio, 1 / ratio) > OTHER_SIZE_RATIO ? others : usual).push(band);
+    // A diagram's lines are large, but its labels are not.
+    const isLarger = ratio > OTHER_SIZE_RATIO && quantile(band.map(sizeOf), 0.3)! > 0.9 * unit;
+    (isLarger || 1 / ratio > OTHER_SIZE_RATIO ? others : usual).push(band);
   }
   return [usual.flat(), ...others].map((part) => part.sort(byOrder));
 }

@@ -43,6 +43,7 @@ describe('the kinds of line', () => {
     ['a long radical', row('y=', root(row('2x+5y-7x+12y')))],
     ['a large matrix', row('x=', matrix('120', '705', '217', '102'))],
     ['a sum', row(withLimits('Σ', 'i=1', '5'), 'i')],
+    ['the bar of ±', row('x=±2')],
     ['a run of ones', row('111111111')],
   ])('takes %s for plain writing, also under a close line', (_, ink) => {
     const found = find(...column([row('2x+5y=1200-7'), ink], { gap: 0.3 }));

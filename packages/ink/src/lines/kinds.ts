@@ -89,10 +89,11 @@ function applyMarks(
 
 /** Sets aside what is not writing, groups the rest, and gives every piece to one line of some kind. */
 export function* sortIntoLines(sheet: Sheet): Generator<void, SortedLine[]> {
-  const framing = findFrames(sheet.pieces, sheet);
-  const strikes = findStrikes(without(sheet.pieces, framing), sheet);
+  const clear = sheet.pieces.filter((piece) => !sheet.tangle.has(piece));
+  const framing = findFrames(clear, sheet);
+  const strikes = findStrikes(without(clear, framing), sheet);
   yield;
-  const unstruck = without(sheet.pieces, strikes);
+  const unstruck = without(clear, strikes);
   const underlining = findUnderlines(without(unstruck, framing), sheet);
   const drawings = findDrawings(without(unstruck, underlining), framing, sheet);
   const drawn = new Set(drawings.flatMap((drawing) => drawing.pieces));
@@ -113,5 +114,6 @@ export function* sortIntoLines(sheet: Sheet): Generator<void, SortedLine[]> {
     })),
   ];
   if (strikes.length + emphases.length > 0) applyMarks(lines, strikes, emphases, sheet);
+  if (sheet.tangle.size > 0) lines.push({ kind: 'stray', pieces: [...sheet.tangle], leftOut: [] });
   return lines;
 }

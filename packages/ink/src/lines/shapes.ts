@@ -18,6 +18,7 @@ import { distance, isStraight } from './traces';
 const MIN_TICKS = 3;
 const TERM_GAP = 1.3;
 const TERM_STROKES = 5;
+const TERM_DEPTH = 3.2;
 const HEAD_MAX_SIZE = 1;
 
 export const isUpright = (piece: Piece): boolean => piece.width < 0.45 * piece.height;
@@ -91,7 +92,7 @@ function isBar(dash: Piece, { pieces, findSmall }: Sheet): boolean {
   ];
   if (written.includes(-1) && written.includes(1) && over.length + under.length > 0) return true;
   const next = pieces.slice(dash.order + 1, dash.order + 1 + TERM_STROKES);
-  const room = { ...dash, minY: dash.y + 0.3, maxY: dash.maxY + 2 * TERM_GAP };
+  const room = { ...dash, minY: dash.y + 0.3, maxY: dash.maxY + TERM_DEPTH };
   if (next.filter((piece) => holds(room, piece)).length >= TERM_STROKES - 1) return true;
   const filled = Math.max(coveredWidth(over), coveredWidth(under)) / dash.width;
   return over.some(isSymbol) && under.some(isSymbol) ? filled > 0.3 : coveredWidth(under) > 0.5 * dash.width;

@@ -11,7 +11,7 @@ const LONG_DASH = 2;
 /** The rules hold up to this slope, and levelling by a poor estimate does more harm than good. */
 const HARMLESS_SLOPE = 0.05;
 /** How far a hand's dashes tilt against its lines. A run of scripts can vote for a slant that they belie. */
-const MAX_DASH_TILT = 0.17;
+const MAX_DASH_TILT = 0.14;
 const CLEAR_MAJORITY = 1.3;
 
 /**
