@@ -7,6 +7,7 @@ import { field } from './support/problems';
 import {
   allowTutor,
   ask,
+  confirmLines,
   expectRingAround,
   markPixels,
   marks,
@@ -14,6 +15,7 @@ import {
   panel,
   requests,
   SLIP,
+  writeByHand,
   writeLines,
 } from './support/tutor';
 
@@ -21,35 +23,41 @@ const dialog = (page: Page) => page.getByRole('dialog');
 const picture = (page: Page, name: string) =>
   page.screenshot({ path: test.info().outputPath(`${name}.png`) });
 
-async function expectKeptAfterReload(page: Page, engine: string) {
+async function expectKeptAfterReload(
+  page: Page,
+  engine: string,
+  ring: Parameters<typeof expectRingAround>[1],
+) {
+  const strokes = await strokeCount(page);
   await waitForSaved(page);
   await page.reload();
   await expect(marks(page)).toHaveCount(4, { timeout: 60_000 });
-  expect(await strokeCount(page)).toBe(18);
-  await expectRingAround(page, 2);
+  expect(await strokeCount(page)).toBe(strokes);
+  await expectRingAround(page, ring);
   await openTutor(page);
   await expect(requests(page).first()).toContainText('Does not follow');
   await expect(requests(page).first()).toContainText(engine);
 }
 
-test('a model reads the ink, the wrong line is ringed, and a corrected reading withdraws the ring', async ({
+test('a model and the device agree on the ink, the wrong line is ringed unasked, and a corrected reading withdraws the ring', async ({
   page,
   startServer,
 }) => {
   const mock = (await ProviderMock.start()).reads(SLIP);
   try {
     await launchApp(page, (await startServer(mock.env())).url);
-    await writeLines(page, 1, 2, 3);
+    const [, slip] = await writeByHand(page, SLIP);
     await allowTutor(page);
     await ask(page, 'Check step');
     await expect(requests(page)).toContainText('Checked by calculation', { timeout: 60_000 });
-    await expectRingAround(page, 2);
+    await expectRingAround(page, slip);
     expect(mock.calls[0]!.images).toHaveLength(1);
-    await expectKeptAfterReload(page, 'AI model');
+    await expectKeptAfterReload(page, 'AI model', slip);
 
     await button(page, 'Correct line 2').click();
+    await button(page, 'Type it').click();
     await field(page, 'Line 2').fill('3x - 6 = 2x + 5');
-    await button(page, 'Check again').click();
+    await page.keyboard.press('Enter');
     await expect(page.getByRole('img', { name: /^Tick beside line 2/ })).toBeAttached();
     await expect(page.getByRole('img', { name: /^Ring around line 2/ })).toHaveCount(0);
     await expect(panel(page)).toContainText('19 checks left');
@@ -62,26 +70,31 @@ for (const [name, viewport] of SIZES) {
   test.describe(name, () => {
     test.use({ viewport });
 
-    test('the built-in tutor has each line typed, and its marks land on the ink', async ({ page }) => {
+    test('when the weights do not load each line can be typed, and the marks land on the ink', async ({
+      page,
+    }) => {
+      await page.route(/weights.*\.js/, (route) => route.abort());
       await launchApp(page);
-      await writeLines(page, 1, 2, 3);
+      const [, slip] = await writeByHand(page, SLIP);
       await allowTutor(page);
       await picture(page, 'composer');
       await ask(page, 'Check step');
       await expect(dialog(page).getByRole('img', { name: /^Your handwriting/ })).toHaveCount(3, {
         timeout: 60_000,
       });
-      for (const [index, line] of SLIP.entries()) await field(page, `Line ${index + 1}`).fill(line);
+      await expect(dialog(page)).toContainText('The handwriting reader did not load');
+      await field(page, 'Line 1').click();
+      await page.keyboard.type(SLIP.join('\n'));
       await picture(page, 'typing');
       await dialog(page).getByRole('button', { name: 'Send' }).click();
 
       await expect(marks(page)).toHaveCount(4);
-      await expectRingAround(page, 2);
+      await expectRingAround(page, slip);
       await expect(panel(page)).toContainText('19 checks left');
       await expect(page.getByText('AI feedback may be wrong — verify')).toBeInViewport();
       await picture(page, 'feedback');
       await expectAccessible(page);
-      await expectKeptAfterReload(page, 'Built-in tutor');
+      await expectKeptAfterReload(page, 'Built-in tutor', slip);
 
       await ask(page, 'Hint');
       await expect(marks(page)).toHaveCount(1);
@@ -99,6 +112,7 @@ for (const [name, viewport] of SIZES) {
       await writeLines(page, 1, 2);
       await allowTutor(page);
       await ask(page, 'Check step');
+      await confirmLines(page);
       await expect(marks(page)).toHaveCount(3);
       await button(page, 'Close the tutor').click();
       await expect.poll(darkest).toBeLessThan(110);
@@ -153,6 +167,7 @@ test('a request cut off by closing the app comes back failed, and Retry sends th
   await openTutor(page);
   await expect(requests(page)).toContainText('Failed');
   await button(page, 'Retry').click();
+  await confirmLines(page);
   await expectRingAround(page, 1);
   expect(sent()[1]).toEqual(sent()[0]);
 });

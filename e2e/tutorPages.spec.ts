@@ -5,7 +5,16 @@ import { PNG } from 'pngjs';
 import { button, doubleTextSize, expectAccessible, launchApp } from './support/app';
 import { expect, PHONE, test } from './support/fixtures';
 import { openNewProblem, radio, startSolving } from './support/problems';
-import { allowTutor, ask, expectRingAround, marks, panel, requests, writeLines } from './support/tutor';
+import {
+  allowTutor,
+  ask,
+  confirmLines,
+  expectRingAround,
+  marks,
+  panel,
+  requests,
+  writeLines,
+} from './support/tutor';
 
 const lastSent = ({ calls }: StandIn) =>
   calls.findLast(({ path }) => path === '/tutor')!.body as TutorRequest;
@@ -23,6 +32,7 @@ test('a review marks each page for one check, and its feedback leads to the page
   await writeLines(page, 1, 2);
   await allowTutor(page);
   await ask(page, 'Multi-page review');
+  await confirmLines(page);
   await expectRingAround(page, 2);
   expect(lastSent(standIn).image).toHaveLength(2);
   await expect(panel(page)).toContainText('19 checks left');
@@ -66,6 +76,7 @@ for (const [name, viewport, largeText] of [
     await allowTutor(page);
     await picture(page, 'asking');
     await ask(page, 'Check step');
+    await confirmLines(page);
     await expect(marks(page)).toHaveCount(2);
     await expect(marks(page).first()).toBeInViewport();
     await picture(page, 'answered');

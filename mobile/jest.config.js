@@ -22,7 +22,12 @@ const project = (platform) => {
       ...preset.transform,
       '\\.[jt]sx?$': [
         'babel-jest',
-        { caller: { name: 'metro', bundler: 'metro', platform }, configFile: `${__dirname}/babel.config.js` },
+        {
+          caller: { name: 'metro', bundler: 'metro', platform },
+          configFile: `${__dirname}/babel.config.js`,
+          // Metro handles import() itself, and Jest does not.
+          plugins: ['@babel/plugin-transform-dynamic-import'],
+        },
       ],
     },
     testMatch: ['<rootDir>/src/**/*.test.ts?(x)'],

@@ -12,6 +12,7 @@ const FOLDERS = [
   'mobile/assets',
   'mobile/public',
   'packages/contract/src',
+  'packages/handwriting/src',
   'packages/ink/src',
   'packages/maths/src/typed',
 ];

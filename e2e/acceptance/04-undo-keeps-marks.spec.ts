@@ -1,7 +1,7 @@
 import { button, launchApp } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { strokeCount } from '../support/pen';
-import { allowTutor, ask, expectRingAround, marks, writeLines } from '../support/tutor';
+import { allowTutor, ask, confirmLines, expectRingAround, marks, writeLines } from '../support/tutor';
 
 test("Acceptance check 4: undo changes the student's strokes and leaves the tutor's marks", async ({
   page,
@@ -11,6 +11,7 @@ test("Acceptance check 4: undo changes the student's strokes and leaves the tuto
   await writeLines(page, 1, 2);
   await allowTutor(page);
   await ask(page, 'Check step');
+  await confirmLines(page);
   await expect(marks(page)).toHaveCount(3);
   await button(page, 'Close the tutor').click();
 

@@ -1,7 +1,8 @@
 import { expect, type Page } from '@playwright/test';
+import { handwrite } from '@whiteboard/ink/hand';
 import { PNG } from 'pngjs';
 import { allowAi, button } from './app';
-import { lineBetween, screenMapping, whiteboard, writeStrokes, type Sample } from './pen';
+import { screenMapping, whiteboard, writeStrokes } from './pen';
 import { radio } from './problems';
 
 export type Mode = 'Hint' | 'Check step' | 'Explain concept' | 'Multi-page review';
@@ -16,23 +17,40 @@ export const SLIP = ['3(x - 2) = 2x + 5', '3x - 2 = 2x + 5', 'x = 7'];
 /** Where `writeLines` puts a line, in page units. */
 export const lineBox = (line: number) => ({
   left: 70,
-  right: 248,
+  right: 184,
   top: 90 * line - 50,
   bottom: 90 * line - 14,
 });
 
-/** Each line is six zigzag symbols. */
+/** Each line is "3x = 2", in six strokes. */
 export function writeLines(page: Page, ...lines: number[]) {
-  const symbol = (x: number, y: number): Sample[] => [
-    ...lineBetween([x, y], [x + 22, y], 2),
-    ...lineBetween([x, y + 36], [x + 22, y + 36], 2),
-  ];
+  const paths = handwrite('3x = 2', 0, 0, 36);
   return writeStrokes(
     page,
     lines
       .map(lineBox)
-      .flatMap(({ left, top }) => [0, 1, 2, 3, 4, 5].map((i) => symbol(left + 31.2 * i, top))),
+      .flatMap(({ left, top }) => paths.map((path) => path.map(([x, y]) => [left + x, top + y]))),
   );
+}
+
+/** Writes each line in pen strokes, and returns where it is. */
+export async function writeByHand(page: Page, lines: string[]) {
+  const written = lines.map((text, index) => handwrite(text, 70, 90 * index + 45));
+  await writeStrokes(page, written.flat());
+  return written.map((paths) => {
+    const [xs, ys] = [0, 1].map((axis) => paths.flat().map((point) => point[axis]!));
+    return { left: Math.min(...xs), right: Math.max(...xs), top: Math.min(...ys), bottom: Math.max(...ys) };
+  });
+}
+
+/** Says yes to every line that the tutor asks about, and returns how many taps that took. */
+export async function confirmLines(page: Page) {
+  const yes = button(page, 'Yes, I wrote that');
+  await expect(yes.first()).toBeVisible({ timeout: 60_000 });
+  const count = await yes.count();
+  for (let tap = 0; tap < count; tap++) await yes.first().click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  return count;
 }
 
 export async function openTutor(page: Page) {
@@ -70,8 +88,8 @@ export async function markPixels(page: Page) {
 }
 
 /** The tutor's colour is close by on all four sides of the line's ink, and nowhere on it. */
-export async function expectRingAround(page: Page, line: number) {
-  const { left, right, top, bottom } = lineBox(line);
+export async function expectRingAround(page: Page, line: number | ReturnType<typeof lineBox>) {
+  const { left, right, top, bottom } = typeof line === 'number' ? lineBox(line) : line;
   await expect(async () => {
     const pixels = await markPixels(page);
     const within = (x0: number, x1: number, y0: number, y1: number) =>

@@ -27,6 +27,9 @@ function hasOwnWords(code: FailureCode): code is keyof typeof common.failures {
 /** What to tell the student about a failure. */
 export function describeFailure(error: unknown): string {
   const code = failureCodeOf(error);
+  const told = error instanceof ApiFailure ? error.reply?.message : undefined;
+  // Only the server knows whether it is busy for a moment or for the rest of the day.
+  if (code === 'unavailable' && told) return told;
   if (hasOwnWords(code)) return i18n.t(`failures.${code}`);
-  return (error as ApiFailure).reply?.message ?? i18n.t('failures.internal');
+  return told ?? i18n.t('failures.internal');
 }

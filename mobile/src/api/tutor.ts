@@ -20,6 +20,8 @@ export function recheckLines(
   return callAi({
     method: 'POST',
     path: `/tutor/${requestId}/recheck`,
+    // It is free, but the check is given back if the exchange ends with nothing decided.
+    charged: true,
     body,
     signal,
     reply: tutorReplySchema,

@@ -2,7 +2,7 @@ import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { z } from 'zod';
 
 export const BACKUP_FORMAT = 'study-whiteboard-backup';
-export const BACKUP_VERSION = 1;
+export const BACKUP_VERSION = 2;
 export const MANIFEST_PATH = 'manifest.json';
 export const DATABASE_PATH = 'workspace.db';
 export const FILES_FOLDER = 'files/';

@@ -7,7 +7,8 @@ export type TabRoutes = { Workspace: undefined; Practice: undefined; Settings: u
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Capture: undefined;
-  Notebook: { sessionId: string };
+  /** `page` is the number of the page to open at. */
+  Notebook: { sessionId: string; page?: number };
   StudySet: { setId: string };
   Paywall: undefined;
 };

@@ -1,9 +1,10 @@
 import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { tryOwedDeletions } from '../api/owedDeletions';
 import { tryPurge } from '../api/purge';
+import { useWorkspace } from '../app/workspace/workspace';
 import { colors } from '../lib/theme';
 import { linking, type StackRoutes } from '../navigation/routes';
 import { CaptureScreen } from '../screens/capture/CaptureScreen';
@@ -33,6 +34,8 @@ interface Props {
 
 export function RootNavigator({ welcomeSessionId, afterCrash }: Props): ReactElement {
   const { t } = useTranslation();
+  const { backgroundReading } = useWorkspace();
+  useEffect(() => backgroundReading.start(), [backgroundReading]);
   useWhenReachable(tryPurge);
   useWhenReachable(tryOwedDeletions);
   return (

@@ -1,8 +1,9 @@
 import type { Database } from './database';
 import { toVersion1 } from './frozenMigrations/toVersion1';
+import { toVersion2 } from './frozenMigrations/toVersion2';
 
 /** Entry N takes the database from version N to N + 1. A released entry never changes. */
-export const MIGRATIONS: readonly string[] = [toVersion1];
+export const MIGRATIONS: readonly string[] = [toVersion1, toVersion2];
 
 export class NewerDatabaseError extends Error {}
 

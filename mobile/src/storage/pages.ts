@@ -84,9 +84,18 @@ export function savePages(updates: readonly PageUpdate[]): Promise<void> {
       const edited = written.length + deleted.length > 0;
       const page = await tx.first<{ inkKey: number; sessionId: string }>(
         `UPDATE pages SET revision = ?, referenced = ?, viewX = ?, viewY = ?, zoom = ?,
-           updatedAt = coalesce(?, updatedAt)
+           edits = edits + ?, updatedAt = coalesce(?, updatedAt)
          WHERE id = ? RETURNING inkKey, sessionId`,
-        [revision, Number(referenced), view.x, view.y, view.zoom, edited ? Date.now() : null, id],
+        [
+          revision,
+          Number(referenced),
+          view.x,
+          view.y,
+          view.zoom,
+          Number(edited),
+          edited ? Date.now() : null,
+          id,
+        ],
       );
       if (!page || !edited) continue;
       await deleteStrokes(tx, page.inkKey, deleted);

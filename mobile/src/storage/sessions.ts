@@ -14,6 +14,8 @@ export interface Session {
   problemText: string | null;
   origin: SessionOrigin;
   questionId: string | null;
+  /** The book's answer, as the student entered it. */
+  answerKey: string | null;
   createdAt: number;
   updatedAt: number;
 }
@@ -57,13 +59,13 @@ export async function createSession({ id = newId(), ...session }: NewSession): P
 }
 
 const SELECT_SESSION =
-  'SELECT id, title, subject, problemText, origin, questionId, createdAt, updatedAt FROM sessions WHERE id = ?';
+  'SELECT id, title, subject, problemText, origin, questionId, answerKey, createdAt, updatedAt FROM sessions WHERE id = ?';
 
 export function readSession(id: string): Promise<Session | null> {
   return database.first<Session>(SELECT_SESSION, [id]);
 }
 
-export type SessionChanges = Partial<Pick<Session, 'title' | 'subject' | 'problemText'>>;
+export type SessionChanges = Partial<Pick<Session, 'title' | 'subject' | 'problemText' | 'answerKey'>>;
 
 export async function updateSession(id: string, changes: SessionChanges): Promise<void> {
   await database.transaction(async (tx) => {
@@ -71,8 +73,8 @@ export async function updateSession(id: string, changes: SessionChanges): Promis
     if (!before) return;
     const after = { ...before, ...changes };
     await tx.run(
-      'UPDATE sessions SET title = ?, subject = ?, problemText = ?, searchText = ?, updatedAt = ? WHERE id = ?',
-      [after.title, after.subject, after.problemText, searchTextOf(after), Date.now(), id],
+      'UPDATE sessions SET title = ?, subject = ?, problemText = ?, answerKey = ?, searchText = ?, updatedAt = ? WHERE id = ?',
+      [after.title, after.subject, after.problemText, after.answerKey, searchTextOf(after), Date.now(), id],
     );
   });
 }

@@ -8,6 +8,8 @@ import { bundleStrokes, unbundleStrokes } from './strokeBundle';
 export interface AskedLine extends PageLine {
   /** The same for as long as the line's ink is. It stays on the device. */
   key: string;
+  /** Positions among the line's strokes that were not read. They stay on the device too. */
+  leftOut?: number[];
 }
 
 export interface AskedPage extends PageRef {

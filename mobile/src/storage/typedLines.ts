@@ -15,12 +15,27 @@ export async function readTypedLines(pageId: string): Promise<Map<string, TypedL
   return new Map(rows.map((row) => [row.key, { ...row, ignored: row.ignored === 1 }]));
 }
 
+/** The lines that the student has typed or confirmed on any page of a session, the latest first. */
+export async function listTypedTexts(sessionId: string, limit: number): Promise<string[]> {
+  const rows = await database.all<{ text: string }>(
+    `SELECT text FROM typedLines JOIN pages ON pages.id = pageId
+     WHERE sessionId = ? AND NOT ignored ORDER BY typedLines.rowid DESC LIMIT ?`,
+    [sessionId, limit],
+  );
+  return rows.map(({ text }) => text);
+}
+
 /** A blank line that is not ignored is forgotten. Nothing is kept for a page that has been deleted. */
-export async function saveTypedLine(pageId: string, { key, text, ignored }: TypedLine): Promise<void> {
-  await (text.trim() || ignored
-    ? database.run(
-        'REPLACE INTO typedLines (pageId, lineKey, text, ignored) SELECT id, ?, ?, ? FROM pages WHERE id = ?',
-        [key, text, Number(ignored), pageId],
-      )
-    : database.run('DELETE FROM typedLines WHERE pageId = ? AND lineKey = ?', [pageId, key]));
+export function saveTypedLine(pageId: string, { key, text, ignored }: TypedLine): Promise<void> {
+  return database.transaction(async (tx) => {
+    if ((await tx.run('UPDATE pages SET edits = edits + 1 WHERE id = ?', [pageId])) === 0) return;
+    await (text.trim() || ignored
+      ? tx.run('REPLACE INTO typedLines (pageId, lineKey, text, ignored) VALUES (?, ?, ?, ?)', [
+          pageId,
+          key,
+          text,
+          Number(ignored),
+        ])
+      : tx.run('DELETE FROM typedLines WHERE pageId = ? AND lineKey = ?', [pageId, key]));
+  });
 }

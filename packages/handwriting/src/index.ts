@@ -9,5 +9,5 @@ export { finish } from './search/finish';
 
 /** The weights are most of this package's size, so they load on first use. Rejects if they do not. */
 export async function loadReader(): Promise<Reader> {
-  return new Reader((await import('../weights')).weights);
+  return new Reader((await import('../weights/weights')).weights);
 }

@@ -1,6 +1,9 @@
+import type { Stroke } from '@whiteboard/ink';
 import type { Tasks } from '../../lib/tasks';
 import { insertPage, listPages, type PageUpdate } from '../../storage/pages';
+import { loadStrokes } from '../../storage/strokes';
 import { Notebook } from './notebook';
+import { PenWatch } from './penWatch';
 
 interface Entry {
   opening: Promise<Notebook>;
@@ -25,6 +28,9 @@ function whenSaved({ store }: Notebook): Promise<void> {
 
 /** The notebooks that are in memory: those in use, and those with work that is not yet stored. */
 export class OpenNotebooks {
+  readonly pen = new PenWatch();
+  /** Called after each save of any notebook. */
+  onSaved: (() => void) | undefined;
   private readonly entries = new Map<string, Entry>();
 
   constructor(private readonly tasks: Tasks) {}
@@ -69,6 +75,12 @@ export class OpenNotebooks {
     }
   }
 
+  /** A page's ink as it is now, from memory if its notebook is open. */
+  async strokesOf(sessionId: string, pageId: string): Promise<readonly Stroke[]> {
+    const page = this.entries.get(sessionId)?.notebook?.findPage(pageId);
+    return (await (page?.read() ?? loadStrokes(pageId))).strokes;
+  }
+
   private loaded(): Notebook[] {
     return [...this.entries.values()].flatMap(({ notebook }) => notebook ?? []);
   }
@@ -78,6 +90,10 @@ export class OpenNotebooks {
       const pages = await listPages(sessionId);
       if (pages.length === 0) pages.push(await insertPage(sessionId));
       const notebook = new Notebook(sessionId, pages, this.tasks);
+      this.pen.watch(notebook.board);
+      notebook.store.subscribe(
+        (now, before) => now.saveStatus === 'saved' && before.saveStatus !== 'saved' && this.onSaved?.(),
+      );
       void notebook.goToPage(pages[0]!.id);
       return notebook;
     });

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { queryClient } from '../../lib/queryClient';
+import { countUnreadPages } from '../../storage/pageSearch';
 import {
   listSessions,
   SESSIONS_PER_BATCH,
@@ -13,6 +14,27 @@ const SESSIONS_KEY = ['sessions'] as const;
 
 export function sessionsChanged(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: SESSIONS_KEY });
+}
+
+const LIST_KEY = [...SESSIONS_KEY, 'list'];
+
+/** A page has been read, so a search may now find more. */
+export function pageWordsChanged(): Promise<void> {
+  return queryClient.invalidateQueries({
+    queryKey: LIST_KEY,
+    predicate: ({ meta }) => meta?.searches === true,
+  });
+}
+
+/** How many pages a search cannot see into yet. */
+export function useUnreadPageCount(): number {
+  const query = useQuery({
+    queryKey: [...LIST_KEY, 'unread'],
+    queryFn: countUnreadPages,
+    gcTime: 0,
+    meta: { searches: true },
+  });
+  return query.data ?? 0;
 }
 
 /** Null once the session has been deleted. */
@@ -33,7 +55,8 @@ export interface SessionList {
 /** Reads sessions a batch at a time, so that the work depends on what is shown and not on how many there are. */
 export function useSessionList(filter: SessionFilter): SessionList {
   const query = useInfiniteQuery({
-    queryKey: [...SESSIONS_KEY, 'list', filter],
+    queryKey: [...LIST_KEY, filter],
+    meta: { searches: filter.search.trim() !== '' },
     queryFn: ({ pageParam }) => listSessions(filter, pageParam),
     initialPageParam: 0,
     getNextPageParam: (batch, _all, offset) =>

@@ -9,7 +9,7 @@ function wantedMarks(annotations: readonly Annotation[], { pageId, lines }: Snap
   const wanted = new Map<string, WantedMark>();
   for (const { kind, note, lineId, ...annotation } of annotations) {
     const line = annotation.pageId === pageId ? lines[lineId - 1] : undefined;
-    if (!line || kind === 'follows') continue;
+    if (!line) continue;
     for (const each of kind === 'error' && note ? [kind, 'note' as const] : [kind]) {
       wanted.set(`${lineId} ${each}`, { kind: each, line, number: lineId });
     }

@@ -1,49 +1,67 @@
-import { LIMITS } from '@whiteboard/contract';
+import { LIMITS, type EarlierLine } from '@whiteboard/contract';
 import type { StoredRequest } from '../../storage/tutorRequests';
 import type { Notebook } from '../notebook/notebook';
+import type { Handwriting } from '../reading/handwriting';
+import { MOST_STROKES_READ, type WorkingLine } from '../reading/workingLines';
 import { needsStudent, sortFeedback, type FeedbackLine } from './feedbackLines';
-import { workingLinesOf } from './workingLines';
+import { whatWasRead } from './whatWasRead';
 
-/** Stands for ink that nobody has read, so that the next line is not judged against the one before it. */
-export const UNREAD_GAP = '\\text{(unread working)}';
+type Content = Pick<EarlierLine, 'text' | 'confidence'>;
 
-const isAside = ({ status, reading }: FeedbackLine): boolean =>
-  status === 'ignored' ||
-  reading?.role === 'crossed_out' ||
-  reading?.role === 'diagram' ||
-  reading?.role === 'side';
+/** Ink that nobody could read, so that the next line is not judged against the one before it. */
+const GAP: Content = { text: '' };
 
-/** What was last read or typed of the lines that still stand on the pages before this one. */
+/** The lines that a model has read from a picture, by their keys. */
+function readByModel(newestFirst: readonly StoredRequest[]): Map<string, FeedbackLine> {
+  const lines = newestFirst
+    .filter(({ reply }) => reply?.engine !== 'built-in')
+    .reverse()
+    .flatMap((request) => sortFeedback(request).lines)
+    .filter((line) => line.reading && line.asked.box && !needsStudent(line));
+  return new Map(lines.map((line) => [line.asked.key, line]));
+}
+
+/** The student's word comes first, then a model's, then the device's. Undefined for what is not working. */
+function contentOf(line: WorkingLine, seen: FeedbackLine | undefined): Content | undefined {
+  if (line.ignored) return undefined;
+  if (line.text.trim()) return { text: line.text };
+  if (seen) {
+    const isAside = seen.status === 'ignored' || seen.status === 'leftOut' || seen.reading?.role === 'side';
+    return isAside ? undefined : { text: seen.text.slice(0, LIMITS.lineLength) };
+  }
+  const { reading, role = 'unreadable' } = whatWasRead(line);
+  return reading ?? (role === 'unreadable' ? GAP : undefined);
+}
+
+/** The working that stands on the pages before this one. */
 export async function earlierWorking(
   notebook: Notebook,
+  handwriting: Handwriting,
   pageId: string,
   newestFirst: readonly StoredRequest[],
-): Promise<string[]> {
+): Promise<EarlierLine[]> {
   const { pages } = notebook.store.getState();
-  const before = pages.slice(
-    0,
-    Math.max(
-      0,
-      pages.findIndex(({ id }) => id === pageId),
-    ),
-  );
-  if (before.length === 0) return [];
-  const lastRead = new Map<string, FeedbackLine>();
-  for (const line of [...newestFirst].reverse().flatMap((request) => sortFeedback(request).lines)) {
-    if (line.reading && line.asked.box && !needsStudent(line)) lastRead.set(line.asked.key, line);
-  }
-
-  const backwards: string[] = [];
-  for (const { id } of before.reverse()) {
-    if (backwards.length >= LIMITS.earlierLines) break;
-    for (const line of (await workingLinesOf(await notebook.readPage(id))).reverse()) {
-      const read = line.text ? undefined : lastRead.get(line.key);
-      if (line.ignored || (read && isAside(read))) continue;
-      const text = (line.text || read?.text || UNREAD_GAP).slice(0, LIMITS.lineLength);
-      if (text !== UNREAD_GAP || backwards.at(-1) !== UNREAD_GAP) backwards.push(text);
+  const seen = readByModel(newestFirst);
+  let earlier: EarlierLine[] = [];
+  for (
+    let page = pages.findIndex(({ id }) => id === pageId);
+    page > 0 && earlier.length < LIMITS.earlierLines;
+    page--
+  ) {
+    const { id, strokeCount } = pages[page - 1]!;
+    if (strokeCount > MOST_STROKES_READ) {
+      earlier = [{ ...GAP, page, line: 1 }, ...earlier];
+      continue;
     }
+    const lines = await handwriting.readNow({
+      ...(await notebook.readPage(id)),
+      sessionId: notebook.sessionId,
+    });
+    const onPage = lines.flatMap((line) => {
+      const content = contentOf(line, seen.get(line.key));
+      return content ? { ...content, page, line: line.id } : [];
+    });
+    earlier = [...onPage, ...earlier];
   }
-  return backwards.some((text) => text !== UNREAD_GAP)
-    ? backwards.slice(0, LIMITS.earlierLines).reverse()
-    : [];
+  return earlier.some(({ text }) => text) ? earlier.slice(-LIMITS.earlierLines) : [];
 }

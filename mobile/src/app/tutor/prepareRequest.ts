@@ -3,10 +3,12 @@ import { newId } from '../../lib/ids';
 import type { Session } from '../../storage/sessions';
 import type { AskedLine, AskedPage, NewRequest, Snapshot, StoredRequest } from '../../storage/tutorRequests';
 import type { Notebook } from '../notebook/notebook';
+import type { Handwriting } from '../reading/handwriting';
+import { MOST_STROKES_READ, type WorkingLine } from '../reading/workingLines';
 import { earlierWorking } from './earlierWorking';
 import { inkPicture, photoPicture } from './pictures';
 import { nextHintLevel } from './requestRules';
-import { workingLinesOf, type WorkingLine } from './workingLines';
+import { whatWasRead } from './whatWasRead';
 
 export interface Question {
   mode: TutorMode;
@@ -16,18 +18,24 @@ export interface Question {
   focus?: readonly string[];
 }
 
-export class TooManyLinesError extends Error {
-  constructor(readonly pageNumber: number) {
-    super('The page has more lines than one request can carry');
+/** The page has more strokes or lines than the tutor can take. Nothing is sent. */
+export class PageTooFullError extends Error {
+  constructor(
+    readonly pageNumber: number,
+    readonly of: 'strokes' | 'lines',
+  ) {
+    super(`The page has too many ${of}`);
   }
 }
 
-function askedLine({ id, key, box, text, ignored, strokes }: WorkingLine, focus: Set<string>): AskedLine {
+function askedLine(line: WorkingLine, focus: Set<string>): AskedLine {
+  const { id, key, box, text, ignored, strokes, leftOut } = line;
   return {
     id,
     key,
     box,
-    text: text.trim() ? text : undefined,
+    ...(text.trim() ? { text } : whatWasRead(line)),
+    leftOut: leftOut.length > 0 ? leftOut : undefined,
     ignore: ignored || undefined,
     focus: strokes.some((stroke) => focus.has(stroke.id)) || undefined,
   };
@@ -36,6 +44,7 @@ function askedLine({ id, key, box, text, ignored, strokes }: WorkingLine, focus:
 /** Gathers the pages as they are now, and all that goes with them. A page's next change then raises its revision. */
 export async function prepareRequest(
   notebook: Notebook,
+  handwriting: Handwriting,
   session: Session,
   history: readonly StoredRequest[],
   { mode, pageIds, ask, focus }: Question,
@@ -48,8 +57,9 @@ export async function prepareRequest(
   for (const [index, { id: pageId }] of pages.entries()) {
     if (!pageIds.includes(pageId)) continue;
     const page = await notebook.markReferenced(pageId);
-    const lines = await workingLinesOf(page);
-    if (lines.length > LIMITS.linesPerPage) throw new TooManyLinesError(index + 1);
+    if (page.strokes.length > MOST_STROKES_READ) throw new PageTooFullError(index + 1, 'strokes');
+    const lines = await handwriting.readNow({ ...page, sessionId: session.id });
+    if (lines.length > LIMITS.linesPerPage) throw new PageTooFullError(index + 1, 'lines');
     const written = lines.filter(({ box }) => box).map(({ strokes }) => strokes);
     const seen = { pageId, ink: page.strokes, lines: written };
     snapshots.push({ ...seen, picture: inkPicture(seen, photoPage !== undefined) });
@@ -63,7 +73,7 @@ export async function prepareRequest(
   const [first] = pageRefs;
   if (!first) throw new Error('The pages have been deleted');
 
-  const earlier = await earlierWorking(notebook, first.pageId, history);
+  const earlier = await earlierWorking(notebook, handwriting, first.pageId, history);
   return {
     id: newId(),
     sessionId: session.id,
@@ -75,6 +85,7 @@ export async function prepareRequest(
       subject: session.subject,
       text: session.problemText ?? undefined,
       questionId: session.questionId ?? undefined,
+      answerKey: session.answerKey?.trim() || undefined,
       ask: ask?.trim() || undefined,
       hintLevel:
         mode === 'hint' ? nextHintLevel(history, { id: first.pageId, revision: first.revision }) : undefined,

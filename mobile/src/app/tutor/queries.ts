@@ -32,6 +32,15 @@ export const tutorQueries = {
     staleTime: Infinity,
     structuralSharing: false,
   }),
+  /** For what a dialog works out as it opens, and forgets as it closes. */
+  whileOpen: (
+    dialog: 'doubts' | 'working',
+    id: string,
+  ): { queryKey: string[]; gcTime: 0; structuralSharing: false } => ({
+    queryKey: ['tutor', dialog, id],
+    gcTime: 0,
+    structuralSharing: false,
+  }),
   snapshots: (requestId: string): Query<Pictures> => ({
     queryKey: ['tutor', 'snapshots', requestId],
     queryFn: () => readSnapshots(requestId),

@@ -1,5 +1,5 @@
 import { checksWorking, type Feedback, type HintLevel, type Refusal } from '@whiteboard/contract';
-import type { AskedPage, StoredRequest } from '../../storage/tutorRequests';
+import type { Asked, AskedPage, StoredRequest } from '../../storage/tutorRequests';
 import type { NotebookPage } from '../notebook/types';
 
 type LivePage = Pick<NotebookPage, 'id' | 'revision'>;
@@ -9,6 +9,19 @@ export const feedbackOf = ({ reply }: StoredRequest): Feedback | undefined =>
 
 export const refusalOf = ({ reply }: StoredRequest): Refusal | undefined =>
   reply && 'refusal' in reply ? reply : undefined;
+
+/** The tutor has asked what some lines say, and gives its verdict once they are answered. */
+export const awaitsAnswers = (request: StoredRequest): boolean =>
+  Boolean(feedbackOf(request)?.confirm?.length);
+
+/** Well within the day for which the server keeps an exchange. */
+const OPEN_FOR_MS = 12 * 3_600_000;
+
+/** Sending the same thing again would spend a check on the question that is waiting for an answer. */
+export function isStillOpen(last: StoredRequest, asked: Asked): boolean {
+  const isRecent = Date.now() - last.createdAt < OPEN_FOR_MS;
+  return isRecent && awaitsAnswers(last) && JSON.stringify(last.asked) === JSON.stringify(asked);
+}
 
 export const isUnderWay = ({ state }: StoredRequest): boolean => state === 'sending';
 
@@ -36,6 +49,7 @@ export function nextHintLevel(newestFirst: readonly StoredRequest[], page: LiveP
     (request) =>
       request.asked.mode === 'hint' &&
       feedbackOf(request) &&
+      !awaitsAnswers(request) &&
       askedPageOf(request, page.id)?.revision === page.revision,
   );
   if (!last) return 1;

@@ -19,7 +19,7 @@ function bodyOf({ id, asked, snapshots, photo }: NewRequest): TutorRequest {
     photo: photo ?? undefined,
     pageRefs: asked.pageRefs.map((ref) => ({
       ...ref,
-      lines: ref.lines.map(({ key: _key, ...line }) => line),
+      lines: ref.lines.map(({ key: _key, leftOut: _leftOut, ...line }) => line),
     })),
   };
 }

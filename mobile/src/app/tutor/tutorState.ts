@@ -5,6 +5,7 @@ import { createStore, useStore, type StoreApi } from 'zustand';
 import { persistedStore } from '../../lib/persistedStore';
 import type { StoredRequest } from '../../storage/tutorRequests';
 import { useNotebook } from '../notebook/NotebookContext';
+import type { Handwriting } from '../reading/handwriting';
 import type { LineRef } from './feedbackLines';
 import type { Question } from './prepareRequest';
 import { tutorQueries } from './queries';
@@ -12,7 +13,9 @@ import type { TutorRequests } from './tutorRequests';
 
 export type TutorDialog =
   | { kind: 'type'; pageId: string; question: Question }
-  | { kind: 'correct'; request: StoredRequest; line: LineRef }
+  /** The lines that the tutor asked about, and `line` if the student picked one. */
+  | { kind: 'confirm'; request: StoredRequest; line?: LineRef }
+  | { kind: 'answerKey' }
   | { kind: 'seen' | 'report' | 'clear'; request: StoredRequest };
 
 export interface TutorState {
@@ -32,14 +35,17 @@ export interface TutorState {
   /** The request whose marks have just arrived, and are still to be drawn in. */
   arrivedId?: string;
   dialog?: TutorDialog;
+  /** What has been typed for a line and not yet confirmed, by the line's key. It outlives the dialog. */
+  drafts: Record<string, string | undefined>;
 }
 
 export const createTutorStore = (): StoreApi<TutorState> =>
-  createStore<TutorState>(() => ({ open: false, mode: 'hint', ask: '', busy: false }));
+  createStore<TutorState>(() => ({ open: false, mode: 'hint', ask: '', busy: false, drafts: {} }));
 
 interface Tutor {
   store: StoreApi<TutorState>;
   requests: TutorRequests;
+  handwriting: Handwriting;
 }
 
 export const TutorContext = createContext<Tutor | undefined>(undefined);
@@ -57,6 +63,12 @@ export function useTutorState<Slice>(select: (state: TutorState) => Slice): Slic
 }
 
 export const useMarksLayer = persistedStore('tutorMarks', { visible: true });
+
+export function useDraft(lineKey: string): [string | undefined, (text: string | undefined) => void] {
+  const store = useTutorStore();
+  const draft = useTutorState(({ drafts }) => drafts[lineKey]);
+  return [draft, (text) => store.setState(({ drafts }) => ({ drafts: { ...drafts, [lineKey]: text } }))];
+}
 
 const NONE: readonly StoredRequest[] = [];
 

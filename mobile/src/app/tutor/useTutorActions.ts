@@ -1,4 +1,4 @@
-import { LIMITS } from '@whiteboard/contract';
+import { LIMITS, type RecheckRequest } from '@whiteboard/contract';
 import { inflateBox } from '@whiteboard/ink';
 import { AccessibilityInfo } from 'react-native';
 import { i18n } from '../../lib/i18n';
@@ -7,10 +7,11 @@ import { queryClient } from '../../lib/queryClient';
 import type { StoredRequest } from '../../storage/tutorRequests';
 import { requestConsent } from '../consent/consent';
 import { useNotebook, useNotebookSession } from '../notebook/NotebookContext';
+import { MOST_STROKES_READ } from '../reading/workingLines';
 import { sortFeedback, type FeedbackLine } from './feedbackLines';
-import { prepareRequest, TooManyLinesError, type Question } from './prepareRequest';
+import { prepareRequest, PageTooFullError, type Question } from './prepareRequest';
 import { tutorQueries } from './queries';
-import { feedbackOf, isOutdated, refusalOf } from './requestRules';
+import { awaitsAnswers, feedbackOf, isOutdated, isStillOpen, refusalOf } from './requestRules';
 import { useMarksLayer, useTutor, type TutorDialog } from './tutorState';
 
 /** Room for the marks around a line, in page units. */
@@ -20,6 +21,8 @@ const PIN_ROOM = 70;
 export interface TutorActions {
   send(question: Question): Promise<void>;
   retry(request: StoredRequest): Promise<void>;
+  /** Sends the student's word on some lines, for free. It rejects if that fails. */
+  recheck(request: StoredRequest, lines: RecheckRequest['lines']): Promise<void>;
   /** Goes to the line on its page, and picks it out. */
   showLine(line: FeedbackLine): void;
   openRequest(request: StoredRequest): void;
@@ -30,16 +33,17 @@ export interface TutorActions {
 }
 
 function describeLocalFailure(error: unknown): string {
-  return error instanceof TooManyLinesError
-    ? i18n.t('tutor:tooManyLines', { page: error.pageNumber, limit: LIMITS.linesPerPage })
-    : i18n.t('tutor:notStored');
+  if (!(error instanceof PageTooFullError)) return i18n.t('tutor:notStored');
+  const limit = error.of === 'lines' ? LIMITS.linesPerPage : MOST_STROKES_READ;
+  return i18n.t(`tutor:tooMany.${error.of}`, { page: error.pageNumber, limit });
 }
 
 export function useTutorActions(): TutorActions {
   const notebook = useNotebook();
   const session = useNotebookSession();
-  const { store, requests } = useTutor();
+  const { store, requests, handwriting } = useTutor();
   const history = () => queryClient.ensureQueryData(tutorQueries.requests(session.id, requests));
+  const find = async (id: string) => (await history()).find((request) => request.id === id);
 
   function reveal({ pageId, asked: { box } }: FeedbackLine) {
     if (!notebook.findPage(pageId)) return;
@@ -64,13 +68,23 @@ export function useTutorActions(): TutorActions {
     const { pages, currentPageId } = notebook.store.getState();
     const refusal = refusalOf(request);
     if (request.state === 'cancelled') return;
-    const news = i18n.t(feedbackOf(request) ? 'tutor:arrived' : 'tutor:notAnswered');
+    const news = i18n.t(
+      awaitsAnswers(request)
+        ? 'tutor:hasQuestion'
+        : feedbackOf(request)
+          ? 'tutor:arrived'
+          : 'tutor:notAnswered',
+    );
     if (!open) return notify(news);
     AccessibilityInfo.announceForAccessibility(news);
     store.setState({ scrollTarget: 'request' });
     // A student who has gone on writing keeps the page as it is.
     if (isOutdated(request, pages)) return;
-    if (refusal?.reason === 'cannot_read_ink' && !dialog) void offerTyping(request);
+    if (awaitsAnswers(request))
+      return dialog ? undefined : store.setState({ dialog: { kind: 'confirm', request } });
+    // With a reader at hand, what is left is a dot or a drawing, and there is nothing to type.
+    if (refusal?.reason === 'cannot_read_ink' && !dialog && handwriting.status.getState().failed)
+      void offerTyping(request);
     const marked = sortFeedback(request).lines.filter(
       ({ pageId, kinds }) => pageId === currentPageId && kinds.length > 0,
     );
@@ -87,7 +101,7 @@ export function useTutorActions(): TutorActions {
       store.setState({ openRequestId: id, arrivedId: id, focus: undefined, scrollTarget: 'request' });
       useMarksLayer.setState({ visible: true });
       await deliver();
-      const request = (await history()).find((each) => each.id === id);
+      const request = await find(id);
       if (request) present(request);
     } catch (error) {
       notify(describeLocalFailure(error), 'danger');
@@ -101,11 +115,26 @@ export function useTutorActions(): TutorActions {
     offerTyping,
     send: (question) =>
       run(async () => {
-        const request = await prepareRequest(notebook, session, await history(), question);
+        const earlier = await history();
+        const request = await prepareRequest(notebook, handwriting, session, earlier, question);
+        const [last] = earlier;
+        if (last && isStillOpen(last, request.asked)) return { id: last.id, deliver: async () => undefined };
         return { id: request.id, deliver: () => requests.send(notebook, request) };
       }),
     retry: (request) =>
       run(async () => ({ id: request.id, deliver: () => requests.retry(notebook, request) })),
+    async recheck(request, lines) {
+      const { id } = request;
+      store.setState({ arrivedId: id });
+      await requests.recheck(notebook, request, lines);
+      useMarksLayer.setState({ visible: true });
+      const latest = await find(id);
+      // A further question comes in the dialog that is open, since iOS cannot swap one for another.
+      const dialog =
+        latest && awaitsAnswers(latest) ? ({ kind: 'confirm', request: latest } as const) : undefined;
+      store.setState({ dialog, openRequestId: id, focus: undefined });
+      if (latest) present(latest);
+    },
     showLine(line) {
       store.setState({ focus: { pageId: line.pageId, lineId: line.lineId } });
       reveal(line);

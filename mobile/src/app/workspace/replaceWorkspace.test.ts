@@ -74,9 +74,12 @@ it('ends a tutor request before the restore, which then holds the request as it 
   answerConsent(true);
   await signIn();
   standIn.fault = 'timeout';
-  const { tutor } = currentWorkspace();
+  const { tutor, handwriting } = currentWorkspace();
   const session = (await readSession(sessionId))!;
-  const request = await prepareRequest(notebook, session, [], { mode: 'hint', pageIds: [pageId] });
+  const request = await prepareRequest(notebook, handwriting, session, [], {
+    mode: 'hint',
+    pageIds: [pageId],
+  });
   const sending = tutor.send(notebook, request);
   await waitFor(() => expect(standIn.calls.map(({ path }) => path)).toContain('/tutor'));
   saved = await database.serialize();

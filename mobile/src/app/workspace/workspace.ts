@@ -3,12 +3,16 @@ import { Tasks } from '../../lib/tasks';
 import { OpenNotebooks } from '../notebook/openNotebooks';
 import { Creations } from '../practice/creations';
 import { Uploads } from '../practice/uploads';
+import { BackgroundReading } from '../reading/backgroundReading';
+import { Handwriting } from '../reading/handwriting';
 import { TutorRequests } from '../tutor/tutorRequests';
 
 /** Everything that goes on writing to the student's data after its screen has gone. */
 export class Workspace {
   private readonly tasks = new Tasks();
   readonly notebooks = new OpenNotebooks(this.tasks);
+  readonly handwriting = new Handwriting(this.tasks, this.notebooks.pen);
+  readonly backgroundReading = new BackgroundReading(this.tasks, this.notebooks, this.handwriting);
   readonly tutor = new TutorRequests(this.tasks);
   readonly uploads = new Uploads(this.tasks);
   readonly creations = new Creations(this.tasks, this.uploads);

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Notebook } from '../../app/notebook/notebook';
 import { NotebookContext } from '../../app/notebook/NotebookContext';
@@ -12,7 +12,11 @@ import type { Session } from '../../storage/sessions';
 import { NotebookLayout } from './NotebookLayout';
 import { Providers } from './slots';
 
-function OpenNotebook({ notebook, session }: { notebook: Notebook; session: Session }) {
+function OpenNotebook({ notebook, session, page }: { notebook: Notebook; session: Session; page?: number }) {
+  useEffect(() => {
+    const wanted = page && notebook.store.getState().pages[page - 1];
+    if (wanted) void notebook.goToPage(wanted.id);
+  }, [notebook, page]);
   useBoardWiring(notebook);
   useSaveOnLeaving(notebook);
   const context = useMemo(() => ({ notebook, session }), [notebook, session]);
@@ -30,7 +34,12 @@ export function NotebookScreen({ route, navigation }: RouteProps<'Notebook'>): R
   const opening = useOpening(useWorkspace().notebooks, route.params.sessionId);
   if (opening.status === 'open')
     return (
-      <OpenNotebook key={opening.notebook.sessionId} notebook={opening.notebook} session={opening.session} />
+      <OpenNotebook
+        key={opening.notebook.sessionId}
+        notebook={opening.notebook}
+        session={opening.session}
+        page={route.params.page}
+      />
     );
   if (opening.status === 'loading') return <Screen />;
   return (

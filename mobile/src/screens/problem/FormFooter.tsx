@@ -1,14 +1,13 @@
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
-import { Touchable } from '../../components/Touchable';
-import { colors, fonts, radius, space } from '../../lib/theme';
+import { MathsKeyRow } from '../../components/mathsKeys/MathsKeyRow';
+import type { MathsKey } from '../../components/mathsKeys/mathsKeys';
+import { colors, space } from '../../lib/theme';
 import { useFormFactor } from '../../lib/useFormFactor';
-import { MATHS_KEYS, type MathsKey } from './mathsKeys';
 
 const ONE_ROW_WIDTH = 640;
 
@@ -39,24 +38,7 @@ export function FormFooter({ onKey, onSubmit, ...button }: Props): ReactElement 
   const makesWay = useKeyboardOpen() && !oneRow && onKey !== undefined;
   return (
     <View style={[styles.footer, { paddingHorizontal: gutter }, (oneRow || makesWay) && styles.oneRow]}>
-      {onKey && (
-        <ScrollView horizontal keyboardShouldPersistTaps="always" showsHorizontalScrollIndicator={false}>
-          <View role="toolbar" aria-label={t('mathsKeys')} style={styles.keys}>
-            {MATHS_KEYS.map((key) => (
-              <Touchable
-                key={key.name}
-                label={t(`keys.${key.name}`)}
-                onPress={() => onKey(key)}
-                style={styles.key}
-              >
-                <AppText variant="title" style={styles.face}>
-                  {key.face}
-                </AppText>
-              </Touchable>
-            ))}
-          </View>
-        </ScrollView>
-      )}
+      {onKey && <MathsKeyRow onKey={onKey} />}
       {makesWay ? (
         <IconButton icon={KeyboardOff} label={t('hideKeyboard')} onPress={() => Keyboard.dismiss()} />
       ) : (
@@ -76,13 +58,4 @@ const styles = StyleSheet.create({
   },
   oneRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: space.md },
   beside: { minWidth: 200 },
-  keys: { flexDirection: 'row', gap: 6 },
-  face: { fontFamily: fonts.regular },
-  key: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: space.sm,
-    borderRadius: radius.field,
-    backgroundColor: colors.inset,
-  },
 });

@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { useCaret } from '../../components/mathsKeys/useCaret';
 import { Screen } from '../../components/Screen';
 import { space } from '../../lib/theme';
 import { useFormFactor } from '../../lib/useFormFactor';
 import { DetailsCard } from './DetailsCard';
 import { FormFooter } from './FormFooter';
 import { TextCard } from './TextCard';
-import { useCaret } from './useCaret';
 import type { ProblemForm } from './useProblemForm';
 
 interface Props {
@@ -38,7 +38,11 @@ export function ProblemFormScreen({
   const { isWide } = useFormFactor();
   const { isSubmitting } = useFormState({ control: form.fields.control });
   const [discarding, setDiscarding] = useState(false);
-  const caret = useCaret(form);
+  const caret = useCaret({
+    read: () => form.fields.getValues('text'),
+    write: (text) => form.fields.setValue('text', text, { shouldValidate: true }),
+    focus: () => form.fields.setFocus('text'),
+  });
   const footer = (
     <>
       {form.fault && <Banner tone="danger" message={t(`errors.${form.fault}`)} />}

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import type { Caret } from '../../components/mathsKeys/useCaret';
 import { RichText } from '../../components/richText';
 import { TextField } from '../../components/TextField';
 import { colors, space } from '../../lib/theme';
 import { useFormFactor } from '../../lib/useFormFactor';
-import type { Caret } from './useCaret';
 import type { ProblemForm } from './useProblemForm';
 
 const FIELD_HEIGHT = { phone: 116, tablet: 180 };

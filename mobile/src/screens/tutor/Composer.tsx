@@ -1,15 +1,18 @@
-import { LIMITS, TUTOR_MODES, type TutorMode } from '@whiteboard/contract';
+import { checksWorking, LIMITS, TUTOR_MODES, type TutorMode } from '@whiteboard/contract';
+import { toReadable } from '@whiteboard/maths/typed';
+import BookCheck from 'lucide-react-native/icons/book-check';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { useAllowance } from '../../app/allowance/useAllowance';
 import { requestConsent } from '../../app/consent/consent';
-import { useNotebook, useNotebookState } from '../../app/notebook/NotebookContext';
+import { useNotebook, useNotebookSession, useNotebookState } from '../../app/notebook/NotebookContext';
 import type { Question } from '../../app/tutor/prepareRequest';
 import { isUnderWay, nextHintLevel } from '../../app/tutor/requestRules';
-import { useRequests, useTutorState, useTutorStore } from '../../app/tutor/tutorState';
+import { useRequests, useTutor, useTutorState, useTutorStore } from '../../app/tutor/tutorState';
 import { useTutorActions } from '../../app/tutor/useTutorActions';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -19,6 +22,7 @@ import { LimitNotice } from '../../components/LimitNotice';
 import { TextField } from '../../components/TextField';
 import { space } from '../../lib/theme';
 import { useFormFactor } from '../../lib/useFormFactor';
+import { ReaderNotice } from './readings/ReaderNotice';
 
 const MODE_WIDTH = 130;
 
@@ -64,6 +68,8 @@ export function Composer({ inSheet }: { inSheet: boolean }): ReactElement {
   const { textZoom } = useFormFactor();
   const store = useTutorStore();
   const actions = useTutorActions();
+  const progress = useStore(useTutor().handwriting.status, (status) => status.progress);
+  const { answerKey, questionId } = useNotebookSession();
   const { board } = useNotebook();
   const { mode, ask, busy } = useTutorState((state) => state);
   const requests = useRequests();
@@ -92,6 +98,7 @@ export function Composer({ inSheet }: { inSheet: boolean }): ReactElement {
   return (
     <>
       <LimitNotice kind="checks" />
+      <ReaderNotice />
       <View role="radiogroup" aria-label={t('modeChoice')} style={styles.chips}>
         {TUTOR_MODES.map((each) => (
           <Chip
@@ -141,11 +148,27 @@ export function Composer({ inSheet }: { inSheet: boolean }): ReactElement {
           onPress={() => void actions.send(question())}
         />
       </ButtonRow>
+      {progress && (
+        <AppText aria-live="polite" variant="small" color="secondary" centered>
+          {t('readingLine', progress)}
+        </AppText>
+      )}
+      {checksWorking(mode) && questionId === null && (
+        <Button
+          compact
+          kind="plain"
+          icon={BookCheck}
+          label={answerKey ? t('answerKey.change', { answer: toReadable(answerKey) }) : t('answerKey.add')}
+          style={styles.answerKey}
+          onPress={() => store.setState({ dialog: { kind: 'answerKey' } })}
+        />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  answerKey: { marginVertical: -space.sm },
   mode: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm },
 });

@@ -5,22 +5,26 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useNotebookState } from '../../app/notebook/NotebookContext';
-import { isSameLine, type FeedbackLine } from '../../app/tutor/feedbackLines';
+import { asideKindOf, isSameLine, type FeedbackLine } from '../../app/tutor/feedbackLines';
 import { useTutorState } from '../../app/tutor/tutorState';
 import { useTutorActions } from '../../app/tutor/useTutorActions';
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Pill } from '../../components/Pill';
 import { MathLine, RichText } from '../../components/richText';
 import { Touchable } from '../../components/Touchable';
 import { colors, radius, space, type Tone } from '../../lib/theme';
 import type { StoredRequest } from '../../storage/tutorRequests';
-import { Handwriting } from './Handwriting';
 import { useScrollTarget } from './panelScroll';
+import { InkPicture } from './readings/InkPicture';
+import { useLineName } from './readings/useLineName';
 
 const TONES: Record<FeedbackLine['status'], Tone> = {
-  follows: 'success',
+  right: 'success',
+  follows: 'info',
+  asked: 'warning',
+  leftOut: 'neutral',
   wrong: 'danger',
   carried: 'warning',
   unsure: 'warning',
@@ -39,19 +43,17 @@ interface Props {
 export function LineRow({ request, line, strokes }: Props): ReactElement {
   const { t } = useTranslation('tutor');
   const actions = useTutorActions();
-  const { pageId, lineId, reading, text, kinds, notes } = line;
-  const page = useNotebookState(({ pages }) => pages.findIndex(({ id }) => id === pageId) + 1);
+  const { lineId, reading, text, kinds, notes } = line;
   const focused = useTutorState(({ focus }) => isSameLine(line, focus));
   const row = useScrollTarget('line', focused);
-  const name = t(page > 0 && request.asked.pageRefs.length > 1 ? 'lineOfPage' : 'line', {
-    page,
-    line: lineId,
-  });
-  const status = t(`status.${line.status}`);
+  const name = useLineName(request)(line);
+  const aside = line.status === 'leftOut' && asideKindOf(line);
+  const status = aside ? t(`asides.${aside}`) : t(`status.${line.status}`);
   const isWords = reading?.role === 'prose' || reading?.role === 'code' || request.asked.subject === 'coding';
   const showsNotes = focused || kinds.includes('error') || kinds.includes('note');
   const basis = reading?.by && reading.verdict !== 'unchecked' && t(`by.${reading.by}`);
   const notesNameBasis = basis && showsNotes && notes.some((note) => note.startsWith(basis));
+  const correct = () => void actions.openAiDialog({ kind: 'confirm', request, line });
   return (
     <View
       ref={row}
@@ -67,17 +69,14 @@ export function LineRow({ request, line, strokes }: Props): ReactElement {
           <AppText variant="label">{name}</AppText>
           <Pill tone={TONES[line.status]} text={status} />
         </Touchable>
-        <IconButton
-          icon={Pencil}
-          label={t('lines.correct', { line: lineId })}
-          onPress={() => void actions.openAiDialog({ kind: 'correct', request, line })}
-        />
+        <IconButton icon={Pencil} label={t('lines.correct', { line: lineId })} onPress={correct} />
       </View>
       <Pressable accessible={false} tabIndex={-1} style={styles.body} onPress={() => actions.showLine(line)}>
         <View style={styles.reading}>
-          {strokes && <Handwriting line={lineId} strokes={strokes} />}
+          {strokes && <InkPicture line={lineId} strokes={strokes} />}
           {text !== '' && (isWords ? <AppText variant="small">{text}</AppText> : <MathLine text={text} />)}
         </View>
+        {aside && <Button compact kind="secondary" label={t('bringBack')} onPress={correct} />}
         {showsNotes && notes.map((note, index) => <RichText key={index} variant="small" text={note} />)}
         {reading?.by && basis && !notesNameBasis && (
           <Pill

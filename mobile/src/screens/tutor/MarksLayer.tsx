@@ -117,14 +117,14 @@ export function MarksLayer(): ReactElement | null {
   const asked = request && askedPageOf(request, pageId);
   const outdated = useNotebookState(({ pages }) => asked !== undefined && standingOf(asked, pages).outdated);
   const visible = useMarksLayer((layer) => layer.visible);
-  const { data } = useQuery(tutorQueries.marks(request?.id));
+  const { data, dataUpdatedAt } = useQuery(tutorQueries.marks(request?.id));
   const marks = useMemo(() => data?.filter((mark) => mark.pageId === pageId), [data, pageId]);
   useKeepFocusInView(request);
   if (!visible || request?.marks !== 'shown' || !marks?.length) return null;
   const props = { request, pageId, marks, outdated };
   return (
     <>
-      <MarksInk key={`${request.id} ${pageId}`} {...props} />
+      <MarksInk key={`${request.id} ${pageId} ${dataUpdatedAt}`} {...props} />
       <MarkLabels {...props} />
     </>
   );

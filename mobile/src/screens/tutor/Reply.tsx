@@ -16,6 +16,7 @@ import { RichText } from '../../components/richText';
 import { TutorBubble } from '../../components/TutorBubble';
 import { space } from '../../lib/theme';
 import type { StoredRequest } from '../../storage/tutorRequests';
+import { AnswerSummary } from './AnswerSummary';
 import { LineRow } from './LineRow';
 
 const FIRST_LINES = 20;
@@ -26,14 +27,16 @@ function WhatIRead({ request, lines }: { request: StoredRequest; lines: Feedback
   const [showsAll, setShowsAll] = useState(false);
   const snapshots = useQuery(tutorQueries.snapshots(request.id)).data?.snapshots;
   const first = checksWorking(request.asked.mode) ? FIRST_LINES : 0;
+  const leftOut = lines.filter(({ status }) => status === 'leftOut');
   const shown = lines.filter(
     (line, index) =>
       showsAll ||
-      index < first ||
+      (index < first && !leftOut.includes(line)) ||
       isSameLine(line, focus) ||
       line.kinds.includes('error') ||
       line.kinds.includes('note'),
   );
+  const onlyLeftOutRemain = lines.every((line) => shown.includes(line) || leftOut.includes(line));
   if (shown.length === 0)
     return <Button compact kind="secondary" label={t('whatIRead')} onPress={() => setShowsAll(true)} />;
   return (
@@ -53,7 +56,11 @@ function WhatIRead({ request, lines }: { request: StoredRequest; lines: Feedback
         <Button
           compact
           kind="plain"
-          label={t('showAll', { count: lines.length })}
+          label={
+            onlyLeftOutRemain
+              ? t('showLeftOut', { count: lines.length - shown.length })
+              : t('showAll', { count: lines.length })
+          }
           onPress={() => setShowsAll(true)}
         />
       )}
@@ -87,6 +94,7 @@ export function Reply({ request, reply }: { request: StoredRequest; reply: Tutor
   const { lines, looseNotes } = useMemo(() => sortFeedback(request), [request]);
   const hasMarks = Boolean(useQuery(tutorQueries.marks(request.id)).data?.length);
   const refused = 'refusal' in reply;
+  const asked = lines.filter(({ status }) => status === 'asked').length;
   const hidden = request.marks === 'hidden';
   const action = (label: string, onPress: () => unknown) => (
     <Button compact style={styles.action} kind="plain" label={label} onPress={() => void onPress()} />
@@ -98,11 +106,19 @@ export function Reply({ request, reply }: { request: StoredRequest; reply: Tutor
           {t('asked', { ask: request.asked.ask })}
         </AppText>
       )}
-      <TutorBubble mood={refused ? 'sorry' : 'happy'}>
+      {!refused && <AnswerSummary feedback={reply} />}
+      <TutorBubble mood={refused ? 'sorry' : asked > 0 ? 'thinking' : 'happy'}>
         <RichText variant="small" text={refused ? reply.refusal : reply.text} />
         {looseNotes.map((note, index) => (
           <RichText key={index} variant="small" text={note} />
         ))}
+        {!refused && !!reply.assumed?.length && (
+          <RichText
+            variant="small"
+            color="secondary"
+            text={t('assumed', { list: reply.assumed.join('; ') })}
+          />
+        )}
         <AppText variant="badge" color="muted">
           {[reply.engine && t(`common:engines.${reply.engine}`), refused && t('notCharged')]
             .filter(Boolean)
@@ -111,6 +127,12 @@ export function Reply({ request, reply }: { request: StoredRequest; reply: Tutor
       </TutorBubble>
       {refused && reply.reason === 'cannot_read_ink' && (
         <Button compact label={t('lines.typeTitle')} onPress={() => void actions.offerTyping(request)} />
+      )}
+      {asked > 0 && (
+        <Button
+          label={t('confirm.open', { count: asked })}
+          onPress={() => void actions.openAiDialog({ kind: 'confirm', request })}
+        />
       )}
       {!refused && <NextHint request={request} />}
       {!refused && lines.length > 0 && <WhatIRead request={request} lines={lines} />}

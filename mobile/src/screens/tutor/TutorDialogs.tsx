@@ -21,7 +21,9 @@ import { FailureNotice } from '../../components/FailureNotice';
 import { TextField } from '../../components/TextField';
 import { notify } from '../../lib/notify';
 import type { StoredRequest } from '../../storage/tutorRequests';
-import { CorrectDialog, TypeDialog } from './LinesDialogs';
+import { AnswerKeyDialog } from './AnswerKeyDialog';
+import { ConfirmLinesDialog } from './readings/ConfirmLinesDialog';
+import { TypeDialog } from './readings/TypeDialog';
 
 interface Props {
   request: StoredRequest;
@@ -129,8 +131,10 @@ export function TutorDialogs(): ReactElement | null {
       return null;
     case 'type':
       return <TypeDialog {...dialog} onClose={close} />;
-    case 'correct':
-      return <CorrectDialog {...dialog} onClose={close} />;
+    case 'answerKey':
+      return <AnswerKeyDialog onClose={close} />;
+    case 'confirm':
+      return <ConfirmLinesDialog {...dialog} onClose={close} />;
     case 'seen':
       return <SeenDialog {...dialog} onClose={close} />;
     case 'report':

@@ -31,8 +31,8 @@ const GRIP_HEIGHT = 28;
 
 export function TutorProvider({ children }: PropsWithChildren): ReactElement {
   const [store] = useState(createTutorStore);
-  const requests = useWorkspace().tutor;
-  const tutor = useMemo(() => ({ store, requests }), [store, requests]);
+  const { tutor: requests, handwriting } = useWorkspace();
+  const tutor = useMemo(() => ({ store, requests, handwriting }), [store, requests, handwriting]);
   const notebook = useNotebook();
   useEffect(() => {
     const stop = store.subscribe(({ open }) => notebook.setSidePanelOpen(open));

@@ -58,7 +58,7 @@ export function markAt(
   let nearest: { mark: TutorMark; distance: number } | undefined;
   for (const mark of marks) {
     const centre = centreOf(mark);
-    const isBadge = mark.shape === 'tick' || mark.shape === 'pin';
+    const isBadge = ['tick', 'arrow', 'pin'].includes(mark.shape);
     const onBadge = isBadge && Math.hypot(centre.x - x, centre.y - y) * pointsPerUnit <= MIN_TARGET / 2;
     for (const { points } of mark.strokes) {
       for (let i = 0; i < points.length; i += POINT_STRIDE) {

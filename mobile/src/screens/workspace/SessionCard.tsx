@@ -89,8 +89,14 @@ export const SessionCard = memo(function SessionCard({ session, onAction }: Prop
         footer={
           <>
             <Pill text={t(`common:subjects.${session.subject}`)} />
-            <AppText variant="caption" color="muted" style={styles.grow}>
-              {t('pages', { count: session.pageCount })}
+            <AppText
+              variant={session.foundOnPage ? 'badge' : 'caption'}
+              color={session.foundOnPage ? 'strong' : 'muted'}
+              style={styles.grow}
+            >
+              {session.foundOnPage
+                ? t('foundOnPage', { number: session.foundOnPage })
+                : t('pages', { count: session.pageCount })}
             </AppText>
             <AppText variant="caption" color="muted">
               {formatDay(session.updatedAt)}

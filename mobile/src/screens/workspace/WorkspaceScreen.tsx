@@ -6,7 +6,8 @@ import Search from 'lucide-react-native/icons/search';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSessionList } from '../../app/sessions/queries';
+import { useSessionList, useUnreadPageCount } from '../../app/sessions/queries';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/ChipGroup';
 import { EmptyState } from '../../components/EmptyState';
@@ -26,6 +27,19 @@ const CELL_PADDING = space.md / 2;
 /** A session that is edited moves to the top, where it should be seen. */
 const DO_NOT_HOLD_POSITION = { disabled: true };
 
+/** After an update or a restore, a search cannot yet see into every page. */
+function UnreadPages() {
+  const { t } = useTranslation('workspace');
+  const count = useUnreadPageCount();
+  return (
+    count > 0 && (
+      <AppText variant="caption" color="muted">
+        {t('stillReading', { count })}
+      </AppText>
+    )
+  );
+}
+
 export function WorkspaceScreen(): ReactElement {
   const { t } = useTranslation(['workspace', 'common']);
   const navigation = useNavigation();
@@ -39,7 +53,10 @@ export function WorkspaceScreen(): ReactElement {
   const onAction = useCallback(
     (action: SessionAction, session: SessionSummary) =>
       action === 'open'
-        ? navigation.navigate('Notebook', { sessionId: session.id })
+        ? navigation.navigate('Notebook', {
+            sessionId: session.id,
+            ...(session.foundOnPage && { page: session.foundOnPage }),
+          })
         : setDialog({ session, step: action }),
     [navigation],
   );
@@ -87,6 +104,7 @@ export function WorkspaceScreen(): ReactElement {
               clearButtonMode="while-editing"
               returnKeyType="search"
             />
+            {filter.search.trim() !== '' && <UnreadPages />}
           </>
         )}
       </HeaderCard>

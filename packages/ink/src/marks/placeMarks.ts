@@ -2,7 +2,7 @@ import { PAGE_SIZE, type Box, type Stroke } from '../types';
 import { numberPaths, numberWidth } from './digits';
 import { FreeSpace } from './freeSpace';
 import { shapeOf, writingHeight, type LineShape } from './lineShape';
-import { bracketBeside, loopAround, ringHugging, TICK, underline, wave } from './outlines';
+import { bracketBeside, DOWN_ARROW, loopAround, ringHugging, TICK, underline, wave } from './outlines';
 import { arc, boxAround, encloses, everyAlong, pathOf, placed, strokeAlong } from './paths';
 import type { Path, Point } from './paths';
 import { centred, spotBeside, type Side } from './spots';
@@ -10,8 +10,8 @@ import { centred, spotBeside, type Side } from './spots';
 /** No pen has this colour. */
 export const MARK_COLOR = '#C2189B';
 
-export type MarkKind = 'tick' | 'error' | 'carried' | 'note';
-export type MarkShape = 'tick' | 'ring' | 'bracket' | 'underline' | 'squiggle' | 'pin';
+export type MarkKind = 'tick' | 'follows' | 'error' | 'carried' | 'note';
+export type MarkShape = 'tick' | 'arrow' | 'ring' | 'bracket' | 'underline' | 'squiggle' | 'pin';
 
 export interface WantedMark {
   kind: MarkKind;
@@ -47,7 +47,7 @@ const PEN_WIDTH = 3;
 /** The least paper left between a mark and anything else. */
 const CLEARANCE = 1;
 /** The mark that matters most picks its place first. */
-const ORDER: MarkKind[] = ['error', 'carried', 'tick', 'note'];
+const ORDER: MarkKind[] = ['error', 'carried', 'tick', 'follows', 'note'];
 
 /** Draws something small beside the line, shrinking it where the page is crowded. */
 function beside(
@@ -73,6 +73,15 @@ function drawTick(scene: Scene, line: LineShape): Drawing | undefined {
     shape: 'tick',
     paths: [placed(TICK, centre, 30 * scale)],
     width: PEN_WIDTH * scale,
+  }));
+}
+
+/** Quieter than a tick: the line only comes down from the one above. */
+function drawArrow(scene: Scene, line: LineShape): Drawing | undefined {
+  return beside(scene, line, 'right', [14, 22], (centre, scale) => ({
+    shape: 'arrow',
+    paths: DOWN_ARROW.map((path) => placed(path, centre, 20 * scale)),
+    width: 0.55 * PEN_WIDTH * scale,
   }));
 }
 
@@ -158,7 +167,7 @@ function drawCarried(scene: Scene, line: LineShape): Drawing | undefined {
   }));
 }
 
-const DRAW = { tick: drawTick, error: drawError, carried: drawCarried, note: drawPin };
+const DRAW = { tick: drawTick, follows: drawArrow, error: drawError, carried: drawCarried, note: drawPin };
 
 /**
  * Draws a teacher's marks as strokes that stay on the page and touch neither `ink` nor each other.

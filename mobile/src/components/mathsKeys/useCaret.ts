@@ -1,15 +1,14 @@
 import { useRef, useState } from 'react';
 import type { TextInputProps } from 'react-native';
 import { pressKey, type MathsKey, type Selection } from './mathsKeys';
-import type { ProblemForm } from './useProblemForm';
 
 export interface Caret {
   inputProps: Pick<TextInputProps, 'selection' | 'onSelectionChange' | 'onChange'>;
   type(key: MathsKey): void;
 }
 
-/** Lets the maths keys type at the caret of the problem field. */
-export function useCaret({ fields }: ProblemForm): Caret {
+/** Lets the maths keys type at the caret of a field. */
+export function useCaret(field: { read(): string; write(text: string): void; focus(): void }): Caret {
   const selection = useRef<Selection>({ start: Infinity, end: Infinity });
   // The caret is placed only after a key: a selection that is always controlled fights the keyboard.
   const [placed, setPlaced] = useState<Selection>();
@@ -23,9 +22,9 @@ export function useCaret({ fields }: ProblemForm): Caret {
       },
     },
     type(key) {
-      const { text, caret } = pressKey(fields.getValues('text'), selection.current, key);
-      fields.setFocus('text');
-      fields.setValue('text', text, { shouldValidate: true });
+      const { text, caret } = pressKey(field.read(), selection.current, key);
+      field.focus();
+      field.write(text);
       selection.current = { start: caret, end: caret };
       setPlaced(selection.current);
     },
