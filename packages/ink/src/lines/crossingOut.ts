@@ -80,7 +80,8 @@ export function deletedBy(strikes: readonly Strike[], line: readonly Piece[]): P
       !cancels(strike, strikes) || (isCarriedOn && strikes.length === 1 && widthOf(strike.extent) > 2.5),
   );
   const deleted = new Set(deleting.flatMap((strike) => coveredBy(strike, line)));
-  return deleted.size > 0 && line.every((piece) => deleted.has(piece) || !isSymbol(piece))
+  const isMostlyGone = !isCarriedOn && deleted.size > WHOLE * line.length;
+  return isMostlyGone || (deleted.size > 0 && line.every((piece) => deleted.has(piece) || !isSymbol(piece)))
     ? 'all'
     : [...deleted];
 }

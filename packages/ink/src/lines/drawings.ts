@@ -1,4 +1,4 @@
-import type { Emphasis } from './emphasis';
+import type { Emphasis } from './frames';
 import { Groups } from './groups';
 import { InkGrid } from './inkGrid';
 import {
@@ -15,7 +15,7 @@ import {
 import { isArrow, isNotation, isNumberLine, isUpright, isWire } from './shapes';
 import type { Sheet } from './sheet';
 import { hasEqualsSign } from './signs';
-import { isClosed, isStraight } from './traces';
+import { enclosedArea, isStraight } from './traces';
 
 /** The long strokes of a diagram. Its labels and small parts are found later. */
 export interface Drawing {
@@ -29,9 +29,14 @@ const TOUCHING = 0.25;
 const BREAK = 0.9;
 /** Arrows start from a body, and wires from a component, that can be as small as a symbol. */
 const PART_SIZE = 2.2;
+/** Anything larger rules off the page, or is a table, and what lies in it is working. */
+const MAX_ENCLOSING = 16;
 const IN_TURN = 6;
 
 const PART_REACH = 1.6;
+
+export const encloses = ({ extent }: Drawing): boolean =>
+  Math.max(widthOf(extent), heightOf(extent)) < MAX_ENCLOSING;
 
 /** Sets of long strokes that touch, or that nearly do and were drawn in turn. */
 function connected(pieces: readonly Piece[], sheet: Sheet): Drawing[] {
@@ -71,8 +76,16 @@ function isFigure({ pieces, extent }: Drawing, frames: ReadonlyMap<Piece, Emphas
   if (arrows.length > 1 && wide > 3.5 && arrows.some((arrow) => arrow.height > MIN_STROKE_SIZE)) return true;
   if (wide > 3.5 && wires.length > 1) return true;
   const areBrackets = pieces.every((piece) => isUpright(piece) && piece.height > 0.6 * heightOf(extent));
-  if (areBrackets) return false;
-  if (pieces.length === 1) return narrow > 4 || (narrow > 2.2 && wide > 3 && isClosed(traceOf(pieces[0]!)));
+  const isBowed = (piece: Piece): boolean =>
+    isUpright(piece) && piece.opensTo !== undefined && piece.width > 0.15 * piece.height;
+  const areBracketsAndBars = pieces.some(isBowed) && pieces.every((piece) => piece.isDash || isBowed(piece));
+  if (areBrackets || areBracketsAndBars) return false;
+  const isOutline = (piece: Piece): boolean =>
+    Math.min(piece.width, piece.height) > 2.2 &&
+    sizeOf(piece) > 2.8 &&
+    enclosedArea(traceOf(piece)) > 0.35 * piece.width * piece.height;
+  if (pieces.some(isOutline)) return true;
+  if (pieces.length === 1) return narrow > 4;
   // Large joined letters touch too, but they are neither ruled nor very long.
   const isRuled = pieces.some(
     (piece) => sizeOf(piece) > 4 || (sizeOf(piece) > 2 && isStraight(traceOf(piece))),
@@ -137,12 +150,12 @@ function gathered(drawings: readonly Drawing[], loose: readonly Drawing[], { tra
     const isLine = part.pieces.every((piece) => isStraight(traceOf(piece))) || part.pieces.length > 1;
     const host =
       isLine || sizeOf(part.pieces[0]!) > 3.5
-        ? (hostOf(part) ?? whole.find((other) => isInside(part, other)))
+        ? (hostOf(part) ?? whole.find((other) => encloses(other) && isInside(part, other)))
         : undefined;
     const drawnBy = host
       ? host.pieces.some((piece) => Math.abs(piece.order - part.pieces[0]!.order) <= 2 * IN_TURN)
       : false;
-    if (host && (drawnBy || isInside(part, host))) add(part, host);
+    if (host && (drawnBy || (encloses(host) && isInside(part, host)))) add(part, host);
   }
   return whole;
 }

@@ -65,6 +65,18 @@ describe('the kinds of line', () => {
     ]);
   });
 
+  it('reads the working between rules that divide the page', () => {
+    const rules = [pen().through([12, -2], [12, 20]), pen().through([-2, 8], [26, 8])];
+    const answers = [column([row('x=5')], { x: 3, y: 2 }), column([row('12')], { x: 16, y: 12 })].flat();
+    expect(kindsOf(rules, ...answers).sort()).toEqual(['diagram', 'writing', 'writing']);
+  });
+
+  it('does not take the last symbol of an answer for part of its ring', () => {
+    const { paths, width } = row('x=', matrix('12'));
+    const ring = pen().ring([width / 2, 0], 0.6 * width + 0.2, 1.4);
+    expect(find(paths, [ring])).toMatchObject([{ kind: 'writing', leftOut: [paths.length] }]);
+  });
+
   it('keeps what was written again beside a struck line', () => {
     const wrong = row('2x+5=17');
     const { paths } = row(wrong, space(0.5), 'x=7');

@@ -1,11 +1,12 @@
 import { deletedBy } from './crossingOut';
 import { findDrawings } from './drawings';
-import { findFrames, findUnderlines, type Emphasis } from './emphasis';
+import { findFrames, type Emphasis } from './frames';
 import { groupIntoLines } from './grouping';
 import { addLabels } from './labels';
 import { extentOf, grow, heightOf, holds, sizeOf, widthOf, type Piece } from './pieces';
 import type { Sheet } from './sheet';
 import { findStrikes, type Strike } from './strikes';
+import { findUnderlines } from './underlines';
 
 /** Only writing is meant to be read. A stray is a lone dot, a scribble or shading. */
 export type LineKind = 'writing' | 'diagram' | 'crossed_out' | 'stray';
@@ -84,7 +85,7 @@ function applyMarks(
       hosts[at]!.length > 0 ? undefined : drawings.find(({ extent }) => holds(extent, pieces[0]!));
     attach(pieces, shaded ? [shaded.line] : hosts[at]!);
   });
-  for (const { pieces, writing } of emphases) attach(pieces, linesOf(writing).slice(-1));
+  for (const { pieces, writing } of emphases) attach(pieces, linesOf(writing.slice(-1)));
 }
 
 /** Sets aside what is not writing, groups the rest, and gives every piece to one line of some kind. */

@@ -1,4 +1,4 @@
-import type { Drawing } from './drawings';
+import { encloses, type Drawing } from './drawings';
 import { InkGrid } from './inkGrid';
 import {
   byOrder,
@@ -28,6 +28,7 @@ const CAPTION_WIDTH = 7;
 const PHRASE_GAP = 1.4;
 const SIGN_GAP = 3;
 const RECENT_STROKES = 6;
+const CAPTION_REACH = 0.7;
 const LINE_GAP = 1.6;
 
 /** Strokes of one line that were written in one go, without a wide space. */
@@ -54,7 +55,7 @@ function phrasesOf(line: readonly Piece[]): Phrase[] {
 
 /**
  * Adds to each drawing its arrowheads, ticks and labels, out of the lines that the other strokes make.
- * An equation is a label only if it stands alone, and inside the drawing or written before it was finished.
+ * An equation is a label only if it stands alone, and lies inside or against the drawing, or was written before it was finished.
  */
 export function addLabels(drawings: readonly Drawing[], lines: readonly Piece[][], { traceOf }: Sheet): void {
   const grid = new InkGrid<Drawing>();
@@ -79,11 +80,15 @@ export function addLabels(drawings: readonly Drawing[], lines: readonly Piece[][
       grid.near(sizeOf(piece) < CAPTION_WIDTH ? piece : pointExtent(piece), reach).has(drawing);
     const nearby = findPhrases(grow(drawing.extent, REACH, REACH)).filter((phrase) => !taken.has(phrase));
     const isInside = (phrase: Phrase): boolean =>
+      encloses(drawing) &&
       phrase.pieces.filter((piece) => holds(drawing.extent, piece)).length > 0.6 * phrase.pieces.length;
+    const begun = drawing.pieces.reduce((first, piece) => Math.min(first, piece.order), Infinity);
     const isName = (phrase: Phrase): boolean => {
       const { pieces } = phrase;
       if (pieces.every((piece) => isNear(piece, TOUCHING))) return true;
       if (isWorking(phrase)) return false;
+      if (pieces[0]!.order < begun && !isInside(phrase) && !pieces.some((piece) => isNear(piece, TOUCHING)))
+        return false;
       const isShort = widthOf(phrase) < NAME_WIDTH && pieces.length <= NAME_STROKES;
       const isClose = isShort
         ? isInside(phrase) || pieces.some((piece) => isNear(piece, REACH))
@@ -101,13 +106,15 @@ export function addLabels(drawings: readonly Drawing[], lines: readonly Piece[][
       (last, piece) => Math.max(last, piece.order),
       0,
     );
-    const begun = drawing.pieces.reduce((first, piece) => Math.min(first, piece.order), Infinity);
     const isCaption = (phrase: Phrase): boolean => {
       if (widthOf(phrase) > CAPTION_WIDTH || phrase.pieces[0]!.order < begun || isInColumn(phrase))
         return false;
+      if (isEqualsSign(phrase.pieces, phrase.pieces.length - 2) && !isInside(phrase)) return false;
       const isMeanwhile =
         phrase.pieces[0]!.order < finished && phrase.pieces.some((piece) => isNear(piece, REACH));
-      return isMeanwhile || isInside(phrase) || isNear(phrase.pieces[0]!, TOUCHING);
+      const isBeside =
+        overlapY(phrase, drawing.extent) > 0.5 && phrase.pieces.some((piece) => isNear(piece, CAPTION_REACH));
+      return isMeanwhile || isBeside || isInside(phrase) || isNear(phrase.pieces[0]!, TOUCHING);
     };
     for (const phrase of nearby.filter((phrase) => names.has(phrase) || isCaption(phrase))) {
       taken.add(phrase);

@@ -92,7 +92,8 @@ function asStrike(piece: Piece, sheet: Sheet): Strike | undefined {
   const spread = Math.max(...hit.map((old) => old.x)) - Math.min(...hit.map((old) => old.x));
   const runsThrough =
     piece.width > MIN_STRIKE_WIDTH &&
-    ((spread > 0.5 && widthOf(span) > 0.5 * piece.width) || (piece.width > 2.5 && hasEqualsSign(hit)));
+    ((spread > 0.5 && widthOf(span) > 0.5 * piece.width) ||
+      (piece.width > 2.5 && (hasEqualsSign(hit) || (symbols.length > 3 && spread > 2))));
   const diagonal = Math.hypot(widthOf(span), span.maxY - span.minY);
   const cancels =
     isSlash &&

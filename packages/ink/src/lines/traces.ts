@@ -43,8 +43,15 @@ export const lengthOf = (path: readonly Point[]): number =>
 export const isStraight = (path: readonly Point[]): boolean =>
   distance(path[0]!, path[path.length - 1]!) > 0.9 * lengthOf(path);
 
-export const isClosed = (path: readonly Point[]): boolean =>
-  distance(path[0]!, path[path.length - 1]!) < 0.12 * lengthOf(path);
+/** The area that a path goes round, or 0 if its ends are far apart. */
+export function enclosedArea(path: readonly Point[]): number {
+  if (distance(path[0]!, path[path.length - 1]!) > 0.17 * lengthOf(path)) return 0;
+  const twice = path.reduce((sum, from, at) => {
+    const to = path[at + 1] ?? path[0]!;
+    return sum + from.x * to.y - to.x * from.y;
+  }, 0);
+  return Math.abs(twice) / 2;
+}
 
 /** How often the path goes to and fro along an axis by at least `reach`. */
 export function swingsOf(path: readonly Point[], axis: 'x' | 'y', reach: number): number {
