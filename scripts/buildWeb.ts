@@ -14,6 +14,7 @@ const FOLDERS = [
   'packages/contract/src',
   'packages/handwriting/src',
   'packages/ink/src',
+  'packages/maths/src/syntax',
   'packages/maths/src/typed',
 ];
 const FILES = [

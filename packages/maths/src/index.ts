@@ -2,6 +2,8 @@ export { checkAnswer, verifyAnswerKey, type AnswerVerdict } from './answers/chec
 export { solveProblem, varyProblem } from './answers/practice';
 export { revealsAnswer } from './answers/revealsAnswer';
 export { checkWorking, type LineCheck, type WorkingCheck } from './check/checkWorking';
+export type { AnswerState } from './check/answer';
+export type { Assumptions } from './context/context';
 export type { Working, WorkingLine } from './check/sections';
 export { explainConcept, type Explanation } from './tutor/explainConcept';
 export { hintLadder, type HintLadder } from './tutor/hintLadder';

@@ -93,7 +93,7 @@ export const TRAPS: Record<string, string> = {
     ✓ 3.0e8 * 2 = 6e8
     \frac{n!}{(n-1)!} ;; = n
     \sum_{i=1}^{3} i ;; = 6
-    \lim_{x \to 0} \frac{\sin x}{x} ;; ? = 1
+    \lim_{x \to 0} \frac{\sin x}{x} ;; ✓ = 1
     17 \equiv 2 \pmod 5
     50\% \text{ of } 30 ;; ✓ = 15
     200(1 + 5\%) ;; ✓ = 210

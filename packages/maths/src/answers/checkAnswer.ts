@@ -1,15 +1,14 @@
-import { named } from '../check/inequalitySteps';
-import { compareFormulas } from '../compare/formulas';
-import { compareInequalities, isSolvedInequality } from '../compare/inequalities';
-import type { Outcome } from '../compare/outcome';
-import { areAntiderivatives, compareAntiderivatives, compareValues } from '../compare/values';
+import { compareFormulas } from '../numeric/formulas';
+import { compareInequalities, isSolvedInequality } from '../numeric/inequalities';
+import type { Outcome } from '../numeric/outcome';
+import { areAntiderivatives, compareAntiderivatives, compareValues } from '../numeric/values';
 import { isSimplified } from '../expr/simplified';
 import { factorsOf, hasOp, keyOf, sameNames, termsOf, variablesOf, within, type Expr } from '../expr/tree';
 import { MATHS_LIMITS, withinBudget } from '../limits';
-import { isEquation, isInequality, unknownsOf, UNNAMED, type Statement } from '../read/statement';
-import { readProblem } from './goal';
-import { itemsOf, readAnswer, type Answer, type Item } from './readAnswer';
-import { solve } from './solve';
+import { isEquation, isInequality, named, unknownsOf, UNNAMED, type Statement } from '../read/statement';
+import { followWorking } from '../check/checkWorking';
+import { printStatement } from '../read/printStatement';
+import { itemsOf, readAnswer, type Answer, type Item } from '../context/readAnswer';
 
 export type AnswerVerdict = 'right' | 'wrong' | 'undecided';
 
@@ -114,19 +113,15 @@ export function checkAnswer(answer: string, key: string): AnswerVerdict {
   });
 }
 
-/** Whether a key answers its question, where the question is a plain instruction that can be worked out. */
+/** Whether a key answers its question, where one of the topics can work the question out. */
 export function verifyAnswerKey(prompt: string, key: string): AnswerVerdict {
   return decided(() => {
-    const { chain, goal } = readProblem(prompt) ?? {};
     const claimed = readAnswer(key);
-    if (!chain?.problem.direct || !goal || !claimed) return 'undecided';
-    const [only, another] = itemsOf(claimed.statements);
-    const solution = 'value' in goal ? undefined : solve(goal, chain.problem.prose);
-    let verdict = solution ? compareAnswers(solution, claimed.statements) : 'undecided';
-    if ('value' in goal && only && !another) verdict = compareAnswerValues(goal.value, only.value);
-    const isAmbiguous =
-      chain.entries.some(({ readings }) => readings.length > 1) && !chain.notation.hasCalculus;
-    const hasTwoSigns = goal.kind === 'formula' && another !== undefined;
-    return verdict === 'wrong' && (claimed.unsure || isAmbiguous || hasTwoSigns) ? 'undecided' : verdict;
+    const lines = claimed?.statements.map((statement) => ({ text: `so ${printStatement(statement)}` })) ?? [];
+    const { result, last } = followWorking({ problem: prompt, lines });
+    if (!claimed || !last || last.check.setUp.model.targets.length === 0) return 'undecided';
+    if (result.answer === 'right') return 'right';
+    const isRefuted = result.answer === 'wrong' || result.firstWrong !== undefined;
+    return isRefuted && !claimed.unsure && !last.check.setUp.context.doubtful ? 'wrong' : 'undecided';
   });
 }

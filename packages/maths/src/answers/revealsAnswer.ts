@@ -1,4 +1,4 @@
-import { isSolvedInequality } from '../compare/inequalities';
+import { isSolvedInequality } from '../numeric/inequalities';
 import { isSimplified } from '../expr/simplified';
 import {
   hasOp,
@@ -21,9 +21,9 @@ import {
 } from '../read/statement';
 import { splitText } from '../typed';
 import { asWords, compareAnswerRanges, compareAnswerValues } from './checkAnswer';
-import { readProblem, type Goal } from './goal';
-import { claimsIn, itemsOf, readAnswer, type Item } from './readAnswer';
-import { solve } from './solve';
+import { setUpProblem, type SetUp } from '../check/setUp';
+import { claimsIn, itemsOf, readAnswer, type Item } from '../context/readAnswer';
+import { calculatedKey } from './key';
 
 const NUMBER_WORDS =
   `zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen
@@ -54,14 +54,34 @@ export interface Secret {
   inAnyForm: boolean;
 }
 
-export function secretOf(answers: readonly Statement[], problem: readonly Statement[], goal?: Goal): Secret {
-  const exactly = goal && 'value' in goal ? [{ value: goal.value }] : [];
+export function secretOf(
+  answers: readonly Statement[],
+  problem: readonly Statement[],
+  inAnyForm = false,
+): Secret {
   return {
-    items: [...itemsOf(answers), ...exactly],
+    items: itemsOf(answers),
     ranges: answers.filter(isInequality),
     quotable: new Set(problem.flatMap(sidesOf).flatMap(partsOf).map(keyOf)),
-    inAnyForm: goal?.kind === 'derivative' || goal?.kind === 'integral',
+    inAnyForm,
   };
+}
+
+/** `keyed` is an answer that is known besides the one that can be worked out, and `quoted` more that the problem states. */
+export function secretOfProblem(
+  problem: SetUp | undefined,
+  keyed: readonly Statement[] = [],
+  quoted: readonly Statement[] = [],
+): Secret {
+  const solved = (problem && withinBudget(MATHS_LIMITS.workPerLine, () => calculatedKey(problem))) ?? [];
+  const stated = problem?.context.stated.map(({ statement }) => statement) ?? [];
+  const secret = secretOf(
+    [...keyed, ...solved],
+    [...stated, ...quoted],
+    /^(?:derivative|integral)$/.test(problem?.model.rule ?? ''),
+  );
+  const antiderivatives = solved.flatMap(sidesOf).filter((value) => value.op === 'integral');
+  return { ...secret, items: [...secret.items, ...antiderivatives.map((value) => ({ value }))] };
 }
 
 function isAnswerValue(value: Expr, secret: Secret, name?: string): boolean {
@@ -150,19 +170,17 @@ export function revealsAnswer(text: string, about: { problem?: string; answer?: 
     ` ${asWords(source.slice(0, MATHS_LIMITS.textLength))} `.includes(` ${phrase} `);
   if (/\p{L}{3}/u.test(phrase) && quotes(text) && !quotes(problem)) return true;
   const known = <T>(job: () => T): T | undefined => withinBudget(2 * MATHS_LIMITS.workPerLine, job);
-  const { chain, goal } = known(() => readProblem(problem)) ?? {};
-  const solved = (chain && goal && known(() => solve(goal, chain.problem.prose))) ?? [];
+  const setUp = known(() => setUpProblem(problem));
   const keyed = known(() => readAnswer(answer))?.statements ?? [];
   const found = withinBudget(MATHS_LIMITS.workPerCall / 2, () => {
     const numbers = numbersIn(problem.slice(0, MATHS_LIMITS.lineLength)).flatMap(
       (number) => claimsIn(number.text) ?? [],
     );
-    const stated = [
-      ...(chain?.entries.map(({ written }) => written) ?? []),
-      ...numbers.map(({ readings }) => readings[0]),
-    ];
-    const certainGoal = chain?.problem.direct || goal?.kind !== 'value' ? goal : undefined;
-    const secret = secretOf([...keyed, ...(certainGoal ? solved : [])], stated, certainGoal);
+    const secret = secretOfProblem(
+      setUp,
+      keyed,
+      numbers.map(({ readings }) => readings[0]),
+    );
     return secret.items.length + secret.ranges.length > 0 && textStatesAnswer(text, secret);
   });
   return found ?? true;

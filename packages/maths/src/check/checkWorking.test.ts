@@ -10,7 +10,7 @@ const counterexample = (...lines: string[]): string | undefined => check(lines).
 describe('verdicts', () => {
   it('carries an error forward without blaming the later lines', () => {
     const result = check(['2x + 3 = 11', '2x = 14', 'x = 7'], 'Solve 2x + 3 = 11');
-    expect(verdicts(result)).toEqual(['follows', 'wrong', 'carried']);
+    expect(verdicts(result)).toEqual(['right', 'wrong', 'carried']);
     expect(result.lines.map(({ against }) => against)).toEqual(['problem', 0, 1]);
     expect(result).toMatchObject({ firstWrong: 1, start: 'matches', answer: 'wrong' });
   });
@@ -83,7 +83,7 @@ describe('the start and the answer', () => {
     ['Solve 2x + 3 = 11', ['x = 8/2'], 'matches', 'unfinished'],
     ['Solve (x-2)(x+3) = 0', ['x - 2 = 0', 'x = 2'], 'matches', 'unfinished'],
     ['Solve (x-2)(x+3) = 0', ['x = 2', 'x = -3'], 'matches', 'right'],
-    ['Solve sqrt(x+2) = x', ['x + 2 = x^2', 'x = 2 or x = -1'], 'matches', 'unfinished'],
+    ['Solve sqrt(x+2) = x', ['x + 2 = x^2', 'x = 2 or x = -1'], 'matches', 'wrong'],
     ['Solve sqrt(x+2) = x', ['x + 2 = x^2', 'x = 2 or x = -1', 'x = 2'], 'matches', 'right'],
     ['Solve sqrt(x) = -3', ['x = 9'], 'matches', 'wrong'],
     ['Solve -2x < 6', ['x > -3'], 'matches', 'right'],
@@ -94,7 +94,12 @@ describe('the start and the answer', () => {
     ['Work out 1/2 + 1/3', ['1/2 + 1/3 = 3/6 + 2/6 = 5/6'], 'matches', 'right'],
     ['Expand (x+1)^2', ['(x+1)^2 = x^2 + 2x + 1'], 'matches', 'right'],
     ['Differentiate y = x^2', ["y' = 2x"], 'matches', 'right'],
-    ['Ann has 3 more than twice what Tom has. She has 11.', ['2x - 3 = 11', 'x = 7'], 'unchecked', 'right'],
+    [
+      'Ann has 3 more than twice what Tom has. She has 11.',
+      ['2x - 3 = 11', 'x = 7'],
+      'unchecked',
+      'unconfirmed',
+    ],
   ])('%s: %j', (problem, lines, start, answer) => {
     expect(check(lines, problem)).toMatchObject({ start, answer });
   });

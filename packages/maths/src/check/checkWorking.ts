@@ -1,20 +1,25 @@
-import { reworded, UNCHECKED } from '../compare/outcome';
+import { assumptionsOf } from '../explain/assumptions';
+import { counterexampleOf } from '../explain/counterexample';
+import { NOTES } from '../explain/notes';
 import { MATHS_LIMITS, withinBudget } from '../limits';
-import { notationFor, readLine, type Claim } from '../read/line';
-import { readProblemText } from '../read/problem';
-import { Chain, type Entry, type Judgement, type Source } from './chain';
-import { checkFinalAnswer, type AnswerState } from './finalAnswer';
-import { judgeClaim } from './judgeClaim';
-import { sectionsOf, type Section, type Working } from './sections';
-import { startChain } from './startChain';
+import type { Entry, Source } from '../steps/chain';
+import { settleAnswer, type AnswerState } from './answer';
+import { inLineBudget, SectionCheck, type Finding } from './SectionCheck';
+import { sectionsOf, type Working } from './sections';
+import { setUp } from './setUp';
 
 export interface LineCheck {
-  /** `carried` follows from an earlier line that is wrong or carried. */
-  verdict: 'follows' | 'wrong' | 'carried' | 'unchecked';
+  /**
+   * `right` is traced back to the problem. `follows` follows from a line that nobody has confirmed, or is true only
+   * by itself. `carried` follows from a line that is wrong or carried.
+   */
+  verdict: 'right' | 'follows' | 'wrong' | 'carried' | 'unchecked';
   /** It starts something new, so there was nothing to check it against. */
   opens?: true;
   /** The index of the line that it was compared with. Absent when it is right or wrong by itself. */
   against?: Source;
+  /** The rule that found it wrong. */
+  rule?: string;
   /** Markdown, for every wrong line. It holds neither the fix nor the answer. */
   counterexample?: string;
   note?: string;
@@ -26,13 +31,16 @@ export interface WorkingCheck {
   firstWrong?: number;
   /** Whether the working starts from the problem's own maths. If unchecked, the set-up may be wrong. */
   start: 'matches' | 'differs' | 'unchecked';
-  /** The last line against the problem, or against the first line where the start is unchecked. */
+  /** For the whole page: right only if every part is. */
   answer: AnswerState;
+  /** One for each part that has working. */
+  parts: { label?: string; answer: AnswerState }[];
+  /** What was taken to hold, as Markdown phrases. */
+  assumed: string[];
 }
 
-const inLineBudget = <T>(job: () => T): T | undefined => withinBudget(MATHS_LIMITS.workPerLine, job);
-
-function nameOf(against: Entry, index: number): string {
+function nameOf(against: Entry | undefined, index: number): string {
+  if (!against) return "the problem's own value";
   const name =
     against.source === 'problem'
       ? `the problem's ${against.differentiated ? 'function' : against.kind}`
@@ -44,130 +52,131 @@ function nameOf(against: Entry, index: number): string {
   return against.differentiated ? `the derivative of ${name}` : name;
 }
 
-/** Judges a claim, and adds it to the chain for later ones. */
-function checkClaim(claim: Claim, index: number, chain: Chain): LineCheck {
-  const judged = inLineBudget(() => judgeClaim(claim, chain));
-  if (!judged) chain.loosen();
-  let judgement: Judgement = judged ?? { outcome: UNCHECKED };
-  const unproven = claim.unsure || chain.problem.otherAlgebra || judgement.against?.binding === false;
-  if (judgement.outcome.verdict === 'wrong' && unproven)
-    judgement = { outcome: UNCHECKED, opens: true, keep: judgement.keep };
-  const { outcome, against, opens, keep } = judgement;
-  const follows = outcome.verdict === 'follows';
-  if (keep) {
-    const restatesProblem =
-      follows && against?.source === 'problem' && !against.differentiated && against.kind === 'equation';
-    const entry: Entry = {
-      ...keep,
-      source: index,
-      written: claim.readings[0],
-      given: !against || (restatesProblem && !chain.problem.direct),
-      binding: !claim.unsure,
-      assumed: claim.assumed,
-      confirmed: follows,
-      tainted: outcome.verdict === 'wrong' || against?.tainted,
-      parent: against,
-      partial: follows && outcome.partial,
-    };
-    inLineBudget(() => chain.add(entry));
-  }
-  chain.rounded ||= follows && outcome.rounded === true;
-  const worded = reworded(outcome, against ? nameOf(against, index) : 'the line above');
+function verdictOf(
+  { outcome, tainted, standing }: Finding,
+  answer: AnswerState,
+  afterRing: boolean,
+): LineCheck['verdict'] {
+  if (outcome.verdict !== 'follows') return outcome.verdict;
+  if (tainted) return 'carried';
+  return !afterRing && (standing === 'traced' || (standing && answer === 'right')) ? 'right' : 'follows';
+}
+
+function described(finding: Finding, verdict: LineCheck['verdict']): LineCheck {
+  const { outcome, against, opens, line } = finding;
   return {
-    verdict: follows && against?.tainted ? 'carried' : outcome.verdict,
+    verdict,
     ...(opens && { opens }),
-    ...(against && against.source !== index && { against: against.source }),
-    ...(worded.verdict === 'wrong'
-      ? { counterexample: worded.counterexample }
-      : worded.note && { note: worded.note }),
+    ...(against && against.source !== line && { against: against.source }),
+    ...(outcome.verdict === 'wrong'
+      ? { rule: outcome.evidence.rule, counterexample: counterexampleOf(outcome, nameOf(against, line)) }
+      : outcome.note && { note: NOTES[outcome.note] }),
   };
 }
 
-const PRECEDENCE = ['wrong', 'unchecked', 'carried', 'follows'];
+const PRECEDENCE: LineCheck['verdict'][] = ['wrong', 'unchecked', 'carried', 'follows', 'right'];
 
-/** A line with several claims is as good as its worst, leaving aside any that only state something new. */
-function merged(checks: LineCheck[]): LineCheck {
-  const judged = checks
-    .filter(({ opens }) => !opens)
+/** A line with several claims is as good as its worst. One that only states something new keeps it from a tick. */
+function merged(checks: readonly LineCheck[], findings: readonly Finding[]): LineCheck {
+  const isNew = (at: number): boolean => checks[at]?.verdict === 'unchecked' && Boolean(checks[at].opens);
+  const [worst] = checks
+    .filter((_, at) => !isNew(at))
     .sort((a, b) => PRECEDENCE.indexOf(a.verdict) - PRECEDENCE.indexOf(b.verdict));
-  return judged[0] ?? checks[0] ?? { verdict: 'unchecked' };
+  const statesMore = findings.some(({ claim, standing }, at) => isNew(at) && !claim?.assumed && !standing);
+  return worst?.verdict === 'right' && statesMore
+    ? { ...worst, verdict: 'follows' }
+    : (worst ?? checks[0] ?? { verdict: 'unchecked' });
 }
 
-function checkSection(section: Section, checks: LineCheck[]): Chain | undefined {
-  const chain = withinBudget(2 * MATHS_LIMITS.workPerLine, () => {
-    const problem = readProblemText(section.problem);
-    const notation = notationFor([...problem.maths, ...section.lines.map(({ written }) => written)]);
-    const calculus = {
-      hasCalculus: notation.hasCalculus || problem.task === 'differentiate',
-      hasIntegrals: notation.hasIntegrals || problem.task === 'integrate',
-    };
-    return startChain(problem, { ...notation, ...calculus }, problem.direct && !section.laterPart);
-  });
-  if (!chain) return undefined;
-  const read = new Map<number, Claim[] | undefined>();
-  const claimsAt = (at: number): Claim[] | undefined => {
-    const written = section.lines[at]?.written;
-    if (written && !read.has(at))
-      read.set(
-        at,
-        inLineBudget(() => readLine(written, chain.notation)),
-      );
-    return read.get(at);
-  };
-  section.lines.forEach(({ index, side, written }, at) => {
-    const claims = claimsAt(at);
-    if (!claims && !side && (!written || /[=<>≈≤≥]|\\(?:[lg]e|approx)/.test(written.text) || !written.text))
-      chain.loosen();
-    const later = section.lines
-      .slice(at + 1, at + MATHS_LIMITS.reach)
-      .flatMap((line, ahead) => (line.side ? [] : (claimsAt(at + 1 + ahead) ?? [])));
-    const next = section.lines[at + 1]?.written?.latex[0] ?? '';
-    const runsOn = /^=/.test(written?.text ?? '') && /^[+-][^=]*$/.test(next);
-    const own = side ? new Chain({ ...chain.problem, direct: false }, chain.notation) : chain;
-    own.rounded = chain.rounded;
-    checks[index] = merged(
-      (claims ?? []).map((claim, position, all) => {
-        own.upcoming = [...all.slice(position + 1), ...(side ? [] : later)].slice(0, MATHS_LIMITS.reach);
-        return checkClaim(runsOn ? { ...claim, unsure: true } : claim, index, own);
-      }),
-    );
-    if (side) inLineBudget(() => own.recent('equation').forEach((entry) => chain.definitions.learn(entry)));
-  });
-  return chain;
+export interface CheckedSection {
+  check: SectionCheck;
+  answer: AnswerState;
 }
 
-/** The verdicts, and the chain of the last part for the tutor to go on from. Call it within a budget. */
-export function followWorking(working: Working): { check: WorkingCheck; chain?: Chain } {
+/** The verdicts, and the last part for the tutor to go on from. Call it within a budget. */
+export function followWorking(working: Working): { result: WorkingCheck; last?: CheckedSection } {
   const lines = working.lines.map((): LineCheck => ({ verdict: 'unchecked' }));
-  const chains = sectionsOf(working).map((section) => checkSection(section, lines));
-  const chain = chains.at(-1);
-  const final = chain && inLineBudget(() => checkFinalAnswer(chain));
-  const lastLine = lines[Number(chain?.recent()[0]?.source)];
-  if (final?.note && lastLine && lastLine.verdict !== 'wrong') lastLine.note = final.note;
-  const firstWrong = lines.findIndex(({ verdict }) => verdict === 'wrong');
-  const starts = chains.map((one) =>
-    one?.entries.find(({ source, aside }) => source !== 'problem' && !aside),
+  const sections = sectionsOf(working);
+  let ringed = false;
+  const checked = sections.map((section): CheckedSection | undefined => {
+    ringed &&= section.laterPart;
+    const check = withinBudget(3 * MATHS_LIMITS.workPerLine, () => {
+      const own = setUp(section, sections, working);
+      return new SectionCheck(section, own, ringed && !own.independent);
+    });
+    if (!check) return undefined;
+    let afterRing = check.afterRing;
+    const answer = (check.run() && inLineBudget(() => settleAnswer(check))) ?? 'unconfirmed';
+    for (const { index, side } of section.lines) {
+      const findings = check.findings.filter(({ line }) => line === index);
+      const line = inLineBudget(() =>
+        merged(
+          findings.map((one) => described(one, verdictOf(one, answer, afterRing))),
+          findings,
+        ),
+      );
+      lines[index] = line ?? { verdict: 'unchecked' };
+      afterRing ||= line?.verdict === 'wrong' && !side;
+    }
+    ringed ||= afterRing;
+    return { check, answer };
+  });
+  return { last: checked.at(-1), result: summarised(lines, checked) };
+}
+
+function summarised(lines: LineCheck[], checked: readonly (CheckedSection | undefined)[]): WorkingCheck {
+  const worked = checked.filter((one) => one?.check.section.lines.length !== 0);
+  const parts = worked.map((one) => ({
+    ...(one?.check.setUp.label && { label: one.check.setUp.label }),
+    answer: one?.answer ?? 'unconfirmed',
+  }));
+  const starts = worked.map((one) =>
+    one?.check.findings.find(
+      ({ claim, opens, standing }) =>
+        claim &&
+        !claim.assumed &&
+        !(opens && standing) &&
+        (standing !== 'provisional' ||
+          one.check.findings.length === 1 ||
+          claim.readings[0].parts[0].sides.some((side) => side.op !== 'number')),
+    ),
   );
-  const fromProblem = (entry: Entry | undefined): boolean =>
-    entry?.parent?.source === 'problem' && entry.parent.binding;
-  const start = starts.some((entry) => fromProblem(entry) && entry?.tainted)
-    ? 'differs'
-    : starts.every((entry) => entry?.parent?.source === 'problem' && entry.confirmed)
-      ? 'matches'
-      : 'unchecked';
+  const differs = (first: Finding | undefined): boolean =>
+    first?.outcome.verdict === 'wrong' &&
+    !first.sound &&
+    !first.outcome.within &&
+    (first.against?.source ?? 'problem') === 'problem';
+  const firstWrong = lines.findIndex(({ verdict }) => verdict === 'wrong');
+  const isLeft = worked.some((one) => one?.check.setUp.partCount && one.check.setUp.partCount > parts.length);
+  const answer = (['wrong', 'unfinished', 'unconfirmed'] as const).find((state) =>
+    parts.some((part) => part.answer === state),
+  );
   return {
-    chain,
-    check: { lines, ...(firstWrong >= 0 && { firstWrong }), start, answer: final?.state ?? 'unchecked' },
+    lines,
+    ...(firstWrong >= 0 && { firstWrong }),
+    start: starts.some(differs)
+      ? 'differs'
+      : starts.length > 0 &&
+          starts.every((first) => first?.traced || (first?.sound && first.against?.source === 'problem'))
+        ? 'matches'
+        : 'unchecked',
+    answer: answer ?? (parts.length === 0 ? 'unconfirmed' : isLeft ? 'unfinished' : 'right'),
+    parts,
+    assumed: [
+      ...new Set(
+        worked.flatMap((one) => (one && inLineBudget(() => assumptionsOf(one.check.setUp.context))) ?? []),
+      ),
+    ],
   };
 }
 
 /** Judges each line of working by calculation. A line is wrong only with a counterexample, in every plausible reading. */
 export function checkWorking(working: Working): WorkingCheck {
   return (
-    withinBudget(MATHS_LIMITS.workPerCall, () => followWorking(working).check) ?? {
-      lines: working.lines.map(() => ({ verdict: 'unchecked' })),
-      start: 'unchecked',
-      answer: 'unchecked',
-    }
+    withinBudget(MATHS_LIMITS.workPerCall, () => followWorking(working).result) ??
+    summarised(
+      working.lines.map(() => ({ verdict: 'unchecked' })),
+      [],
+    )
   );
 }

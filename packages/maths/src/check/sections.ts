@@ -1,4 +1,5 @@
 import type { LineRole } from '@whiteboard/contract';
+import type { Assumptions } from '../context/context';
 import { MATHS_LIMITS, withinBudget } from '../limits';
 import { write, type Written } from '../read/line';
 
@@ -12,14 +13,25 @@ export interface WorkingLine {
 export interface Working {
   problem?: string;
   lines: readonly WorkingLine[];
+  /** The book's answer, which takes the place of the one that is worked out. */
+  key?: string;
+  context?: Assumptions;
+}
+
+export interface SectionLine {
+  index: number;
+  text: string;
+  side: boolean;
+  written?: Written;
 }
 
 /** The lines that belong to one problem, or to one labelled part of it. */
 export interface Section {
   problem?: string;
-  /** It comes after other working on the same problem, so it need not start from the problem's maths. */
+  label?: string;
+  /** It comes after other working on the same problem. */
   laterPart: boolean;
-  lines: { index: number; side: boolean; written?: Written }[];
+  lines: SectionLine[];
 }
 
 /** A transcribed line has its words in \text{...}, and a problem has them as prose. */
@@ -46,11 +58,11 @@ export function sectionsOf({ problem, lines }: Working): Section[] {
     }
     if (role !== 'working' && role !== 'side' && role !== 'label') return;
     const written = withinBudget(MATHS_LIMITS.workPerLine, () => write(text));
-    if ((role === 'label' || written?.startsPart) && section.lines.length > 0) {
-      start({ problem: section.problem, laterPart: true });
-    }
-    if (role !== 'label' || (written?.startsPart && written.text))
-      section.lines.push({ index, side: role === 'side', written });
+    const label = written?.part;
+    if (label ? label !== section.label : role === 'label' && section.lines.length > 0)
+      start({ problem: section.problem, label, laterPart: section.laterPart || section.lines.length > 0 });
+    if (role !== 'label' || (label && written.text))
+      section.lines.push({ index, text, side: role === 'side', written });
   });
   return sections;
 }

@@ -1,7 +1,20 @@
 import { spend } from '../limits';
 import { exact, minus, negate, over, plus, raise, times } from './build';
 import { evaluate } from './evaluate';
-import { hasOp, isNumber, node, num, operands, symbol, type Expr, type FunctionName } from './tree';
+import {
+  hasOp,
+  isConstant,
+  isNumber,
+  mentions,
+  node,
+  num,
+  operands,
+  replace,
+  symbol,
+  type Expr,
+  type FunctionName,
+  type Operation,
+} from './tree';
 
 const square = (u: Expr): Expr => raise(u, num(2));
 const reciprocal = (u: Expr): Expr => over(num(1), u);
@@ -41,6 +54,7 @@ export function differentiate(expr: Expr, variable: string, dependents?: Readonl
   }
   if (!('args' in expr)) return num(0);
   if (expr.op === 'call') return num(NaN);
+  if (expr.op === 'matrix') return { ...expr, args: expr.args.map(slope) as Operation['args'] };
   const [u, v] = operands(expr);
   switch (expr.op) {
     case 'add':
@@ -68,12 +82,26 @@ export function differentiate(expr: Expr, variable: string, dependents?: Readonl
       return slope(node('div', node('ln', u), node('ln', v)));
     case 'abs':
       return times(over(u, expr), slope(u));
-    case 'integral':
-      return expr.args.length === 2 && v.op === 'symbol' && v.name === variable ? u : num(NaN);
+    case 'integral': {
+      const [, , lower, upper] = expr.args;
+      if (v.op !== 'symbol' || (v.name !== variable && mentions(u, variable))) return num(NaN);
+      const at = (limit: Expr): Expr => times(slope(limit), replace(u, v.name, limit));
+      return lower && upper ? minus(at(upper), at(lower)) : times(slope(v), u);
+    }
+    case 're':
+    case 'im':
+    case 'conj':
+      return node(expr.op, slope(u));
     case 'factorial':
     case 'derivative':
     case 'between':
-      return num(NaN);
+    case 'sum':
+    case 'limit':
+    case 'arg':
+    case 'polar':
+    case 'det':
+    case 'adj':
+      return isConstant(expr) ? num(0) : num(NaN);
     default: {
       const outer = SLOPES[expr.op](u);
       return outer.op === 'div' && isNumber(outer.args[0], 1)

@@ -1,5 +1,7 @@
 import { spend } from '../limits';
-import type { Arithmetic, Expr, NumberNode, Operation } from './tree';
+import { ANALYSIS_ERROR, integralOf, limitOf, sumOf } from './analysis';
+import { complexValue, type Complex } from './complex';
+import { hasConstant, isComplex, type Arithmetic, type Expr, type NumberNode, type Operation } from './tree';
 
 export type Point = Record<string, number>;
 
@@ -54,28 +56,38 @@ function apply(op: Arithmetic, a: number, b: number): number {
   return Number.isFinite(value) ? value : NaN;
 }
 
-const QUADRATURE_TOLERANCE = 1e-7;
-
-/** Tanh-sinh quadrature, which bears a singular end. NaN unless two step sizes agree. */
-function integrate({ args: [body, variable, lower, upper] }: Operation, point: Point): number {
-  if (variable?.op !== 'symbol' || !lower || !upper) return NaN;
-  const [from, to] = [evaluate(lower, point), evaluate(upper, point)];
-  const half = (to - from) / 2;
-  const at = { ...point };
-  let [fine, coarse, size] = [0, 0, 0];
-  for (let step = -96; step <= 96; step++) {
-    const angle = (Math.PI / 2) * Math.sinh(step / 32);
-    const gap = (2 * half) / (1 + Math.exp(2 * Math.abs(angle)));
-    at[variable.name] = step < 0 ? from + gap : to - gap;
-    const weight = (half * Math.PI * Math.cosh(step / 32)) / (64 * Math.cosh(angle) ** 2);
-    const area = weight * evaluate(body, at);
-    fine += area;
-    size += Math.abs(area);
-    if (step % 2 === 0) coarse += 2 * area;
-  }
-  if (Math.abs(fine) < 1e-12 * size && Math.abs(coarse) < 1e-12 * size) return 0;
-  return Math.abs(fine - coarse) <= QUADRATURE_TOLERANCE * size ? fine : NaN;
+/** A limit of an integral, sum or limit, which may be infinite. */
+export function boundOf(expr: Expr, point: Point = {}): number {
+  if (expr.op === 'neg') return -boundOf(expr.args[0], point);
+  return expr.op === 'limit' ? analyse(expr, point) : evaluate(expr, point);
 }
+
+function analyse({ op, args: [body, variable, first, second] }: Operation, point: Point): number {
+  if (variable?.op !== 'symbol' || !first || !second) return NaN;
+  const at = { ...point };
+  const curve = (x: number): number => {
+    at[variable.name] = x;
+    return evaluate(body, at);
+  };
+  const [from, to] = [boundOf(first, point), boundOf(second, point)];
+  if (op === 'limit') return limitOf(curve, from, to);
+  if (op !== 'between') return (op === 'sum' ? sumOf : integralOf)(curve, from, to);
+  const [start, end] = [from, to].map((x, side) =>
+    Number.isNaN(curve(x)) ? limitOf(curve, x, side === 0 ? 1 : -1) : curve(x),
+  );
+  return (end ?? NaN) - (start ?? NaN);
+}
+
+export const evaluateComplex = (expr: Expr, point: Point = {}): Complex =>
+  complexValue(expr, (part) => evaluate(part, point));
+
+/** The real part, where the imaginary part is only rounding error. */
+function realValue(expr: Expr, point: Point): number {
+  const { re, im } = evaluateComplex(expr, point);
+  return Math.abs(im) <= 1e-12 * Math.abs(re) ? re : NaN;
+}
+
+const isArithmetic = (expr: Expr): expr is Operation & { op: Arithmetic } => expr.op in OPERATIONS;
 
 /** The real value, or NaN where there is none. Doubles keep 9^9^9^9 as cheap as 9 + 9. */
 export function evaluate(expr: Expr, point: Point = {}): number {
@@ -88,14 +100,23 @@ export function evaluate(expr: Expr, point: Point = {}): number {
     case 'symbol':
       return point[expr.name] ?? NaN;
     case 'integral':
-      return integrate(expr, point);
-    case 'call':
-    case 'derivative':
     case 'between':
-      return NaN;
+    case 'sum':
+    case 'limit': {
+      const value = analyse(expr, point);
+      return Number.isFinite(value) ? value : NaN;
+    }
+    case 're':
+    case 'im':
+    case 'arg':
+    case 'conj':
+    case 'polar':
+      return realValue(expr, point);
     default: {
-      const second = expr.args[1];
-      return apply(expr.op, evaluate(expr.args[0], point), second ? evaluate(second, point) : 0);
+      if (!isArithmetic(expr)) return NaN;
+      const [first, second] = [evaluate(expr.args[0], point), expr.args[1]];
+      if (expr.op === 'abs' && Number.isNaN(first) && isComplex(expr)) return realValue(expr, point);
+      return apply(expr.op, first, second ? evaluate(second, point) : 0);
     }
   }
 }
@@ -110,22 +131,22 @@ export type Slack = (number: NumberNode) => number;
 const FLOAT_ERROR = 2e-15;
 const VARIABLE_ERROR = 1e-11;
 
+const isExactly = (expr: Expr): boolean => expr.op === 'sum' && !hasConstant(expr, 'infinity');
+
 /** The value with a bound on its error, so that one test serves 10^-19 and 10^19 and survives cancellation. */
 export function measure(expr: Expr, point: Point = {}, slack?: Slack): Measured {
   spend(3);
-  if (!('args' in expr) || expr.op === 'call' || expr.op === 'derivative' || expr.op === 'between') {
+  if (!isArithmetic(expr) || (expr.op === 'abs' && isComplex(expr))) {
     const value = evaluate(expr, point);
-    if (expr.op !== 'number') {
-      return { value, error: Math.abs(value) * (expr.op === 'symbol' ? VARIABLE_ERROR : FLOAT_ERROR) };
+    const size = Math.abs(value);
+    if (expr.op === 'number') {
+      const own = Number.isSafeInteger(value) ? 0 : size * (expr.digits ? FLOAT_ERROR : VARIABLE_ERROR);
+      return { value, error: own + (slack?.(expr) ?? 0) };
     }
-    return {
-      value,
-      error: (Number.isSafeInteger(value) ? 0 : Math.abs(value) * FLOAT_ERROR) + (slack?.(expr) ?? 0),
-    };
-  }
-  if (expr.op === 'integral') {
-    const value = integrate(expr, point);
-    return { value, error: Math.abs(value) * 10 * QUADRATURE_TOLERANCE };
+    if (expr.op === 'integral' || expr.op === 'limit' || expr.op === 'sum' || expr.op === 'between')
+      return { value, error: size * (isExactly(expr) ? VARIABLE_ERROR : ANALYSIS_ERROR) + 1e-13 };
+    if ('args' in expr) return { value, error: (size + 1) * VARIABLE_ERROR };
+    return { value, error: size * (expr.op === 'symbol' ? VARIABLE_ERROR : FLOAT_ERROR) };
   }
   const { op } = expr;
   const a = measure(expr.args[0], point, slack);

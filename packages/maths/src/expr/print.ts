@@ -1,8 +1,8 @@
 import { spend } from '../limits';
 import { exact, ratioOf } from './build';
-import { FUNCTION_NAMES, isNumber, operands, type Expr, type Operation } from './tree';
+import { FUNCTION_NAMES, isNumber, operands, type Expr, type MatrixNode, type Operation } from './tree';
 
-const CONSTANTS = { pi: '\\pi ', e: 'e', i: 'i', percent: '\\%', degree: '^{\\circ}' };
+const CONSTANTS = { pi: '\\pi ', e: 'e', i: 'i', percent: '\\%', degree: '^{\\circ}', infinity: '\\infty ' };
 
 function decimal(value: number, figures: number): string {
   const rounded = Number.isSafeInteger(value) ? value : Number(value.toPrecision(figures));
@@ -33,6 +33,7 @@ const isFunction = (expr: Expr): expr is Operation => FUNCTION_NAMES.some((name)
 
 function product(left: Expr, right: Expr): string {
   const [first, second] = [isSum(left) ? operand(left) : print(left), operand(right)];
+  if (right.op === 'constant' && right.name === 'degree' && first.includes('\\circ')) return print(left);
   if (right.op === 'unit') return `${first}\\,${second}`;
   return /^(?:\d|\\frac)/.test(second) ? `${first}\\times ${second}` : `${first}${second}`;
 }
@@ -45,8 +46,19 @@ function power(base: Expr, exponent: Expr): string {
   return `${'args' in base || /^-|\\times/.test(latex) ? bracket(latex) : latex}^{${print(exponent)}}`;
 }
 
+const SIDES: Record<string, string> = { '1': '^{+}', '-1': '^{-}' };
+const NAMES = { re: 'Re', im: 'Im', adj: 'adj' };
+
+function matrix({ args, columns }: MatrixNode): string {
+  if (columns === 1) return bracket(args.map(print).join(', '));
+  const cells = args.map(
+    (entry, at) => `${at === 0 ? '' : at % columns === 0 ? ' \\\\ ' : ' & '}${print(entry)}`,
+  );
+  return `\\begin{pmatrix}${cells.join('')}\\end{pmatrix}`;
+}
+
 export function printName(name: string): string {
-  return name.replace(/_(\w+)/, '_{$1}').replace(/\\[A-Za-z]+$/, '$& ');
+  return name.replace(/_([\w+-]+)/, '_{$1}').replace(/\\[A-Za-z]+$/, '$& ');
 }
 
 /** LaTeX that reads back as the same value. */
@@ -58,6 +70,7 @@ export function print(expr: Expr): string {
   if (expr.op === 'symbol') return printName(expr.name);
   if (expr.op === 'unit') return `\\mathrm{${expr.name}}`;
   if (expr.op === 'call') return `${expr.name}${bracket(print(expr.args[0]))}`;
+  if (expr.op === 'matrix') return matrix(expr);
   const [a, b] = operands(expr);
   const [lower, upper] = expr.args.slice(2).map(print);
   const limits = upper ? `_{${lower}}^{${upper}}` : '';
@@ -90,6 +103,18 @@ export function print(expr: Expr): string {
       return `\\frac{d}{d${print(b)}}${bracket(print(a))}`;
     case 'integral':
       return `\\int${limits} ${operand(a)}\\,d${print(b)}`;
+    case 'sum':
+      return `\\sum_{${print(b)}=${lower}}^{${upper}} ${operand(a)}`;
+    case 'limit':
+      return `\\lim_{${print(b)}\\to ${lower}${SIDES[upper ?? ''] ?? ''}} ${operand(a)}`;
+    case 'polar':
+      return `${operand(a)}\\angle ${print(b)}`;
+    case 'conj':
+      return `\\overline{${print(a)}}`;
+    case 're':
+    case 'im':
+    case 'adj':
+      return `\\operatorname{${NAMES[expr.op]}}${bracket(print(a))}`;
     case 'between':
       return `\\left[${print(a)}\\right]${limits}`;
     default:

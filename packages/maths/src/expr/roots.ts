@@ -3,6 +3,13 @@ import { evaluate, measure, near, type Point } from './evaluate';
 import { quotientOf, type Polynomial } from './polynomial';
 import { contains, hasConstant, mentions, TRIG, type Expr } from './tree';
 
+/** The values that a letter may take, ends included. */
+export interface Range {
+  from: number;
+  to: number;
+}
+const MOST_TURNS = 60;
+
 type Curve = (x: number) => number;
 
 /** The last point on the way from `inside` to `outside` at which `test` holds. */
@@ -109,18 +116,25 @@ export function vanishes(expr: Expr, point: Point): boolean {
   return Math.abs(value) <= error;
 }
 
+function gridFor(expr: Expr, variable: string, range?: Range): number[] {
+  if (!isPeriodic(expr, variable)) return WIDE_GRID;
+  const turn = turnOf(expr, variable);
+  const { from = -Infinity, to = Infinity } = range ?? {};
+  if (!Number.isFinite(to - from) || to - from > MOST_TURNS * turn)
+    return TURN_GRID.map((x) => (x * turn) / (2 * Math.PI));
+  const count = Math.max(144, Math.ceil((144 * (to - from)) / turn));
+  return steps(count + 5, (index) => from + ((index - 2) * (to - from)) / count);
+}
+
 /** Every value at which the expression may change sign: its roots, poles and the ends of its domain. */
-export function criticalValues(expr: Expr, variable: string, point: Point = {}): number[] {
+export function criticalValues(expr: Expr, variable: string, point: Point = {}, range?: Range): number[] {
   const at = { ...point };
   const f: Curve = (x) => {
     at[variable] = x;
     return evaluate(expr, at);
   };
   const quotient = quotientOf(expr, variable, point);
-  const scale = turnOf(expr, variable) / (2 * Math.PI);
-  const found =
-    quotient?.flatMap(polynomialRoots) ??
-    scan(f, isPeriodic(expr, variable) ? TURN_GRID.map((x) => x * scale) : WIDE_GRID);
+  const found = quotient?.flatMap(polynomialRoots) ?? scan(f, gridFor(expr, variable, range));
   const tidied = found.map((x) => {
     const short = !quotient && Math.abs(x) < 1e-30 ? 0 : Number(x.toPrecision(7));
     return near(short, x, 1e-13) || short === 0 || f(short) === 0 ? short : x;
@@ -129,10 +143,10 @@ export function criticalValues(expr: Expr, variable: string, point: Point = {}):
 }
 
 /** The real roots: all of them for a rational function, and those that a scan finds for any other. */
-export function rootsOf(expr: Expr, variable: string, point: Point = {}): number[] {
+export function rootsOf(expr: Expr, variable: string, point: Point = {}, range?: Range): number[] {
   const vanishesAt = (x: number): boolean => vanishes(expr, { ...point, [variable]: x });
   // Where the neighbours vanish too, the curve has only sunk below what a double can hold.
-  return criticalValues(expr, variable, point).filter(
+  return criticalValues(expr, variable, point, range).filter(
     (x) => vanishesAt(x) && (x === 0 || !vanishesAt(x * 1.03) || !vanishesAt(x * 0.97)),
   );
 }

@@ -9,10 +9,13 @@ export type FunctionName = (typeof FUNCTION_NAMES)[number];
 export type Arithmetic =
   | FunctionName
   | ('add' | 'sub' | 'mul' | 'div' | 'neg' | 'pow' | 'root' | 'log' | 'abs' | 'factorial' | 'mixed');
-/** Each is [body, variable], followed by the lower and upper limit where there are any. */
-export type Calculus = 'derivative' | 'integral' | 'between';
+/** `polar` is [modulus, angle]. */
+export type ComplexOperation = 're' | 'im' | 'arg' | 'conj' | 'polar';
+/** Each is [body, variable], then any lower and upper limit, or the point and side that a limit is taken at. */
+export const CALCULUS = ['derivative', 'integral', 'between', 'sum', 'limit'] as const;
+export type Calculus = (typeof CALCULUS)[number];
 
-export type ConstantName = 'pi' | 'e' | 'i' | 'percent' | 'degree';
+export type ConstantName = 'pi' | 'e' | 'i' | 'percent' | 'degree' | 'infinity';
 
 export interface NumberNode {
   op: 'number';
@@ -28,30 +31,48 @@ export interface UnitNode {
   dimensions: readonly number[];
 }
 export interface Operation {
-  op: Arithmetic | Calculus;
+  op: Arithmetic | ComplexOperation | Calculus | 'det' | 'adj';
+  args: [Expr, ...Expr[]];
+  /** How a product was written, which matters between vectors. */
+  sign?: 'cross' | 'dot';
+}
+/** The entries row by row. A point or a vector is one column. */
+export interface MatrixNode {
+  op: 'matrix';
+  columns: number;
   args: [Expr, ...Expr[]];
 }
 export type Expr =
   | NumberNode
   | UnitNode
   | Operation
+  | MatrixNode
   | { op: 'constant'; name: ConstantName; value: number }
   /** The name is LaTeX. y' and dy/dx are symbols too. */
   | { op: 'symbol'; name: string }
   | { op: 'call'; name: string; args: [Expr] };
 
-const CONSTANTS = { pi: Math.PI, e: Math.E, i: NaN, percent: 0.01, degree: Math.PI / 180 };
+const CONSTANTS = {
+  pi: Math.PI,
+  e: Math.E,
+  i: NaN,
+  percent: 0.01,
+  degree: Math.PI / 180,
+  infinity: Infinity,
+};
 
 export const num = (value: number): Expr => ({ op: 'number', value });
 export const symbol = (name: string): Expr => ({ op: 'symbol', name });
 export const constant = (name: ConstantName): Expr => ({ op: 'constant', name, value: CONSTANTS[name] });
+/** The degree sign where angles are counted in degrees, and not in radians. */
+export const ONE_DEGREE: Expr = { op: 'constant', name: 'degree', value: 1 };
 export const node = (op: Operation['op'], ...args: Operation['args']): Expr => ({ op, args });
 
 export const argsOf = (expr: Expr): readonly Expr[] => ('args' in expr ? expr.args : []);
 export const isNumber = (expr: Expr, value: number): boolean => expr.op === 'number' && expr.value === value;
 
 /** The two operands of a binary operation. */
-export function operands({ args }: Operation): [Expr, Expr] {
+export function operands({ args }: Pick<Operation, 'args'>): [Expr, Expr] {
   return [args[0], args[1] ?? args[0]];
 }
 
@@ -64,6 +85,8 @@ export const hasOp = (expr: Expr, ...ops: readonly Expr['op'][]): boolean =>
   contains(expr, (part) => ops.includes(part.op));
 export const hasConstant = (expr: Expr, name: ConstantName): boolean =>
   contains(expr, (part) => part.op === 'constant' && part.name === name);
+export const isComplex = (expr: Expr): boolean =>
+  contains(expr, (part) => part.op === 'polar' || (part.op === 'constant' && part.name === 'i'));
 export const mentions = (expr: Expr, name: string): boolean =>
   contains(expr, (part) => part.op === 'symbol' && part.name === name);
 
@@ -83,8 +106,17 @@ export function rewrite(expr: Expr, change: (part: Expr) => Expr): Expr {
 
 export function substitute(expr: Expr, values: ReadonlyMap<string, Expr>): Expr {
   if (values.size === 0) return expr;
-  return rewrite(expr, (part) => (part.op === 'symbol' && values.get(part.name)) || part);
+  spend(3);
+  if (!('args' in expr)) return (expr.op === 'symbol' && values.get(expr.name)) || expr;
+  const [, variable] = expr.args;
+  const bound =
+    expr.args.length > 2 && expr.op !== 'matrix' && variable?.op === 'symbol' ? variable.name : '';
+  const inside = values.has(bound) ? new Map([...values].filter(([name]) => name !== bound)) : values;
+  return { ...expr, args: expr.args.map((arg, at) => substitute(arg, at < 2 ? inside : values)) } as Expr;
 }
+
+export const replace = (expr: Expr, name: string, value: Expr): Expr =>
+  substitute(expr, new Map([[name, value]]));
 
 /** The free variables, sorted. */
 export function variablesOf(...exprs: readonly Expr[]): string[] {
@@ -93,7 +125,7 @@ export function variablesOf(...exprs: readonly Expr[]): string[] {
     spend();
     if (expr.op === 'symbol' && !bound.includes(expr.name)) names.add(expr.name);
     const [body, variable, ...limits] = argsOf(expr);
-    if (body && variable?.op === 'symbol' && limits.length > 0) {
+    if (body && variable?.op === 'symbol' && limits.length > 0 && expr.op !== 'matrix') {
       visit(body, [...bound, variable.name]);
       limits.forEach((limit) => visit(limit, bound));
     } else argsOf(expr).forEach((arg) => visit(arg, bound));
@@ -111,7 +143,7 @@ export const sameNames = (a: readonly string[], b: readonly string[]): boolean =
 /** Equal for trees that are written alike. */
 export function keyOf(expr: Expr): string {
   spend();
-  if (expr.op === 'number') return String(expr.value);
+  if (expr.op === 'number' || expr === ONE_DEGREE) return String('value' in expr && expr.value);
   const name = 'name' in expr ? `${expr.op} ${expr.name}` : expr.op;
   return 'args' in expr ? `${name}(${expr.args.map(keyOf).join()})` : name;
 }
@@ -142,7 +174,7 @@ export function literalOf(expr: Expr): NumberNode | undefined {
 
 /** A plain value, a fraction of two or a mixed number: nothing is left to work out. */
 export function isPlainValue(expr: Expr): boolean {
-  if (expr.op === 'neg') return isPlainValue(expr.args[0]);
+  if (expr.op === 'neg' || expr.op === 'matrix') return expr.args.every(isPlainValue);
   if (expr.op === 'div' && expr.args.every(literalOf)) return true;
   return expr.op === 'mixed' || literalOf(expr) !== undefined;
 }

@@ -24,13 +24,23 @@ const OTHER_NAMES = new Map(
     kcal: '4184 J',
     rev: '1 cycle',
     rpm: '1 cycle/minute',
+    VA: '1 W',
+    kVA: '1 kW',
+    kNm: '1 kN m',
+    Nmm: '1 N mm',
+    secs: '1 s',
   }),
 );
 /** mathjs reads these as an attosecond, an inch and so on. */
 const WORDS = new Set('a as at am is in to us by b pi PI re rd em fl gr dr ch li cp pt'.split(' '));
 
 function lookUp(name: string): Unit | undefined {
-  const known = name.replace(/metre/, 'meter').replace(/Ω/, 'ohm').replace(/μ/, 'u').replace('°', 'deg');
+  const known = name
+    .replace(/metre/, 'meter')
+    .replace(/^([A-Z])(?=[a-z]{3})/, (first) => first.toLowerCase())
+    .replace(/Ω/, 'ohm')
+    .replace(/μ/, 'u')
+    .replace('°', 'deg');
   const spelled = OTHER_NAMES.get(name);
   if (spelled) return unit(spelled);
   return !WORDS.has(name) && Unit.isValuelessUnit(known) ? unit(1, known) : undefined;
@@ -85,7 +95,8 @@ export const isPureNumber = (dimensions: Dimensions): boolean => sameDimensions(
 export function dimensionsOf(expr: Expr): Dimensions | undefined {
   spend();
   if (expr.op === 'unit') return expr.dimensions;
-  if (expr.op === 'symbol' || expr.op === 'call' || expr.op === 'integral') return undefined;
+  if (expr.op === 'symbol' || expr.op === 'call' || expr.op === 'integral' || expr.op === 'matrix')
+    return undefined;
   if (!('args' in expr)) return NONE;
   const [left, right] = operands(expr);
   const a = dimensionsOf(left);
@@ -106,6 +117,7 @@ export function dimensionsOf(expr: Expr): Dimensions | undefined {
       return evaluate(left) === 0 ? b : undefined;
     case 'neg':
     case 'abs':
+    case 'polar':
       return a;
     default:
       return NONE;

@@ -1,125 +1,140 @@
-import { parse } from '@cortex-js/compute-engine/latex-syntax';
-import { hasConstant, literalOf, node, num, operands, type Expr } from '../expr/tree';
+import {
+  constant,
+  hasConstant,
+  literalOf,
+  node,
+  num,
+  operands,
+  symbol,
+  termsOf,
+  type Expr,
+} from '../expr/tree';
 import { spend } from '../limits';
-import { takeAtom, type Atom, type Reader } from './atoms';
+import { takeAtom } from './atoms';
 import { juxtapose, type Factor } from './juxtaposition';
+import { MORE_TERMS, sumThrough } from './operators';
+import { takeIf, type Reader, type Rest } from './reader';
 import { contentOf, Unreadable, type Token } from './tokens';
 
-// Compute Engine's parser settles precedence, one bracket at a time and with each operand as an opaque
-// symbol. Given whole lines it takes 2[x + 1] for a list and a(b + c) for a call, drops written digits,
-// and backtracks exponentially in nested brackets that are malformed.
+// By precedence, loosest first: sums, products with a sign, polar form, things side by side, powers.
 
-const OPERATORS = new Map([
-  ...['+', '-', '!', '/'].map((sign) => [sign, sign] as const),
-  ...['\\times', '\\cdot', '\\ast', '*', 'of'].map((sign) => [sign, '\\times '] as const),
-  ['\\div', '/'],
+const PRODUCT_SIGNS = new Map<string, 'cross' | 'dot' | undefined>([
+  ['\\times', 'cross'],
+  ['\\cdot', 'dot'],
+  ['.', 'dot'],
+  ['*', undefined],
+  ['of', undefined],
 ]);
-const FOLDS = new Map<unknown, 'add' | 'sub' | 'mul'>([
-  ['Add', 'add'],
-  ['Subtract', 'sub'],
-  ['Multiply', 'mul'],
-]);
+const DIVISION_SIGNS = ['/', '\\div'];
 
-function operatorFor(text: string, sign: number): string {
-  if (text === '\\pm' || text === '\\mp') return (text === '\\pm') === sign > 0 ? '+' : '-';
-  const operator = OPERATORS.get(text);
-  if (!operator) throw new Unreadable();
-  return operator;
+/** 1 for plus and -1 for minus, taking it. */
+function takeSign(rest: Rest, { sign }: Reader): number | undefined {
+  const value = { '+': 1, '-': -1, '\\pm': sign, '\\mp': -sign }[rest[0]?.text ?? ''];
+  if (typeof value !== 'number') return undefined;
+  rest.shift();
+  return value;
 }
 
-function skeletonOf(tokens: readonly Token[], reader: Reader): { latex: string; atoms: Atom[] } {
-  const rest = [...tokens];
-  const atoms: Atom[] = [];
-  const place = (atom: Atom): string => `x_{${atoms.push(atom) - 1}}`;
-  let latex = '';
-  for (let token = rest.shift(); token; token = rest.shift()) {
-    spend(20);
-    if (token.text === '^') {
-      latex += `^{${place({ expr: reader.read(contentOf(rest.shift())) })}}`;
-    } else {
-      const atom = takeAtom(token, rest, reader);
-      latex += atom ? place(atom) : operatorFor(token.text, reader.sign);
-    }
+function takeFactor(rest: Rest, reader: Reader): Factor | undefined {
+  spend(20);
+  let factor: Factor | undefined = takeAtom(rest, reader);
+  while (factor && /^[!^]$/.test(rest[0]?.text ?? '')) {
+    const power = rest.shift()?.text === '^' ? reader.read(contentOf(rest.shift())) : undefined;
+    if (!factor.prefix) {
+      const { expr, bracketed }: Factor & { prefix?: undefined } = factor;
+      factor = power
+        ? { expr: node('pow', expr, power), bracketed, raised: bracketed ? [expr, power] : undefined }
+        : { expr: node('factorial', expr) };
+    } else if (power && factor.prefix !== 'derivative') factor = { ...factor, power };
+    else throw new Unreadable();
   }
-  return { latex, atoms };
+  return factor;
 }
 
-function convert(json: unknown, atoms: readonly Atom[], reader: Reader): Expr {
-  const build = (part: unknown): Expr => convert(part, atoms, reader);
-  const factorOf = (part: unknown): Factor => {
-    const atom = typeof part === 'string' ? atoms[Number(part.slice(2))] : undefined;
-    if (atom) return atom;
-    if (!Array.isArray(part) || part[0] !== 'Power') return { expr: build(part) };
-    const [base, power] = [factorOf(part[1]), build(part[2])];
-    if (base.prefix === 'derivative') throw new Unreadable();
-    if (base.prefix) return { ...base, power };
-    return {
-      ...base,
-      expr: node('pow', base.expr, power),
-      raised: base.bracketed ? [base.expr, power] : undefined,
-    };
-  };
+function takeRun(rest: Rest, reader: Reader): { expr: Expr; length: number } {
+  const sign = takeSign(rest, reader);
+  if (sign) {
+    const run = takeRun(rest, reader);
+    return sign < 0 ? { expr: node('neg', run.expr), length: 1 } : run;
+  }
+  const factors: Factor[] = [];
+  for (let factor = takeFactor(rest, reader); factor; factor = takeFactor(rest, reader)) {
+    factors.push(factor);
+    // sin -30°
+    if (factor.prefix && rest[0]?.text === '-') factors.push({ expr: takeRun(rest, reader).expr });
+  }
+  return { expr: juxtapose(factors, reader), length: factors.length };
+}
 
-  if (typeof json === 'string' && /^x_\d+$/.test(json)) return juxtapose([factorOf(json)], reader);
-  if (!Array.isArray(json)) throw new Unreadable();
-  const [head, ...args] = json as unknown[];
-  const [first, second] = args;
-  const fold = FOLDS.get(head);
-  if (fold) {
-    const terms = args.map(build);
-    const [start, change] = terms;
-    const addsPercentage =
-      fold !== 'mul' &&
-      terms.length === 2 &&
-      start &&
-      change &&
-      literalOf(change) &&
-      hasConstant(change, 'percent');
-    if (addsPercentage && !hasConstant(start, 'percent') && reader.choose('percentage change')) {
-      return node('mul', start, node(fold, num(1), change));
-    }
-    // The parser nests a + b - c as a + (b - c).
-    const append = (left: Expr, right: Expr, written: unknown): Expr =>
-      fold === 'add' &&
-      Array.isArray(written) &&
-      (right.op === 'sub' || right.op === 'add') &&
-      FOLDS.has(written[0])
-        ? node(right.op, append(left, right.args[0], written[1]), operands(right)[1])
-        : node(fold, left, right);
-    return terms.reduce((left, right, at) => append(left, right, args[at]));
+/** The angle of 5∠30° is in degrees, marked or not, unless it holds π. A unit after it belongs to the whole. */
+function takePolar(size: Expr, rest: Rest, reader: Reader): Expr {
+  const end = rest.findIndex(
+    ({ type, text }, at) => at > 0 && (type === 'unit' || /^(?:[-+*/°]|\\times|\\cdot|\\div)$/.test(text)),
+  );
+  const angle = reader.read(rest.splice(0, end < 0 ? rest.length : end).filter(({ text }) => text !== '°'));
+  takeIf(rest, '°');
+  const isRadians = hasConstant(angle, 'pi') || hasConstant(angle, 'degree');
+  const polar = node('polar', size, isRadians ? angle : node('mul', angle, constant('degree')));
+  const [next] = rest;
+  return next?.type === 'unit' && rest.shift() ? node('mul', polar, next.unit) : polar;
+}
+
+function takeOperand(rest: Rest, reader: Reader): { expr: Expr; length: number } {
+  const run = takeRun(rest, reader);
+  return takeIf(rest, '\\angle') ? { expr: takePolar(run.expr, rest, reader), length: 1 } : run;
+}
+
+function takeProduct(rest: Rest, reader: Reader): Expr {
+  let product = takeOperand(rest, reader).expr;
+  for (
+    let text = rest[0]?.text ?? '';
+    PRODUCT_SIGNS.has(text) || DIVISION_SIGNS.includes(text);
+    text = rest[0]?.text ?? ''
+  ) {
+    rest.shift();
+    const { expr, length } = takeOperand(rest, reader);
+    if (PRODUCT_SIGNS.has(text))
+      product = { op: 'mul', args: [product, expr], sign: PRODUCT_SIGNS.get(text) };
+    else if (
+      length > 1 &&
+      expr.op === 'mul' &&
+      !literalOf(expr) &&
+      reader.choose('division before juxtaposition')
+    )
+      product = node('mul', node('div', product, expr.args[0]), operands(expr)[1]);
+    else product = node('div', product, expr);
   }
-  switch (head) {
-    case 'InvisibleOperator':
-      if (Array.isArray(first) && first[0] === 'Negate') {
-        return node('neg', build([head, first[1], ...args.slice(1)]));
-      }
-      return juxtapose(args.map(factorOf), reader);
-    case 'Divide': {
-      const [above, below] = [build(first), build(second)];
-      const juxtaposed = Array.isArray(second) && second[0] === 'InvisibleOperator' && below.op === 'mul';
-      return juxtaposed && !literalOf(below) && reader.choose('division before juxtaposition')
-        ? node('mul', node('div', above, below.args[0]), below.args[1] ?? num(1))
-        : node('div', above, below);
-    }
-    case 'Power':
-      return juxtapose([factorOf(json)], reader);
-    case 'Negate':
-      return node('neg', build(first));
-    case 'Factorial':
-      return node('factorial', build(first));
-    default:
-      throw new Unreadable();
+  return product;
+}
+
+const isEllipsis = (term: Expr): boolean => term.op === 'symbol' && term.name === MORE_TERMS;
+
+function takeSum(rest: Rest, reader: Reader): Expr {
+  let sum = takeProduct(rest, reader);
+  let count = 1;
+  for (let sign = takeSign(rest, reader); sign; sign = takeSign(rest, reader)) {
+    const term = takeProduct(rest, reader);
+    const op = sign > 0 ? 'add' : 'sub';
+    const isPercentage =
+      count++ === 1 && rest.length === 0 && literalOf(term) && hasConstant(term, 'percent');
+    if (isEllipsis(term)) {
+      sum = takeIf(rest, '+')
+        ? sumThrough(termsOf(sum), takeProduct(rest, reader))
+        : node('add', sum, symbol(MORE_TERMS));
+    } else if (isPercentage && !hasConstant(sum, 'percent') && reader.choose('percentage change'))
+      sum = node('mul', sum, node(op, num(1), term));
+    else sum = node(op, sum, term);
   }
+  return sum;
 }
 
 /** Throws Unreadable for anything that is not one whole expression. */
 export function readExpression(tokens: readonly Token[], options: Omit<Reader, 'read'>): Expr {
   const read = (inner: readonly Token[]): Expr => {
-    const { latex, atoms } = skeletonOf(inner, reader);
-    if (latex === 'x_{0}') return juxtapose(atoms, reader);
-    spend(400 + 60 * latex.length);
-    // The parser would take "--" for a decrement and "++" for an increment.
-    return convert(parse(latex.replace(/([+-])(?=[+-])/g, '$1 ')), atoms, reader);
+    const rest = [...inner];
+    const expr = takeSum(rest, reader);
+    if (rest.length > 0) throw new Unreadable();
+    return expr;
   };
   const reader: Reader = { ...options, read };
   return read(tokens);

@@ -1,7 +1,20 @@
 import { evaluate } from '../expr/evaluate';
-import { constant, hasConstant, hasOp, INVERSE_TRIG, node, num, symbol, TRIG, type Expr } from '../expr/tree';
+import {
+  constant,
+  contains,
+  hasConstant,
+  hasOp,
+  INVERSE_TRIG,
+  node,
+  num,
+  ONE_DEGREE,
+  symbol,
+  TRIG,
+  type Expr,
+} from '../expr/tree';
 import { sameDimensions } from '../expr/units';
-import type { Atom, Prefix, Reader } from './atoms';
+import { inDegrees } from './atoms';
+import type { Atom, Prefix, Reader } from './reader';
 import { Unreadable } from './tokens';
 
 const KELVINS_BELOW_ZERO = { C: 273.15, F: 459.67 };
@@ -14,7 +27,18 @@ function multiply(left: Expr, right: Expr, { choose }: Reader): Expr {
   return node('mul', left, right);
 }
 
-function applyFunction(prefix: Prefix, argument: Expr, { choose, notation }: Reader): Expr {
+/** Whether the angle of a trigonometric function is a number of degrees. */
+function countsDegrees(angle: Expr, reader: Reader): boolean {
+  const { angleUnit, hasCalculus } = reader.notation;
+  if (contains(angle, (part) => part === ONE_DEGREE)) return true;
+  if (hasConstant(angle, 'pi') || hasConstant(angle, 'degree') || angleUnit === 'radians') return false;
+  // An angle of more than a turn in radians is far likelier to be in degrees.
+  const large = !hasCalculus && angle.op === 'number' && angle.value > 2 * Math.PI;
+  return angleUnit ? large || inDegrees(reader) : inDegrees(reader) !== large;
+}
+
+function applyFunction(prefix: Prefix, argument: Expr, reader: Reader): Expr {
+  const { choose, notation } = reader;
   if (prefix.prefix === 'derivative') {
     const wrap = (body: Expr): Expr => node('derivative', body, symbol(prefix.variable));
     return Array.from({ length: prefix.order }).reduce(wrap, argument);
@@ -26,16 +50,13 @@ function applyFunction(prefix: Prefix, argument: Expr, { choose, notation }: Rea
     return couldBeNatural && choose('natural log') ? node('ln', argument) : node('log', argument, num(10));
   }
   const name = prefix.prefix;
-  // An angle of more than a turn in radians is far likelier to be in degrees.
-  const large = argument.op === 'number' && argument.value > 2 * Math.PI;
-  const inDegrees = (): boolean => !hasConstant(argument, 'pi') && choose('degrees') !== large;
-  if (TRIG.some((trig) => trig === name) && inDegrees()) {
-    return node(name, node('mul', argument, constant('degree')));
-  }
+  const inRadians = (): Expr =>
+    countsDegrees(argument, reader) ? node('mul', argument, constant('degree')) : argument;
+  if (name === 'cis') return node('polar', num(1), inRadians());
+  if (TRIG.some((trig) => trig === name)) return node(name, inRadians());
+  const givesAngle = name === 'arg' || INVERSE_TRIG.some((trig) => trig === name);
   const applied = node(name, argument);
-  return INVERSE_TRIG.some((trig) => trig === name) && inDegrees()
-    ? node('div', applied, constant('degree'))
-    : applied;
+  return givesAngle && inDegrees(reader) ? node('div', applied, constant('degree')) : applied;
 }
 
 function applyPrefix(prefix: Prefix, argument: Expr, reader: Reader): Expr {

@@ -1,24 +1,28 @@
-import { goalOf, problemEntries, type Goal } from '../answers/goal';
-import { secretOf, statesAnswer, type Secret } from '../answers/revealsAnswer';
-import { solve } from '../answers/solve';
-import type { Chain, Entry } from '../check/chain';
-import { followWorking } from '../check/checkWorking';
-import { ancestorsOf } from '../check/lostSolutions';
+import { secretOfProblem, statesAnswer, type Secret } from '../answers/revealsAnswer';
+import { followWorking, type CheckedSection } from '../check/checkWorking';
 import type { Working } from '../check/sections';
-import { isSolved } from '../compare/equations';
-import { isSolvedInequality } from '../compare/inequalities';
-import { evaluate } from '../expr/evaluate';
 import { maths } from '../expr/print';
-import { isSimplified } from '../expr/simplified';
-import { hasOp, isConstant, partsOf, sameNames, symbol } from '../expr/tree';
+import { quotientOf } from '../expr/polynomial';
+import { hasOp, isConstant, symbol } from '../expr/tree';
+import { isSolved } from '../numeric/equations';
+import { derivativeNamed } from '../read/notation';
 import { printStatement } from '../read/printStatement';
-import { isInequality, lastSide, subjectOf, unknownsOf, type Statement } from '../read/statement';
-import { arithmeticMove } from './arithmeticMoves';
-import { derivativeMove } from './derivativeMoves';
-import { rearrangingMove, solvingMove } from './equationMoves';
-import type { Concept, Move } from './move';
+import { lastSide, sidesOf, unknownsOf, type Statement } from '../read/statement';
+import { arithmeticMove } from '../topics/algebra/arithmeticMoves';
+import { moveFromLine } from '../topics/algebra/hints';
+import { askedExpressions } from '../topics/core/givens';
+import type { Move } from '../topics/core/move';
+import { TOPICS, type TopicName } from '../topics/topics';
+import { checkingMove, otherCasesMove } from './closingMoves';
 
-export type Topic = 'equation' | 'inequality' | 'arithmetic' | 'formula' | 'derivative';
+/** Algebra is told apart further, and two topics go by the thing that they are about. */
+export type Topic =
+  | Exclude<TopicName, 'inequalities' | 'differentiation'>
+  | 'equation'
+  | 'inequality'
+  | 'arithmetic'
+  | 'formula'
+  | 'derivative';
 
 /** Where the student's work has got to, and what comes next. */
 export interface Position {
@@ -29,151 +33,90 @@ export interface Position {
   secret: Secret;
 }
 
-function topicOf(goal: Goal): Topic | undefined {
-  if (goal.kind === 'value')
-    return isConstant(goal.value) && !Number.isNaN(evaluate(goal.value)) ? 'arithmetic' : undefined;
-  return goal.kind === 'system' || goal.kind === 'integral' ? undefined : goal.kind;
+function topicOf({ check: { setUp } }: CheckedSection): Topic | undefined {
+  const { topic, rule, targets } = setUp.model;
+  if (topic === 'inequalities') return 'inequality';
+  if (topic === 'differentiation') return 'derivative';
+  if (topic !== 'algebra') return topic;
+  if (targets.length === 0) return undefined;
+  if (rule === 'rewrite an expression')
+    return askedExpressions(setUp.context).every(isConstant) ? 'arithmetic' : topic;
+  return rule === 'rearrange a formula' ? 'formula' : rule === 'solve an equation' ? 'equation' : topic;
 }
 
-const CHECKS: Record<Topic, [Concept, technique: string, action: string]> = {
-  equation: [
-    'balance',
-    'A solution makes both sides of the original equation equal.',
-    'Put each of your values into both sides of the original equation, and compare',
-  ],
-  inequality: [
-    'inequality',
-    'Values inside your range should make the original inequality true, and values outside it should not.',
-    'Try one value from inside your range, one from outside, and the boundary itself',
-  ],
-  arithmetic: [
-    'order',
-    'An estimate with rounded numbers shows whether the size and the sign are sensible.',
-    'Round the numbers in the question, work it out roughly, and compare',
-  ],
-  formula: [
-    'formula',
-    'A rearranged formula holds for the same values as the original.',
-    'Choose easy numbers that fit the original formula, and try them in yours',
-  ],
-  derivative: [
-    'power rule',
-    'A derivative is a slope, so it should match the change in the function over a very small step.',
-    'Tidy your expression, then compare its value at one point with the slope of the function there',
-  ],
-};
-
-function checkingMove(topic: Topic): Move {
-  const [concept, technique, action] = CHECKS[topic];
-  return {
-    concept,
-    nudge: 'That has the form of an answer. How could you test it yourself?',
-    technique,
-    action,
-  };
-}
-
-function solvingFrom(line: Statement, variable: string, topic: Topic, unfinished: boolean): Move | undefined {
-  const open = line.parts.find((part) =>
-    isInequality(line) ? !isSolvedInequality({ ...line, parts: [part] }) : !subjectOf(part),
-  );
-  if (open) return solvingMove(open, variable);
-  const tidying = line.parts
-    .flatMap(({ sides }) => sides.filter(isConstant))
-    .map(arithmeticMove)
-    .find(Boolean);
-  if (tidying) return { ...tidying, result: undefined };
-  if (!unfinished || !isSolved(line)) return checkingMove(topic);
-  return topic === 'inequality'
-    ? {
-        ...checkingMove(topic),
-        nudge:
-          'You have found where the two sides are equal. On which side of that does the inequality hold?',
-      }
-    : {
-        concept: 'quadratic',
-        nudge: `Are these all the values of ${maths(symbol(variable))}, and does each of them really work?`,
-        technique:
-          'Each factor or case gives a value of its own, and each value must fit the original equation.',
-        action:
-          'Go back to where the cases parted and finish any that is left, then try each value in the original equation',
-      };
+/** Whatever the topic, a line that has come down to plain algebra or arithmetic goes on as that. */
+function plainMove(line: Statement, topic: Topic): Move | undefined {
+  const [variable, other] = unknownsOf(line);
+  const tail = lastSide(line.parts[0]);
+  if (!variable)
+    return hasOp(tail, 'unit', 'matrix', 'limit', 'integral', 'between') ? undefined : arithmeticMove(tail);
+  const isAlgebraic = topic === 'equation' || sidesOf(line).every((side) => quotientOf(side, variable));
+  return isAlgebraic && !other && !derivativeNamed(variable) && !line.lead ? moveFromLine(line) : undefined;
 }
 
 function moveFrom(
-  goal: Goal,
+  section: CheckedSection,
   topic: Topic,
-  reached: Entry | undefined,
-  unfinished: boolean,
+  reached: Statement | undefined,
+  hasSlip: boolean,
 ): Move | undefined {
-  if (goal.kind === 'equation' || goal.kind === 'inequality') {
-    const line =
-      reached && sameNames(unknownsOf(reached.readings[0]), [goal.variable])
-        ? reached.readings[0]
-        : goal.statement;
-    return solvingFrom(line, goal.variable, topic, unfinished);
-  }
-  if (goal.kind === 'formula') {
-    const part = reached?.kind === 'equation' ? reached.readings[0].parts[0] : goal.part;
-    return subjectOf(part)?.name === goal.letter ? checkingMove(topic) : rearrangingMove(part, goal.letter);
-  }
-  if (goal.kind === 'system') return undefined;
-  const tail = reached && lastSide(reached.written.parts[0]);
-  if (goal.kind === 'value') {
-    const expr = tail && isConstant(tail) ? tail : goal.value;
-    return (
-      arithmeticMove(expr) ??
-      (expr === tail && isSimplified(expr) && !hasOp(expr, 'unit') ? checkingMove(topic) : undefined)
-    );
-  }
-  const hasDifferentiated = ancestorsOf(reached).some(
-    (entry) =>
-      entry.differentiated || partsOf(entry.written.parts[0].sides[0]).some(({ op }) => op === 'derivative'),
-  );
-  const pending = partsOf(tail && hasDifferentiated ? tail : goal.written).find(
-    ({ op }) => op === 'derivative',
-  );
-  const [body, variable] = pending?.op === 'derivative' ? pending.args : [];
-  if (!body || variable?.op !== 'symbol') return checkingMove(topic);
-  return derivativeMove(tail && !hasDifferentiated ? tail : body, variable.name);
+  const { context, model } = section.check.setUp;
+  if (section.answer === 'right' && !hasSlip) return checkingMove(topic);
+  const plain = reached && plainMove(reached, topic);
+  if (plain) return plain;
+  const isOneAnswer =
+    reached &&
+    isSolved(reached) &&
+    (topic === 'equation' || topic === 'logarithms' || topic === 'trigonometry');
+  if (
+    isOneAnswer &&
+    !hasSlip &&
+    unknownsOf(reached)[0] === [...(model.scenes[0]?.cases?.[0]?.keys() ?? [])][0]
+  )
+    return otherCasesMove(maths(symbol(unknownsOf(reached)[0] ?? 'x')));
+  const hints = model.topic && TOPICS[model.topic].hints;
+  const place = { context, model, rule: model.rule ?? '' };
+  return hints
+    ? ((reached && hints({ ...place, reached, tail: lastSide(reached.parts[0]) })) ?? hints(place))
+    : undefined;
 }
 
-/** The problem's own goal if it is a plain instruction, and otherwise that of the line that the working starts from. */
-function goalFor(chain: Chain, own: readonly Entry[]): Goal | undefined {
-  const stated = goalOf(problemEntries(chain), chain);
-  if (chain.problem.direct && stated) return stated;
-  const origin = ancestorsOf(own.at(-1)).at(-1);
-  const isAsked = chain.problem.task !== undefined && stated?.kind !== 'value';
-  return origin && origin.source !== 'problem'
-    ? goalOf([origin], chain)
-    : origin || isAsked
-      ? stated
-      : undefined;
+/** With a problem in words, the student's own first equation is the problem to go on from. */
+function fromOwnStart(working: Working, { check }: CheckedSection): Working | undefined {
+  const last =
+    check.chain.recent().find(({ source, assumed, aside }) => source !== 'problem' && !assumed && !aside) ??
+    check.chain.recent()[0];
+  let origin = last;
+  while (origin?.parent) origin = origin.parent;
+  if (!origin || origin.source === 'problem' || sidesOf(origin.written).some((side) => hasOp(side, 'unit')))
+    return undefined;
+  return { problem: printStatement(origin.written), lines: working.lines.slice(origin.source) };
 }
 
 /** Call it within a budget. */
-export function positionOf(working: Working): Position | undefined {
-  const { chain, check } = followWorking(working);
-  if (!chain || chain.problem.otherAlgebra) return undefined;
-  const own = chain.entries.filter(({ source, assumed }) => source !== 'problem' && !assumed);
-  const steps = own.filter(({ aside }) => !aside);
-  const goal = goalFor(chain, steps.length > 0 ? steps : own);
-  const topic = goal && topicOf(goal);
-  if (!goal || !topic) return undefined;
-  const slip = steps.findIndex(({ tainted }) => tainted);
-  const sound = (slip < 0 ? steps : steps.slice(0, slip)).filter(
-    (entry) => entry.parent || !chain.problem.direct,
+export function positionOf(working: Working, mayRestart = true): Position | undefined {
+  const { last: section } = followWorking(working);
+  if (!section || section.check.setUp.context.otherAlgebra) return undefined;
+  const topic = topicOf(section);
+  const own =
+    mayRestart && section.check.setUp.model.targets.length === 0 ? fromOwnStart(working, section) : undefined;
+  const restarted = own && positionOf(own, false);
+  if (restarted || !topic) return restarted;
+  const { findings, setUp } = section.check;
+  const slip = findings.findIndex(({ tainted }) => tainted);
+  const sound = (slip < 0 ? findings : findings.slice(0, slip)).filter(
+    ({ claim, traced, against }) =>
+      claim &&
+      !claim.assumed &&
+      !claim.checking &&
+      traced &&
+      (against ?? unknownsOf(claim.readings[0]).length > 0),
   );
-  const reached = sound.at(-1);
-  const move = moveFrom(goal, topic, reached, check.answer === 'unfinished');
+  const reached = sound.at(-1)?.claim?.readings[0];
+  const move = moveFrom(section, topic, reached, slip >= 0);
   if (!move) return undefined;
-  const secret = secretOf(
-    solve(goal, chain.problem.prose) ?? [],
-    [...problemEntries(chain), ...steps.slice(0, 1)].map(({ written }) => written),
-    goal,
-  );
-  const place =
-    reached && !statesAnswer(reached.readings[0], secret) ? printStatement(reached.written) : undefined;
+  const secret = secretOfProblem(setUp);
+  const place = reached && !statesAnswer(reached, secret) ? printStatement(reached) : undefined;
   const progress =
     slip >= 0
       ? `Something slips ${place ? `after ${place}` : 'in your working'}, so go back to there. `

@@ -1,9 +1,9 @@
 import type { Found } from './segment';
-import { toLatex } from './toLatex';
-import { toKeyboardForm } from './unicode';
-import { unitAt } from './units';
-import { FUNCTIONS } from './vocabulary';
-import { readLetters } from './words';
+import { toLatex } from '../syntax/parse';
+import { toKeyboardForm } from '../syntax/unicode';
+import { unitAt } from '../syntax/units';
+import { FUNCTIONS } from '../syntax/vocabulary';
+import { readLetters } from '../syntax/words';
 
 /**
  * What a stretch without spaces could be. A formula is maths by itself (x^2). An operand (3, x) and
@@ -18,15 +18,21 @@ interface Chunk {
   role: Role;
   /** Punctuation or a line break parts it from the chunk before. */
   parted: boolean;
+  /** It is inside the bracket of P(...), where "and" and "or" are maths. */
+  inEvent: boolean;
+  /** An operator comes before it. */
+  inFormula: boolean;
 }
 
-const OPERATOR = /^(?:[-+*/^=<>×÷·⋅±≤≥≠≈≡→⇒∝∈]|[<>!~=]=|\+\/?-|[-=]>|\*\*|\\(?:times|cdot|div|pm|[lgn]eq?))$/;
-const MATHS_CHARACTERS = /^[\w\\.,'!%|°()[\]{}+\-*/^=<>~×÷·⋅±∓≤≥≠≈≡→⇒∝∈√∛∫∑∏∞∂∇Α-ω]+$/;
+const OPERATOR =
+  /^(?:[-+*/^=<>×÷·⋅±≤≥≠≈≡→⇒∝∈∩∪∘]|[<>!~=]=|\+\/?-|[-=]>|\*\*|\\(?:times|cdot|div|pm|[lgn]eq?))$/;
+const MATHS_CHARACTERS = /^[\w\\.,'!%|°()[\]{}+\-*/^=<>~×÷·⋅±∓≤≥≠≈≡→⇒∝∈√∛∫∑∏∞∂∇∩∪∠∘;Α-ω]+$/;
 const SURELY_MATHS =
   /[\w)}\]|Α-ω'][_^=<>≤≥≠≈]|[=≤≥≠≈][-\w(]|[×÷±√∛∫∑∏∂]|\\[a-zA-Z]{2}|[\w)Α-ω][+*·⋅]+[-\w(Α-ω]|\)\(|\d\(|\d!$|\)\/|\/\(/;
 const LIKELY_MATHS = [
   /^[-(]*[\dΑ-ω.]*[a-zΑ-ω]?\/[\dΑ-ω.]*[a-zΑ-ω]?\)?$/,
   /^d[a-z]?\/d[a-z]/,
+  /^[A-Za-z]'+$|^\|\w{1,3}\|$|^-?\d*π$|^[A-Za-z]\^?[*]$/,
   /^[-(|]*\d*[a-z]-\d*[a-z\d][)|]?$/,
   /^-?\d*(?:[a-zA-Z]'*|[a-z]{2,6}\d{0,2})\((?!s\))/,
 ];
@@ -35,10 +41,15 @@ const NOT_MATHS =
 const NUMBERED = /^(?:question|problem|exercise|example|part|step|line|page)$/i;
 /** After one of these a dash is a minus sign. */
 const INSTRUCTION = /^(?:solve|simplify|evaluate|calculate|compute|expand|factori[sz]e)$/i;
+const DOTS = /^(?:\.\.\.|…)$/;
+const RAISED_FUNCTION = /(?:sin|cos|tan|sec|csc|cot|ln|log)(?:[_^]\S{1,5})?$/;
+/** A point, a vector, an interval or a matrix. */
+const TUPLE = /^[A-Z]?[([<]+-?[\w.π√/∞ +-]{1,12}[,;] ?[-\w.π√/∞ +,;()[\]]*[)\]>]$/;
 const LONGEST_CHUNK = 400;
 
 function roleOf(text: string): Role {
   if (OPERATOR.test(text)) return 'operator';
+  if (DOTS.test(text)) return 'operand';
   if (text.length > LONGEST_CHUNK || !MATHS_CHARACTERS.test(text) || NOT_MATHS.test(text)) return 'prose';
   if (/__|^_|_$|^\*|\*$|\]\(|\w\\\w+\\\w+\./.test(text)) return 'prose';
   const names = text
@@ -56,7 +67,7 @@ function roleOf(text: string): Role {
 
 /** Leaves out the quotes, emphasis marks and punctuation around a stretch. */
 function trimmed(typed: string): [from: number, to: number] {
-  if (OPERATOR.test(typed)) return [0, typed.length];
+  if (OPERATOR.test(typed) || DOTS.test(typed)) return [0, typed.length];
   const from = /^(?:["“‘'*]|\([a-h]\)(?=\w)|[A-Za-z]{4,12}:(?=[\w(-]))*/.exec(typed)?.[0].length ?? 0;
   let to = typed.length;
   while (to > from && /[.,;:?"”*]/.test(typed.charAt(to - 1))) to--;
@@ -73,12 +84,23 @@ function chunksOf(text: string): Chunk[] {
     const plain = toKeyboardForm(text.slice(start, end));
     const parted = /[\S\n]| {3}/.test(text.slice(previousEnd, start));
     previousEnd = end;
-    return { start, end, text: plain, role: roleOf(plain), parted };
+    const recent = text.slice(Math.max(0, end - 30), end);
+    const inFormula = /[-+=] \S+$/.test(recent);
+    return {
+      start,
+      end,
+      text: plain,
+      role: roleOf(plain),
+      parted,
+      inEvent: /\bP\([^()]*$/.test(recent),
+      inFormula,
+    };
   });
 }
 
 function balanceOf(text: string): number {
-  return text.replace(/[^([{]/g, '').length - text.replace(/[^)\]}]/g, '').length;
+  const brackets = text.replace(/^<(?=-?\w)/, '(').replace(/(?<=\w)>$/, ')');
+  return brackets.replace(/[^([{]/g, '').length - brackets.replace(/[^)\]}]/g, '').length;
 }
 
 const isUnitAfter = (before: Chunk, chunk: Chunk): boolean =>
@@ -92,13 +114,21 @@ function continues(
   gap: string,
   depth: number,
 ): boolean {
-  if (chunk.role === 'prose') return false;
-  if (chunk.parted) return depth > 0 && /^, ?$/.test(gap);
+  if (depth > 0 && !chunk.parted && /^[a-h]\)$/.test(chunk.text)) return true;
+  if (chunk.role === 'prose')
+    return depth > 0 && !chunk.parted && /^(?:and|or|given|not)$/.test(chunk.text) && before.inEvent;
+  if (chunk.parted) return depth > 0 && /^[,;] ?$/.test(gap);
   if (chunk.role === 'operator' || before.role === 'operator') return true;
+  if (DOTS.test(chunk.text) || DOTS.test(before.text)) return false;
   if (/[-+*/^=<>×÷±≤≥(]$/.test(before.text) || /^[+*/^=<>×÷±≤≥)]/.test(chunk.text)) return true;
   if (isUnitAfter(before, chunk) || /^d[a-zθ]$/.test(chunk.text) !== (chunk.text === 'do')) return true;
-  if (chunk.role === 'letters' || before.role === 'letters') return depth > 0;
-  if (before.role === 'function' || depth > 0) return true;
+  if (chunk.role === 'letters' || before.role === 'letters')
+    return (
+      depth > 0 ||
+      (before.role === 'function' && chunk.text.length === 2) ||
+      (/^[A-Za-z]{2}$/.test(before.text) && chunk.role === 'function' && before.inFormula)
+    );
+  if (before.role === 'function' || RAISED_FUNCTION.test(before.text) || depth > 0) return true;
   const isEnglish = (candidate: Chunk): boolean => /^[aAI]$/.test(candidate.text);
   if (isEnglish(before)) return false;
   if (isEnglish(chunk)) return next?.role === 'operator' && !next.parted && next.text !== '-';
@@ -130,9 +160,11 @@ function toFound(text: string, chunks: readonly Chunk[]): Found[] {
   let last = chunks.length - 1;
   while (chunks[last]?.role === 'operator' || chunks[last]?.role === 'function') last--;
   const run = chunks.slice(0, last + 1);
-  if (!isMaths(run)) return [];
   let start = run[0]?.start ?? 0;
   let end = run[last]?.end ?? 0;
+  const whole = toKeyboardForm(text.slice(start, end));
+  if (!isMaths(run) && !(TUPLE.test(whole) && /\d/.test(whole) && !/^\(\d{1,3}(?:,\d{3})+\)$/.test(whole)))
+    return [];
   // A bracket of the sentence is not part of the formula.
   const balance = balanceOf(text.slice(start, end));
   if (balance > 0 && text[start] === '(' && text[end - 1] !== ']') start++;

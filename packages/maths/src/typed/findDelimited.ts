@@ -1,6 +1,6 @@
 import type { Found, Segment } from './segment';
-import { toLatex } from './toLatex';
-import { readLetters } from './words';
+import { toLatex } from '../syntax/parse';
+import { readLetters } from '../syntax/words';
 
 const OPENER = /\\\\|\\\$|`+|\$\$?|\\[([]|\\begin\{[a-zA-Z]{1,20}\*?\}/g;
 const CLOSERS: Record<string, string> = { '\\(': '\\)', '\\[': '\\]' };

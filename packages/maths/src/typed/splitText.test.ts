@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { readingsOf, splitText, suggestSubject, suggestTitle, toPlainText } from './index';
+import { parse } from '../syntax/parse';
+import { splitText, suggestSubject, suggestTitle, toPlainText } from './index';
 
 /** The text with its maths in ⟦ ⟧ and its code in « ». */
 const marked = (text: string) =>
@@ -66,7 +67,7 @@ describe('any text', () => {
   ];
   const readAll = (text: string) => {
     expect(splitText(text).reduce((joined, { source }) => joined + source, '')).toBe(text);
-    expect(readingsOf(text).length).toBeLessThanOrEqual(5);
+    expect(parse(text).length).toBeLessThanOrEqual(5);
     expect(suggestTitle(text).length).toBeLessThanOrEqual(80);
     toPlainText(text);
     suggestSubject(text);

@@ -1,4 +1,4 @@
-import { GREEK_LETTERS, SIGNS } from './vocabulary';
+import { GREEK_LETTERS, SIGNS } from '../syntax/vocabulary';
 
 const SYMBOLS = new Map(
   [...GREEK_LETTERS, ...SIGNS]
@@ -8,12 +8,15 @@ const SYMBOLS = new Map(
 );
 for (const name of ['\\le', '\\ge', '\\ne']) SYMBOLS.set(`${name}q`, SYMBOLS.get(name) ?? '');
 
+SYMBOLS.set('\\rightarrow', '→');
+
 const SILENT = /\\(?:left|right|displaystyle|text\w*|math\w+|operatorname)\b|\\(?:begin|end)\{\w{1,20}\*?\}/g;
 const RAISED = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 /** Braces are resolved from the inside out, this many levels deep. */
 const NESTING = 6;
 
-const bracketed = (part: string): string => (/^[\w.\\]*$/.test(part) ? part : `(${part})`);
+const bracketed = (part: string): string =>
+  /^(?:[\d.]*|[A-Za-z]|\\[A-Za-z]+ ?|d[a-z])$/.test(part) ? part : `(${part})`;
 const raise = (digits: string): string => digits.replace(/./g, (digit) => RAISED[Number(digit)] ?? '⁻');
 
 /** A formula as ordinary characters, for where it cannot be typeset: \frac{x^2}{2} gives (x²)/2. */
@@ -27,12 +30,16 @@ export function toReadable(source: string): string {
   for (let level = 0; level < NESTING; level++) {
     text = text
       .replace(
-        /\\[dt]?frac\{([^{}]*)\}\{([^{}]*)\}/g,
-        (_, top, under) => `${bracketed(top)}/${bracketed(under)}`,
+        /\\[dt]?frac\{([^{}]*)\}\{([^{}]*)\}(?=(\w|\\(?:pi|sqrt)|\()?)/g,
+        (_, top: string, under: string, factor?: string) => {
+          const fraction = `${/^[\w.]*$/.test(top) ? top : bracketed(top)}/${bracketed(under)}`;
+          return factor ? `(${fraction})` : fraction;
+        },
       )
       .replace(
         /(\\sqrt|[_^])\{([^{}]*)\}/g,
-        (_, mark, part) => mark.replace('\\sqrt', '√') + bracketed(part),
+        (_, mark, part) =>
+          mark.replace('\\sqrt', '√') + (mark === '_' && /^\w*$/.test(part) ? part : bracketed(part)),
       );
   }
   return text

@@ -18,11 +18,6 @@ export interface Calculation extends Pick<WorkingCheck, 'start'> {
   abandoned: ReadonlySet<number>;
 }
 
-interface Check extends Omit<Calculation, 'steps' | 'parts' | 'abandoned'> {
-  lines: StepCheck[];
-  parts: { label?: string; answer: AnswerState }[];
-}
-
 /** Each page that is tried as a fresh start costs another run of the checker. */
 const PAGES_TRIED_AFRESH = 12;
 const UNCHECKED: StepCheck = { verdict: 'unchecked' };
@@ -45,24 +40,12 @@ export function workingOf({ problem, subject }: Work, lines: WorkLine[]): Workin
   return { problem, lines: lines.map(({ text, role }) => ({ text, role: isCode ? 'code' : role })) };
 }
 
-async function check(
-  { maths }: TutorTask,
+const check = (
+  task: TutorTask,
   working: Working,
-  _context?: ModelContext,
-): Promise<Check | undefined> {
-  // INTERIM: the checker does not yet say which lines are traced back to the problem.
-  const found = await maths.call('checkWorking', working);
-  if (!found) return undefined;
-  const lines: StepCheck[] = [];
-  for (const line of found.lines) {
-    const isTraced = line.against === 'problem' || lines[line.against ?? -1]?.verdict === 'right';
-    lines.push(line.verdict === 'follows' && isTraced ? { ...line, verdict: 'right' } : line);
-  }
-  const isKnown =
-    found.answer === 'unfinished' || (found.answer === 'right' && lines.at(-1)?.verdict === 'right');
-  const answer = isKnown ? (found.answer as AnswerState) : 'unconfirmed';
-  return { lines, start: found.start, answer, parts: [], assumed: [] };
-}
+  context?: ModelContext,
+): Promise<WorkingCheck | undefined> =>
+  task.maths.call('checkWorking', { ...working, key: task.answerKey, context });
 
 /** Checks the readable lines that were not abandoned. If time runs out, every line is unchecked. */
 async function calculateWithout(

@@ -1,0 +1,108 @@
+import type { AngleUnit, Setting } from '../read/notation';
+
+// What the words of a problem say. Nothing here depends on how politely, or with which verb, it is asked.
+
+export type Task = 'solve' | 'simplify' | 'differentiate' | 'integrate' | 'rearrange' | 'prove';
+
+export const FINDS = String.raw`\b(?:find|determine|calculate|compute|work out|obtain|evaluate|give|state|write down|what (?:is|are)|deduce|get|solve for|locate|identify)`;
+const LETTER = String.raw`(?:[A-Za-z]\d?|[α-ω]|\\[a-z]+)(?![\w'(-])`;
+
+const TASKS: [Task, RegExp][] = [
+  ['prove', /\b(?:prove|show that|verify (?:that|the identity)|establish)/i],
+  ['differentiate', /differentiat(?:e\b|ion)|derivative|gradient function/i],
+  ['rearrange', /rearrange|the subject|transpose(?! of)|(?:express|write|find|give) \S+ in terms of/i],
+  ['solve', /\bsolv(?:e|ing)\b|\b(?:roots?|zeroe?s) of|solutions?\b|satisf/i],
+  ['integrate', /integrate|antiderivative|integral|primitive/i],
+  [
+    'solve',
+    new RegExp(
+      String.raw`\b(?:which|what|all|every|of) (?:real |the |integer |possible )?(?:values?|numbers?|${LETTER})|${FINDS} (?:the )?(?:(?:exact |possible |positive )?values? of )?${LETTER}(?! [a-z]{3,} (?:of|for))`,
+      'i',
+    ),
+  ],
+  [
+    'simplify',
+    new RegExp(
+      String.raw`simplif|expand|factori[sz]e|factor\b|reduce|rationali[sz]e|multiply|divide|\badd\b|subtract|express|\bwrite|combine|complete the square|convert|${FINDS}`,
+      'i',
+    ),
+  ],
+];
+
+export const taskOf = (prose: string): Task | undefined =>
+  TASKS.find(([, pattern]) => pattern.test(prose))?.[0];
+
+const SUBJECT = new RegExp(
+  String.raw`(?:solve\b[^.]{0,30}?\bfor|(?:rearrange|transpose)\b[^.]{0,40}?\b(?:for|give)|\bmake|${FINDS}(?: the)?(?: values? of)?|respect to|\bexpress|\bwrite) (${LETTER})(?! [a-z]{3,} (?:of|for))`,
+  'i',
+);
+const GREEK: Record<string, string> = {
+  θ: '\\theta',
+  α: '\\alpha',
+  β: '\\beta',
+  λ: '\\lambda',
+  φ: '\\phi',
+  ω: '\\omega',
+  μ: '\\mu',
+  ρ: '\\rho',
+  σ: '\\sigma',
+};
+
+/** A letter of the prose, as the parser names it. */
+export const nameOf = (letter: string): string => GREEK[letter] ?? letter.replace(/^(\w)(\d)$/, '$1_$2');
+
+/** The letter in "solve for x", "make r the subject" or "with respect to t". */
+export function letterOf(prose: string): string | undefined {
+  const letter = SUBJECT.exec(prose)?.[1];
+  return letter && nameOf(letter);
+}
+
+const PRECISION =
+  /(?:\w+|\d) ?(?:decimal places?|significant figures?|sig\.? figs?|[sd]\.? ?[fp]\b\.?)|nearest (?:\d[\d.]*|\w+)/gi;
+const PHYSICAL =
+  /length|width|height|\bsides?\b(?<!both sides)|hypotenuse|triangle|radius|diameter|distance|speed|velocity|\btime|how (?:long|far|fast|many|much|high|old)|area|volume|\bmass|current|\bage\b|\bmet(?:re|er)|seconds|\bfeet|foot\b|\bcm\b|thrown|dropped|falls|\blands?\b|deviation|magnitude|\bforce|voltage|population|\bcost|profit/i;
+const OTHER_ALGEBRA =
+  /boolean|binary|hexadecimal|octal|\bbase[ -](?:2|8|16|two)\b(?! log)|modulo|\bmod\b|congruen|logic (?:gate|circuit|expression)|propositional|truth table|karnaugh|de morgan|two's complement|big[- ]o\b/i;
+/** Things that are worked out from the problem's maths, so that the working need not be a rearrangement of it. */
+const DERIVED =
+  /\b(?:lines?|curves?|circles?|graphs?|tangents?|normal|gradient|slope|parallel|perpendicular|intercepts?|ax[ie]s|vertex|points?|inverse|domain|range of(?! values)|sum of(?! log)|product of(?! (?:two |three )?(?:linear|factors))|discriminant|coefficients?|remainder|term|series|sequence|limit|maxim|minim|greatest|least|stationary|turning|critical|modulus|argument|determinant|eigen|(?<!(?:compound|double|half|multiple)[- ])angle|number of|nature|sketch|transform|approximat|iterat|newton|rate|asymptote|whose|equal roots|real roots|probability)/i;
+
+export const asksToRound = (prose: string): boolean => prose.search(PRECISION) >= 0;
+export const isPhysical = (prose: string): boolean => PHYSICAL.test(prose);
+/** Boolean, binary or modular algebra, where the rules of real numbers prove nothing. */
+export const isOtherAlgebra = (prose: string): boolean => OTHER_ALGEBRA.test(prose);
+/** The prose without its maths, and without the numbers that only say how to round. */
+export const wordsOnly = (prose: string): string => prose.replace(/⟨\d*⟩/g, '⟨⟩').replace(PRECISION, '');
+
+/** Only an instruction and its maths: no numbers in the words, and nothing to derive first. */
+export function isInstruction(prose: string): boolean {
+  const words = wordsOnly(prose).replace(/each line/, '');
+  const asksForWords =
+    !taskOf(prose) &&
+    /\b(?:why|how|explain|describe|define|classify|which|kind|type)\b|^(?:is|are|does|do|can)\b/i.test(words);
+  return !asksForWords && !/(?<![A-Za-z])\d/.test(words) && !DERIVED.test(words) && !PHYSICAL.test(words);
+}
+
+function angleUnitOf(source: string): AngleUnit | undefined {
+  const hasAngles = /sin|cos|tan|sec|cot|angle|∠|°|\\circ/.test(source);
+  const degrees =
+    /(?:°|\^\{?\\circ\}?)(?! ?[CF]\b)|degree(?!s? (?:C|F|\d))|[<≤e=] ?(?:90|180|360|720)\b/.test(source);
+  const radians = /radian|[<≤e=q,] ?\d?(?:π|\\?pi\b)|(?:and|to) \d?(?:π|pi\b)/.test(source);
+  return !hasAngles || degrees === radians ? undefined : degrees ? 'degrees' : 'radians';
+}
+
+export function settingOf(source: string, prose: string, hasQuantities: boolean): Setting {
+  const task = taskOf(prose);
+  return {
+    angleUnit: angleUnitOf(source),
+    physical: hasQuantities,
+    vectors: /vector|matri(?:x|ces)|\bpoints?\b|coordinates|\\vec|\\mathbf/i.test(source),
+    counts:
+      /\bways\b|choose|chosen|select|arrange(?:ment|d)|combination|permutation|binomial|probabilit|coefficient|expan|committee|~|\\sim/i.test(
+        source,
+      ),
+    complex: /complex|imaginary|argand|moivre|modulus and|conjugate|polar form/i.test(source),
+    hasCalculus: task === 'differentiate' || /stationary|tangent|differential equation/i.test(prose),
+    hasIntegrals: task === 'integrate',
+  };
+}

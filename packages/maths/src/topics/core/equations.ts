@@ -1,0 +1,119 @@
+import type { Context } from '../../context/context';
+import type { Formulas } from '../../context/formulas';
+import { isInstruction } from '../../context/wording';
+import { evaluate, evaluateComplex, near } from '../../expr/evaluate';
+import { hasOp, isComplex, isConstant, substitute, variablesOf, type Expr } from '../../expr/tree';
+import { truthOf } from '../../numeric/inequalities';
+import { solveAll, type Case, type Solved } from '../../numeric/solveAll';
+import { isIdentity } from '../../numeric/values';
+import { equation, lastSide, unknownsOf, type Part } from '../../read/statement';
+import { askedExpressions, askedLetters, definitionIn, givensOf } from './givens';
+import type { Model, Target } from './model';
+import { solutionsTarget } from './solutions';
+import { valueTarget } from './targets';
+
+const MEETING = /intersect|\bmeets?\b|cross(?:es)?\b(?!.*axis)|\bcuts?\b(?!.*axis)|\bpairs?\b|common points/i;
+
+export const lettersOf = (equations: readonly Part[]): string[] =>
+  variablesOf(...equations.flatMap(({ sides }) => sides));
+
+/** The solutions that meet the problem's conditions. */
+export function solveWithin(context: Context, equations: readonly Part[], complex = false): Solved {
+  const { cases, complete } = solveAll(equations, { domains: context.domains, complex });
+  const isAllowed = (one: Case): boolean => {
+    const point = Object.fromEntries([...one].map(([name, value]) => [name, evaluate(value)]));
+    // A root that was found to a few places may sit on the very end of its range.
+    const tidy = Object.fromEntries(
+      Object.entries(point).map(([name, value]) => {
+        const { from = NaN, to = NaN } = context.domains[name] ?? {};
+        return [name, [from, to].find((end) => Math.abs(end - value) < 1e-6) ?? value];
+      }),
+    );
+    return context.conditions.every((condition) => truthOf(condition, tidy) !== false);
+  };
+  return { cases: cases.filter(isAllowed), complete };
+}
+
+export const expandedBy = (formulas: Formulas, equations: readonly Part[]): Part[] =>
+  equations
+    .map((part) => equation(formulas.expand(part.sides[0]), formulas.expand(lastSide(part))))
+    .filter(({ sides: [left, right = left] }) => !isIdentity(left, right));
+
+/** The value that an expression has in every case, if it has just one. */
+export function valueInAll(expr: Expr, cases: readonly Case[]): Expr | undefined {
+  const values = cases.map((one) => substitute(expr, one));
+  const [first] = values;
+  const agrees = (other: Expr): boolean =>
+    first !== undefined && (isIdentity(first, other) || near(evaluate(first), evaluate(other)));
+  return first && isConstant(first) && values.every(agrees) ? first : undefined;
+}
+
+export interface Posed {
+  formulas: Formulas;
+  equations: Part[];
+  /** The equations say all that the words do, so their solutions are what is asked for. */
+  understood?: boolean;
+}
+
+function targetsFor(
+  context: Context,
+  { formulas, equations, understood }: Posed,
+  { cases }: Solved,
+): Target[] {
+  const asked = askedExpressions(context).filter((expr) => !hasOp(expr, 'matrix'));
+  const values = asked.map((start) => valueInAll(formulas.expand(start), cases));
+  const isPlain = understood || isInstruction(context.ask) || context.direct;
+  if (asked.length > 0 && !understood && context.task !== 'solve')
+    return isPlain && !values.includes(undefined)
+      ? asked.map((start, at) => valueTarget(values[at] ?? start, { start, alone: asked.length === 1 }))
+      : [];
+  const given = equations.flatMap((part) => {
+    const { name, value } = definitionIn(part) ?? {};
+    return value && isConstant(value) && equations.length > 1 ? [name] : [];
+  });
+  const unknowns = lettersOf(equations).filter((name) => !given.includes(name));
+  const named = askedLetters(context).filter((name) => unknowns.includes(name));
+  const meets = MEETING.test(context.ask) && unknowns.length > 1;
+  if (
+    unknowns.length === 0 ||
+    !(isPlain || meets || named.length > 0 || (context.task === 'solve' && /\bsolve/i.test(context.ask)))
+  )
+    return [];
+  const letters = named.length > 0 ? [...new Set(named)] : unknowns;
+  const isPositive = (one: Case): boolean => letters.every((name) => evaluate(one.get(name) as Expr) > 0);
+  const sensible = context.physical && cases.some(isPositive) ? cases.filter(isPositive) : cases;
+  const certain = (isPlain || meets) && !context.physical && (cases.length > 0 || equations.length === 1);
+  return [solutionsTarget(letters, sensible, { certain, axes: unknowns })];
+}
+
+/** Letters that equations fix. The solutions are complex where the problem says so, or where none is real. */
+export function equationModel(context: Context, posed: Posed = givensOf(context)): Model | undefined {
+  const equations = expandedBy(posed.formulas, posed.equations);
+  const letters = lettersOf(equations);
+  if (letters.length === 0 || equations.some(({ sides }) => sides.some((side) => hasOp(side, 'derivative'))))
+    return undefined;
+  const wantsReal = /\breal\b/i.test(context.prose) && !/complex|imaginary/i.test(context.ask);
+  const isOverComplex =
+    !wantsReal &&
+    letters.length <= equations.length &&
+    (context.notation.complex ||
+      (letters.includes('z') && letters.length === 1) ||
+      equations.some(({ sides }) => sides.some(isComplex)));
+  let solved = solveWithin(context, equations, isOverComplex);
+  if (isOverComplex && !solved.complete) solved = solveWithin(context, equations);
+  if (solved.cases.length === 0 && letters.length === 1 && !wantsReal && context.conditions.length === 0) {
+    const complex = solveWithin(context, equations, true);
+    if (
+      complex.complete &&
+      complex.cases.every((one) => evaluateComplex(one.get(letters[0] ?? '') as Expr).im)
+    )
+      solved = complex;
+  }
+  const { formulas } = posed;
+  const hasOtherLetters = context.conditions.some((one) => unknownsOf(one).length > 1);
+  const firm = solved.complete && solved.cases.length > 0 && !hasOtherLetters;
+  return {
+    scenes: [{ formulas, cases: solved.cases, firm, fixes: formulas.has }],
+    targets: solved.complete ? targetsFor(context, { ...posed, equations }, solved) : [],
+  };
+}

@@ -1,0 +1,90 @@
+import type { Context } from '../../context/context';
+import { boundOf } from '../../expr/evaluate';
+import {
+  hasConstant,
+  hasOp,
+  isConstant,
+  node,
+  num,
+  symbol,
+  variablesOf,
+  type Expr,
+  type Operation,
+} from '../../expr/tree';
+import { FOLLOWS } from '../../numeric/outcome';
+import { readLine, write } from '../../read/line';
+import { lastSide } from '../../read/statement';
+import { definitionsOf, expressionsOf, givensOf } from '../core/givens';
+import type { Assessment, Model, Said } from '../core/model';
+import { called } from '../core/quantities';
+import { matches } from '../core/scenes';
+import { follows, OPEN, valueTarget } from '../core/targets';
+
+const APPROACH =
+  /\b([a-z]|θ)\$? ?(?:-+>|→|\\to|\\rightarrow|approaches|tends to(?:wards)?|goes to) ?\$?(-? ?(?:[\w.π∞/\\{}]*[\wπ∞}]))(\^?\{?[+-])?/;
+
+function limitIn(context: Context): Operation | undefined {
+  const all = [...expressionsOf(context), ...definitionsOf(context).map(({ value }) => value)];
+  const written = all.filter((expr): expr is Operation => expr.op === 'limit');
+  if (written.length > 0) return written.length === 1 ? written[0] : undefined;
+  const [, letter = '', point = '', side] =
+    APPROACH.exec(context.source) ?? (/limit of the sequence/i.test(context.prose) ? ['', 'n', '∞'] : []);
+  const variable = letter.replace('θ', '\\theta');
+  const body = all.find(
+    (expr) => variablesOf(expr).includes(variable) && expr.op !== 'symbol' && !hasOp(expr, 'call'),
+  );
+  const at = readLine(write(point), context.notation)?.[0]?.readings[0].parts[0].sides[0];
+  if (!body || !at || !/limit|happens|behav/i.test(context.prose)) return undefined;
+  const direction =
+    side?.includes('+') || /from (?:above|the right)/.test(context.prose)
+      ? 1
+      : side || /from (?:below|the left)/.test(context.prose)
+        ? -1
+        : 0;
+  return { op: 'limit', args: [body, symbol(variable), at, num(direction)] };
+}
+
+export function limit(context: Context): Model | undefined {
+  const start = limitIn(context);
+  if (!start) return undefined;
+  const given = givensOf(context).formulas;
+  const whole = given.expand(start);
+  const value = boundOf(whole);
+  const names = called('L \\text{lim}', 'limit');
+  const formulas = given.with({}, (name) => (names.test(name) ? whole : undefined));
+  const [, variable = start, ...where] = start.args;
+  /** Students drop the "lim", and a side is still sound if it tends to the same value. */
+  const tendsToIt = (side: Expr): boolean => {
+    const expanded = formulas.expand(side);
+    const own = isConstant(expanded) ? expanded : node('limit', expanded, variable, ...where);
+    return Number.isFinite(value) ? follows(matches(whole, own, {})) : boundOf(own) === value;
+  };
+  const infinite = (working: readonly Said[]): Assessment => {
+    const last = working.at(-1);
+    const said = last?.claim && lastSide(last.claim.readings[0].parts[0]);
+    return last && said && hasConstant(said, 'infinity') && !hasOp(said, 'limit') && boundOf(said) === value
+      ? { state: 'met', by: [last] }
+      : OPEN;
+  };
+  return {
+    scenes: [{ formulas, fixes: (name) => names.test(name) }],
+    targets: Number.isNaN(value)
+      ? []
+      : [Number.isFinite(value) ? valueTarget(whole, { start, names, alone: true }) : { assess: infinite }],
+    judge({ readings, tending }) {
+      const isSound = readings.some(({ parts: [{ sides }], lead }) => {
+        const reachesValue =
+          tending ||
+          sides.some((side) => hasOp(side, 'limit')) ||
+          ((lead || sides.length > 1) && isConstant(sides.at(-1) as Expr));
+        return (
+          reachesValue &&
+          !sides.some((side) => side.op === 'symbol' && !names.test(side.name)) &&
+          sides.every(tendsToIt)
+        );
+      });
+      return isSound && !Number.isNaN(value) ? FOLLOWS : undefined;
+    },
+    subject: start,
+  };
+}

@@ -1,0 +1,44 @@
+import type { Context } from '../context/context';
+import { MATHS_LIMITS, withinBudget } from '../limits';
+import type { Model } from './core/model';
+import { goalPart, goalTarget } from './identities/rules';
+import { miscopyJudge } from './quantities/rules';
+import { TOPICS, type TopicName } from './topics';
+
+export interface Understanding extends Model {
+  topic?: TopicName;
+  /** The name of the rule that read the problem. */
+  rule?: string;
+}
+
+function firstReading(context: Context): Understanding | undefined {
+  for (const [topic, { rules }] of Object.entries(TOPICS)) {
+    for (const { name, read } of rules) {
+      const model = read(context);
+      if (model) return { ...model, topic: topic as TopicName, rule: name };
+    }
+  }
+  return undefined;
+}
+
+/** What the first rule that knows the problem makes of it. With none, the model is empty and judges nothing. */
+export function understand(context: Context): Understanding {
+  const isEmpty = context.otherAlgebra || context.source.trim() === '';
+  const model = (isEmpty
+    ? undefined
+    : withinBudget(MATHS_LIMITS.workPerLine, () => firstReading(context))) ?? { scenes: [], targets: [] };
+  const goal =
+    context.task === 'prove' &&
+    model.topic !== 'identities' &&
+    !/\b(?:find|solve|determine|calculate|factori[sz]e)\b/i.test(context.ask);
+  const shown = goal ? goalPart(context) : undefined;
+  const miscopies = context.direct ? undefined : miscopyJudge(context);
+  return {
+    ...model,
+    targets: shown ? [goalTarget(shown)] : goal ? [] : model.targets,
+    judge: (claim, leeway, head) => {
+      const miscopy = miscopies?.(claim, leeway, head);
+      return model.judge?.(claim, leeway, head) ?? miscopy;
+    },
+  };
+}
