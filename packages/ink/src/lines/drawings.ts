@@ -86,10 +86,12 @@ function isFigure({ pieces, extent }: Drawing, frames: ReadonlyMap<Piece, Emphas
     enclosedArea(traceOf(piece)) > 0.35 * piece.width * piece.height;
   if (pieces.some(isOutline)) return true;
   if (pieces.length === 1) return narrow > 4;
-  // Large joined letters touch too, but they are neither ruled nor very long.
-  const isRuled = pieces.some(
-    (piece) => sizeOf(piece) > 4 || (sizeOf(piece) > 2 && isStraight(traceOf(piece))),
-  );
+  // Large letters, brackets and bars touch too, but few of them are long and ruled.
+  const isRuled =
+    pieces.filter((piece) => sizeOf(piece) > 2.7 && isStraight(traceOf(piece)) && !isBowed(piece)).length >
+      1 ||
+    pieces.some((piece) => sizeOf(piece) > 4 && !piece.isDash && !isUpright(piece)) ||
+    arrows.length + wires.length > 0;
   const isLarge =
     (narrow > 3 && wide > 3.8) || (narrow > 1.8 && wide > 5 && pieces.some((piece) => piece.height > 2));
   return isRuled && isLarge;

@@ -1,7 +1,7 @@
 import type { Groups } from './groups';
 import type { FindPieces } from './spatial';
 import { hasEqualsSign } from './signs';
-import { byOrder, dashY, grow, isExponentOf, overlapX, type Piece } from './pieces';
+import { byOrder, dashY, grow, isExponentOf, overlapX, overlapY, type Piece } from './pieces';
 
 const BAR_MIN_WIDTH = 0.4;
 /** A longer stroke rules off part of the page. */
@@ -15,6 +15,7 @@ const WIDE_BAR_MAX_GAP = 2.2;
 /** How deep a term with exponents reaches from the bar. */
 const TERM_DEPTH = 2.2;
 const TERM_STROKES = 40;
+const BASE_STROKES = 10;
 const MAX_DOUBT = 1.1;
 /** How far past a bar's ends to look for signs that it lies between two lines. */
 const SURROUNDINGS = 2.5;
@@ -141,7 +142,19 @@ function termsAround(
   const above = termOf(bar, near, -1);
   const below = termOf(bar, near, 1);
   if (!above || !below) return undefined;
-  const terms = [...above.pieces, ...below.pieces];
+  // A base can lie deeper than its exponent by more than a term allows for.
+  const bases = below.pieces.flatMap((raised) =>
+    near.filter(
+      (base) =>
+        base.order === raised.order - 1 &&
+        Math.abs(base.order - bar.order) < BASE_STROKES &&
+        base.y > raised.y &&
+        isWithin(base, bar) &&
+        overlapY(base, raised) > -0.4 &&
+        base.x < raised.x,
+    ),
+  );
+  const terms = [...above.pieces, ...below.pieces, ...bases];
   const around = find(grow(bar, SURROUNDINGS, TERM_DEPTH));
   const isLong = bar.width > LONG_BAR_WIDTH;
   const isHeld = isLong && isOnAxis(bar, around);

@@ -1,9 +1,11 @@
 import { joinBrackets } from './brackets';
 import { joinFractions } from './fractions';
 import { Groups } from './groups';
-import { joinLimits } from './limits';
-import { joinInterlocked, joinOnward } from './onward';
+import { joinInterlocked } from './interlocked';
+import { joinDetours, joinLimits } from './limits';
+import { joinOnward } from './onward';
 import type { Piece } from './pieces';
+import { splitAtReturns } from './returns';
 import { findLinks, joinRows } from './rows';
 import { indexPieces, thinOut } from './spatial';
 import { joinStrays } from './strays';
@@ -24,8 +26,10 @@ export function* groupIntoLines(measured: readonly Piece[]): Generator<void, Pie
   joinLimits(pieces, find, groups);
   joinOnward(pieces, find, groups);
   joinRows(links.doubtful, groups);
+  yield;
   joinOnward(pieces, find, groups);
   joinInterlocked(pieces, find, groups);
   joinStrays(pieces, find, groups);
-  return groups.all().map(({ pieces }) => pieces);
+  joinDetours(pieces, find, groups);
+  return groups.all().flatMap(({ pieces }) => splitAtReturns(pieces));
 }

@@ -1,5 +1,5 @@
 import type { Groups } from './groups';
-import { extentOf, grow, overlapX, type Extent, type Piece } from './pieces';
+import { extentOf, grow, overlapX, widthOf, type Extent, type Piece } from './pieces';
 import { hasArrow, hasEqualsSign, isEqualsSign } from './signs';
 import type { FindPieces } from './spatial';
 
@@ -11,6 +11,9 @@ const LIMIT_MAX_WIDTH = 7;
 const OVERHANG = 2.5;
 const MAX_GAP = 1.4;
 const MAX_SPACE = 4;
+/** More than a late correction takes. */
+const SEQUEL_STROKES = 3;
+const DETOUR_REACH = 2;
 const LONG_BAR = 1.4;
 
 /** The lowest of the last strokes that stand over `first`. Higher ones are an upper limit or the line before. */
@@ -77,5 +80,24 @@ export function joinLimits(pieces: readonly Piece[], find: FindPieces, groups: G
     const isSnug = under.minY - over.maxY < 0.9 && overlapX(under, over) > 0.7 * (over.maxX - over.minX);
     if (goesOn || upper.length > 0 || (hasArrow(limit) && isSnug))
       for (const piece of [...operator, ...limit, ...sequel, ...upper]) groups.join(first, piece);
+  }
+}
+
+/** Joins a short run that the pen left a line for and came straight back from, such as a distant limit. */
+export function joinDetours(pieces: readonly Piece[], find: FindPieces, groups: Groups): void {
+  for (let start = 1; start < pieces.length; start++) {
+    const [line, detour] = [groups.of(pieces[start - 1]!), groups.of(pieces[start]!)];
+    const count = detour.pieces.length;
+    if (line === detour || count > LIMIT_STROKES || widthOf(detour.extent) > LIMIT_MAX_WIDTH) continue;
+    const sequel = pieces.slice(start + count, start + count + SEQUEL_STROKES);
+    const goesOn =
+      sequel.length === SEQUEL_STROKES &&
+      sequel.every((piece) => groups.of(piece) === line) &&
+      sequel[SEQUEL_STROKES - 1]!.maxX > detour.extent.maxX;
+    if (
+      goesOn &&
+      find(grow(detour.extent, DETOUR_REACH, DETOUR_REACH)).some((piece) => groups.of(piece) === line)
+    )
+      groups.join(pieces[start - 1]!, pieces[start]!);
   }
 }

@@ -1,6 +1,6 @@
 import { clamp } from '../box';
 import type { Groups } from './groups';
-import { extentOf, grow, overlapX, overlapY, type Extent, type Piece } from './pieces';
+import { extentOf, grow, overlapY, type Piece } from './pieces';
 import type { FindPieces } from './spatial';
 import { hasEqualsSign, isEqualsSign, startsWithOperator } from './signs';
 
@@ -85,36 +85,5 @@ export function joinOnward(pieces: readonly Piece[], find: FindPieces, groups: G
           groups.of(old) !== groups.of(other),
       );
     if (!mendsEarlierLine(before, b) && !mendsEarlierLine(after, a)) groups.join(a, b);
-  }
-}
-
-/** The share of the lower one's height that both cover. */
-function sharedHeight(a: Extent, b: Extent): number {
-  const overlap = overlapY(a, b);
-  return overlap > 0 ? overlap / Math.min(a.maxY - a.minY, b.maxY - b.minY) : 0;
-}
-
-/**
- * Joins parts that were written in turn and lie within each other's height, such as an integral with
- * its limits and the fraction after it. Two lines never do.
- */
-export function joinInterlocked(pieces: readonly Piece[], find: FindPieces, groups: Groups): void {
-  for (let at = 1; at < pieces.length; at++) {
-    const [a, b] = [pieces[at - 1]!, pieces[at]!];
-    if (groups.of(a) === groups.of(b)) continue;
-    const [small, large] = groups.bySize(a, b);
-    if (small.pieces.length > RUN_STROKES) continue;
-    const part = small.extent;
-    const near = find(grow(part, FACING, FACING)).filter((piece) => groups.of(piece) === large);
-    const beside = extentOf(near.filter((piece) => piece.x > part.maxX || piece.x < part.minX));
-
-    const isFlanked = sharedHeight(part, beside) > 0.4 && overlapX(part, beside) > -SCRIPT_SPACE;
-    if (
-      isFlanked ||
-      (sharedHeight(part, extentOf(near)) > 0.6 &&
-        overlapX(part, large.extent) > 0 &&
-        !groups.areStacked(a, b))
-    )
-      groups.join(a, b);
   }
 }
