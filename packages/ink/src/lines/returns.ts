@@ -25,7 +25,7 @@ function hasBarBetween(pieces: readonly Piece[], upper: Extent, lower: Extent): 
         stem &&
         Math.abs(stem.minY - bar.y) < 0.2 &&
         stem.height > 0.45 * bar.width &&
-        overlapX(stem, bar) > 0,
+        overlapX(stem, bar) >= 0,
     );
     return spans(lower) || (spans(upper) && !isCap);
   });
