@@ -20,7 +20,8 @@ const SIGNS: Record<string, Path[]> = {
 const SYMBOL_HEIGHT = 36;
 const SLANT = 0.15;
 
-function strokesOf(line: string, row: number): Stroke[] {
+/** One line of digits, x and signs, in a neat hand. */
+export function writeLine(line: string, row: number): Stroke[] {
   return [...line].flatMap((symbol, column) => {
     const [left, middle] = [140 + SYMBOL_HEIGHT * column, 100 + 85 * row + 3 * Math.sin(2 * column + row)];
     return (SIGNS[symbol] ?? numberPaths(Number(symbol), [0, 0], 1)).map((path, part): Stroke => {
@@ -40,9 +41,9 @@ function strokesOf(line: string, row: number): Stroke[] {
   });
 }
 
-/** Writes lines of digits, x and signs, and numbers them as the app does. */
+/** Writes the lines, and numbers them as the app does. */
 export function drawPage(lines: string[]): Picture {
-  const written = lines.map(strokesOf);
+  const written = lines.map(writeLine);
   const { crop, scale, width, height, numbers } = planSnapshot(written.flat(), written, LIMITS.imageSide)!;
   const png = new PNG({ width, height });
   png.data.fill(255);
