@@ -38,7 +38,7 @@ export async function writeByHand(page: Page, lines: string[]) {
   const written = lines.map((text, index) => handwrite(text, 70, 90 * index + 45));
   await writeStrokes(page, written.flat());
   return written.map((paths) => {
-    const [xs, ys] = [0, 1].map((axis) => paths.flat().map((point) => point[axis]!));
+    const [xs = [], ys = []] = [0, 1].map((axis) => paths.flat().map((point) => point[axis]!));
     return { left: Math.min(...xs), right: Math.max(...xs), top: Math.min(...ys), bottom: Math.max(...ys) };
   });
 }

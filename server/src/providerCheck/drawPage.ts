@@ -1,62 +1,29 @@
 import { LIMITS } from '@whiteboard/contract';
 import type { Picture } from '@whiteboard/contract/model';
 import type { Stroke } from '@whiteboard/ink';
-import { numberPaths } from '@whiteboard/ink/marks';
+import { handwrite } from '@whiteboard/ink/hand';
 import { planSnapshot } from '@whiteboard/ink/snapshot';
 import { PNG } from 'pngjs';
 
-type Path = readonly (readonly [x: number, y: number])[];
-
-/** One digit high, about the origin. */
-// prettier-ignore
-const SIGNS: Record<string, Path[]> = {
-  x: [[[-0.25, -0.15], [0.25, 0.5]], [[0.25, -0.15], [-0.25, 0.5]]],
-  '+': [[[-0.28, 0.1], [0.28, 0.1]], [[0, -0.18], [0, 0.38]]],
-  '-': [[[-0.25, 0.1], [0.25, 0.1]]],
-  '=': [[[-0.28, -0.02], [0.28, -0.02]], [[-0.28, 0.24], [0.28, 0.24]]],
-  '(': [[[0.15, -0.65], [-0.05, -0.3], [-0.1, 0], [-0.05, 0.3], [0.15, 0.65]]],
-  ')': [[[-0.15, -0.65], [0.05, -0.3], [0.1, 0], [0.05, 0.3], [-0.15, 0.65]]],
-};
-const SYMBOL_HEIGHT = 36;
-const SLANT = 0.15;
-
-/** One line of digits, x and signs, in a neat hand. */
-export function writeLine(line: string, row: number): Stroke[] {
-  return [...line].flatMap((symbol, column) => {
-    const [left, middle] = [140 + SYMBOL_HEIGHT * column, 100 + 85 * row + 3 * Math.sin(2 * column + row)];
-    return (SIGNS[symbol] ?? numberPaths(Number(symbol), [0, 0], 1)).map((path, part): Stroke => {
-      const points = path.flatMap(([x, y]) => [
-        left + SYMBOL_HEIGHT * (x - SLANT * y),
-        middle + SYMBOL_HEIGHT * y,
-        0.5,
-      ]);
-      return {
-        id: `${row}-${column}-${part}`,
-        tool: 'pen',
-        color: '#000000',
-        width: 3,
-        points: Float32Array.from(points),
-      };
-    });
-  });
-}
+const strokesOf = (line: string, row: number): Stroke[] =>
+  handwrite(line, 140, 80 + 90 * row).map((path, index) => ({
+    id: `${row}-${index}`,
+    tool: 'pen',
+    color: '#000000',
+    width: 3,
+    points: Float32Array.from(path.flatMap(([x, y]) => [x, y, 0.5])),
+  }));
 
 /** Writes the lines, and numbers them as the app does. */
 export function drawPage(lines: string[]): Picture {
-  const written = lines.map(writeLine);
+  const written = lines.map(strokesOf);
   const { crop, scale, width, height, numbers } = planSnapshot(written.flat(), written, LIMITS.imageSide)!;
   const png = new PNG({ width, height });
   png.data.fill(255);
   for (const { points, color } of [...written.flat(), ...numbers]) {
     const pixel = Buffer.from(color.slice(1), 'hex');
     for (let at = 3; at < points.length; at += 3) {
-      const [fromX, fromY, , toX, toY] = points.subarray(at - 3, at + 2) as unknown as [
-        number,
-        number,
-        number,
-        number,
-        number,
-      ];
+      const [fromX = 0, fromY = 0, , toX = 0, toY = 0] = points.subarray(at - 3, at + 2);
       const steps = Math.ceil(2 * scale * Math.hypot(toX - fromX, toY - fromY)) || 1;
       for (let step = 0; step <= steps; step++) {
         const x = Math.round(scale * (fromX + ((toX - fromX) * step) / steps - crop.x));

@@ -1,2 +1,1 @@
 export * from './placeMarks';
-export { numberPaths } from './digits';

@@ -1,6 +1,6 @@
 import type { Finding } from '../verdicts/findings';
 import type { Judgement } from '../verdicts/judgement';
-import { isConfirmed, isReadable, isUnread, ownLines, type Work } from '../working/work';
+import { isConfirmed, isReadable, isUnread, ownLines, type Work, type WorkLine } from '../working/work';
 import { nameBeside, nameOf } from './names';
 
 const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
@@ -40,11 +40,12 @@ export const disputeOf = (work: Work, { line, step }: Finding): string =>
     'Does the step rest on a condition that rules this out?',
   );
 
+const errorIn = (work: Work, line: WorkLine): string =>
+  `the ${isConfirmed(line) ? 'error' : 'likely error'} in ${nameOf(work, line)}`;
+
 /** Names the error where it is on another page, since the student cannot see its ring. */
-export function errorCarriedBy(work: Work, { line, carries }: Finding): string {
-  if (!carries || carries.pageId === line.pageId) return 'the error';
-  return `the ${isConfirmed(carries) ? 'error' : 'likely error'} in ${nameOf(work, carries)}`;
-}
+export const errorCarriedBy = (work: Work, { line, carries }: Finding): string =>
+  !carries || carries.pageId === line.pageId ? 'the error' : errorIn(work, carries);
 
 /** What the student should know about lines that were not read for certain. */
 export function readingNotices(work: Work, { questions, earlierDoubt }: Judgement): string {
@@ -89,6 +90,8 @@ export function checkSummary(work: Work, judgement: Judgement, prose?: string): 
     findings.filter((finding) => finding.verdict === verdict && finding.by === by);
 
   const sound = where('follows', 'calculation');
+  const { earlierSlip } = judgement;
+  const isSlipNamed = findings.some(({ carries }) => carries === earlierSlip);
   const isClean = !findings.some(
     ({ verdict, line, withheld, disputed }) =>
       verdict === 'wrong' || verdict === 'carried' || withheld || disputed || isUnread(line),
@@ -108,7 +111,8 @@ export function checkSummary(work: Work, judgement: Judgement, prose?: string): 
       'follows from what comes before',
       'follow from what comes before',
     ),
-    isClean && (sound.length > 0 || judgement.answer === 'wrong') && reachOf(judgement),
+    earlierSlip && !isSlipNamed && `Go back to ${errorIn(work, earlierSlip)}.`,
+    isClean && !earlierSlip && (sound.length > 0 || judgement.answer === 'wrong') && reachOf(judgement),
   );
   const opined = paragraphs(
     sentences(

@@ -1,5 +1,6 @@
 import { answerFilter } from '../verdicts/answerFilter';
-import { calculate, workingOf, type Calculation } from '../working/calculation';
+import { workingOf, type Calculation } from '../working/calculation';
+import { runChecker } from '../working/runChecker';
 import type { TutorTask } from '../working/task';
 import { isConfirmed, isDoubtful, isReadable, type WorkLine } from '../working/work';
 
@@ -8,7 +9,7 @@ const standing = (lines: WorkLine[], abandoned: Calculation['abandoned']): WorkL
 
 /** An explanation asks the student nothing, so it stops before the first line that would need a question. */
 async function trustedLines(task: TutorTask): Promise<WorkLine[]> {
-  const { steps, abandoned } = await calculate(task);
+  const { steps, abandoned } = await runChecker(task);
   const { lines } = task.work;
   const end = lines.findIndex(
     (line, at) =>

@@ -35,9 +35,9 @@ export function refusalOfEmptyPage(task: TutorTask): Refusal {
 }
 
 /** A tick on the problem, copied out above working that could not be judged, tells the student nothing. */
-function decidesSomething({ problem = '' }: Work, { findings, answer }: Judgement): boolean {
+function decidesSomething({ problem = '' }: Work, { findings, answer, earlierSlip }: Judgement): boolean {
   const own = findings.filter(({ line }) => !line.earlier && isReadable(line));
-  if (own.length > 0 && (answer === 'right' || answer === 'wrong')) return true;
+  if (own.length > 0 && (earlierSlip || answer === 'right' || answer === 'wrong')) return true;
   const [first, ...rest] = own.filter(({ verdict, disputed }) => verdict !== 'unchecked' || disputed);
   if (!first || rest.length > 0 || !first.traced) return !!first;
   return own.length === 1 || !isCopiedFrom(problem, first.line.text);

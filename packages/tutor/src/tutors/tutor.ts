@@ -6,13 +6,14 @@ import { transcribe } from '../model/transcribe';
 import { feedbackOf } from '../reply/feedback';
 import { refusalOf } from '../reply/refusals';
 import { judge } from '../verdicts/judgement';
-import { calculate, noCalculation, type Calculation } from '../working/calculation';
+import { noCalculation, type Calculation } from '../working/calculation';
+import { runChecker } from '../working/runChecker';
 import type { TutorResult, TutorTask } from '../working/task';
 import { isChecking, isReadable, needsAdvice, ownLines, type Work } from '../working/work';
 import { refusalOfEmptyPage, replyTo } from './replies';
 
 const calculationFor = async (task: TutorTask): Promise<Calculation> =>
-  task.work.mode === 'explain' ? noCalculation(task.work) : calculate(task);
+  task.work.mode === 'explain' ? noCalculation(task.work) : runChecker(task);
 
 async function byCalculation(task: TutorTask): Promise<TutorResult> {
   return { work: task.work, reply: await replyTo(task, await calculationFor(task)) };

@@ -18,6 +18,8 @@ export interface Judgement extends Omit<Calculation, 'steps' | 'abandoned'> {
   questions: WorkLine[];
   /** A line of an earlier page that holds back a verdict. It cannot be asked about here. */
   earlierDoubt?: WorkLine;
+  /** The first error on an earlier page that the student has not left behind by starting afresh. */
+  earlierSlip?: WorkLine;
 }
 
 const isUnsure = ({ line, step }: Finding): boolean =>
@@ -76,9 +78,17 @@ export function judge(work: Work, calculation: Calculation): Judgement {
     findings,
     questions,
     earlierDoubt: blocked.by,
+    earlierSlip: taken.find(
+      ({ line, verdict }, at) => line.earlier && verdict === 'wrong' && !calculation.abandoned.has(at),
+    )?.line,
     start: calculation.start,
     assumed: calculation.assumed,
     answer: told(calculation.answer),
-    parts: calculation.parts.map(({ label, answer }) => ({ label, answer: told(answer) })),
+    // A part that was tried twice stands by its last try.
+    parts: [
+      ...new Map(
+        calculation.parts.map(({ label, answer }) => [label, { label, answer: told(answer) }]),
+      ).values(),
+    ],
   };
 }
