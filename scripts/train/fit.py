@@ -15,7 +15,7 @@ from torch.nn import functional as F
 job = json.loads(sys.argv[1])
 LABELS, ONE = job["labels"], job["one"]
 torch.manual_seed(job["seed"])
-torch.set_num_threads(job["threads"])
+torch.set_num_threads(1)
 torch.set_flush_denormal(True)
 dice = np.random.default_rng(job["seed"])
 
@@ -196,8 +196,9 @@ def fit_layout():
     def loss_of_lines(count, picked):
         shapes, places, pairs, truth, kind = (part[picked] for part in lines[count])
         # The shape network has seen these writers. Noise stands in for its doubt about new ones.
-        shapes = shapes.float()
-        shapes = (shapes + torch.randn_like(shapes) * torch.rand(len(picked), count, 1) * job["noise"]).log_softmax(-1)
+        doubt = torch.rand(len(picked), count, 1) ** 3
+        shapes = shapes.float() * (1 - 0.5 * doubt) + torch.randn(shapes.shape) * (0.5 + 1.2 * doubt)
+        shapes = shapes.log_softmax(-1)
         labels, facts, links = model(shapes, places / ONE, pairs / ONE)
         label, parent, place, spaced = truth.long().unbind(-1)
         whole = label < LABELS

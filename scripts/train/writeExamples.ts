@@ -29,5 +29,5 @@ const dice = new Dice(Number(seed));
 
 const file = openSync(out, 'w');
 for (let line = 0; line < Number(lines); line++) {
-  writeSync(file, new Int8Array(([] as number[]).concat(...examples(dice, library))));
+  writeSync(file, Buffer.concat(examples(dice, library).map((part) => new Uint8Array(part))));
 }

@@ -1,8 +1,9 @@
 import { expectedLetters } from './context/expectedLetters';
-import { favourOwnHand, OwnHand } from './context/ownHand';
+import { OwnHand, resemblance } from './context/ownHand';
 import { pathOf, type Ink, type SymbolSample } from './context/samples';
 import { InkLine } from './geometry/line';
 import { pairFeatures, placeFeatures } from './geometry/placeFeatures';
+import { around, sizeOf } from './geometry/trace';
 import type { StoredNetwork } from './networks/dense';
 import { LayoutNetwork, type LayoutOutput } from './networks/layoutNetwork';
 import { Perceptron } from './networks/perceptron';
@@ -20,6 +21,8 @@ export interface ReadingContext {
   confirmed?: readonly string[];
   /** Pass the same objects each time: what is learnt from each is kept with it. */
   samples?: readonly SymbolSample[];
+  /** The student says that it is maths, whatever it looks like. */
+  asMaths?: boolean;
 }
 
 export interface LineReading {
@@ -39,9 +42,12 @@ export interface Weights {
 
 /** Twice what fits across a page. Time grows with the square of a line's symbols. */
 export const MAX_LINE_STROKES = 160;
+/** In page units. Anything smaller is a dot. */
+const SMALLEST_SYMBOL = 4;
 const MOST_READINGS = 4;
 const UNREADABLE: LineReading = { kind: 'unreadable', readings: [], confidence: 0 };
-const SHAPE_TRUST = 1;
+/** Context counts in full after the layout network, which would discount it. This much goes in too, to sway the layout. */
+const CONTEXT_SHOWN = 0.5;
 
 function kindOf({ groups }: LayoutOutput, { members }: RankedReading): LineKind {
   const votes = members.reduce((sum, member) => addTo(sum, groups[member]!.kinds), [0, 0, 0]);
@@ -67,18 +73,20 @@ export class Reader {
     const paths = strokes.map(pathOf);
     if (!paths.every((path) => path.length > 0 && path.every(Number.isFinite))) return UNREADABLE;
     const line = new InkLine(paths);
+    if (sizeOf(around(line.traces)) < SMALLEST_SYMBOL) return UNREADABLE;
     yield;
     const candidates = yield* findCandidates(line, this.grouping);
     const expected = expectedLetters([context.problem ?? '', ...(context.confirmed ?? [])]);
     const known = yield* this.ownHand.learn(context.samples ?? []);
 
     const shapes: number[][] = [];
+    const leanings: number[][] = [];
     for (const { shape } of candidates) {
-      yield;
       const { scores, likeness } = yield* this.shapes.run(shape);
-      for (let i = 0; i < scores.length; i++) scores[i] = scores[i]! * SHAPE_TRUST + (expected[i] ?? 0);
-      if (known.length > 0) favourOwnHand(scores, likeness, known);
-      shapes.push(logSoftmax(scores));
+      const leaning = known.length > 0 ? addTo(resemblance(likeness, known), expected) : expected;
+      leanings.push(leaning);
+      shapes.push(logSoftmax(addTo(scores, leaning, CONTEXT_SHOWN)));
+      yield;
     }
     const layout = yield* this.layout.run({
       shapes,
@@ -89,10 +97,12 @@ export class Reader {
       ),
       pair: (group, other) => pairFeatures(line, candidates[group]!, candidates[other]!),
     });
+    layout.groups.forEach(({ labels }, at) => addTo(labels, leanings[at]!));
     const ranked = yield* rankReadings(candidates, strokes.length, layout);
 
     const best = ranked[0]!;
-    const kind = kindOf(layout, best);
+    if (best.latex === SCRAWL) return UNREADABLE;
+    const kind = context.asMaths ? 'maths' : kindOf(layout, best);
     if (kind !== 'maths') {
       return {
         kind,

@@ -1,4 +1,3 @@
-import type { Features } from '../src/geometry/features';
 import { groupFeatures } from '../src/geometry/groupFeatures';
 import { groupOf, groupsEndingAt, type Group } from '../src/geometry/groups';
 import { InkLine } from '../src/geometry/line';
@@ -15,7 +14,7 @@ import type { Library } from './ink/library';
 import type { Dice } from './random/dice';
 
 /** Each function gives the bytes of one composed line's examples, laid out as `scripts/train/fit.py` reads them. */
-export type Examples = (dice: Dice, library: Library) => Features[];
+export type Examples = (dice: Dice, library: Library) => ArrayLike<number>[];
 
 const NOT_A_SYMBOL = LABELS.length;
 const allGroups = (line: InkLine): Group[] => line.traces.flatMap((_, last) => groupsEndingAt(line, last));
@@ -38,7 +37,7 @@ export const shapeExamples: Examples = (dice, library) => {
   const { row, kind } = dice.chance(0.5) ? writeJumble(dice) : writeLine(dice);
   const composed = compose(dice, library, row, kind);
   const line = new InkLine(composed.paths);
-  const example = (strokes: readonly number[], label: number): Features[] => [
+  const example = (strokes: readonly number[], label: number): ArrayLike<number>[] => [
     shapeFeatures(
       strokes.map((stroke) => line.traces[stroke]!),
       line.unit * dice.factor(0.2),

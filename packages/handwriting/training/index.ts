@@ -9,3 +9,4 @@ export { writeLine } from './grammar/writeLine';
 export { compose } from './ink/compose';
 export { Library, type CollectedSymbol } from './ink/library';
 export { Dice } from './random/dice';
+export { neatInk } from './ink/neatInk';

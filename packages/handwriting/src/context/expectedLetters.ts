@@ -5,8 +5,11 @@ const LETTERS = new Set([...LATIN, ...GREEK]);
 const PROSE = new Set(
   'a A I of to in is it if an as at be by do he on or so up we no If In It An At'.split(' '),
 );
-const EXPECTED = 1.2;
-const UNEXPECTED = -1.6;
+const SIGN_NEXT = /^ ?[=<>+−] /;
+
+/** Nine in ten of a line's letters are the problem's, against a third by chance. These are the logs of the two ratios. */
+const EXPECTED = 1;
+const UNEXPECTED = -1.9;
 
 function lettersIn(text: string): { variables: string[]; functions: string[] } {
   const variables: string[] = [];
@@ -15,9 +18,9 @@ function lettersIn(text: string): { variables: string[]; functions: string[] } {
   for (const { 0: token, index } of text.matchAll(/\\?[a-zA-Z]+|[Α-ω]/g)) {
     const word = token.replace('\\', '');
     const name = FUNCTIONS.find((name) => word.startsWith(name) && word.length <= name.length + 1);
-    const standsInProse = /^[\s.,:?]{0,2}$/.test(
-      (text[index - 1] ?? '') + (text[index + token.length] ?? ''),
-    );
+    const after = text.slice(index + token.length, index + token.length + 3);
+    const standsInProse =
+      /^[\s.,:?]{0,2}$/.test((text[index - 1] ?? '') + after.slice(0, 1)) && !SIGN_NEXT.test(after);
     if (GREEK_SIGNS.includes(token)) variables.push(GREEK[GREEK_SIGNS.indexOf(token)]!);
     else if (LETTERS.has(`\\${word}`)) variables.push(`\\${word}`);
     else if (name) {

@@ -1,6 +1,6 @@
 import { shapeFeatures } from '../geometry/shapeFeatures';
 import type { Perceptron } from '../networks/perceptron';
-import { LABEL_INDEX } from '../notation/labels';
+import { LABEL_INDEX, LABELS } from '../notation/labels';
 import { SAMPLE_UNIT, tracesOf, type SymbolSample } from './samples';
 
 interface KnownSymbol {
@@ -10,10 +10,9 @@ interface KnownSymbol {
   levels: number[];
 }
 
-/** Symbols more alike than this speak for a label, and those less alike speak a little against it. */
-const ALIKE = 0.55;
-const MOST_AGAINST = 0.1;
-const OWN_HAND_WEIGHT = 8;
+/** A near copy of a confirmed symbol outweighs what the network thinks. A passing likeness counts for little. */
+const NEAR_COPY = 14;
+const STEEPNESS = 8;
 
 /** Compares new symbols with those that the student has confirmed, as the shape network sees both. */
 export class OwnHand {
@@ -44,12 +43,9 @@ function ofLengthOne(vector: readonly number[]): number[] {
   return vector.map((level) => level / length);
 }
 
-/** Raises the score of each label that the student has written much like this. */
-export function favourOwnHand(
-  scores: number[],
-  likeness: readonly number[],
-  known: readonly KnownSymbol[],
-): void {
+/** What to add to each label's log-probability, by how much like this the student has written it. */
+export function resemblance(likeness: readonly number[], known: readonly KnownSymbol[]): number[] {
+  const scores = LABELS.map(() => 0);
   const seen = ofLengthOne(likeness);
   const nearest = new Map<number, number>();
   for (const { label, units, levels } of known) {
@@ -57,6 +53,6 @@ export function favourOwnHand(
     for (let i = 0; i < units.length; i++) similarity += seen[units[i]!]! * levels[i]!;
     nearest.set(label, Math.max(similarity, nearest.get(label) ?? 0));
   }
-  for (const [label, similarity] of nearest)
-    scores[label]! += OWN_HAND_WEIGHT * Math.max(-MOST_AGAINST, similarity - ALIKE);
+  for (const [label, similarity] of nearest) scores[label]! += NEAR_COPY * similarity ** STEEPNESS;
+  return scores;
 }

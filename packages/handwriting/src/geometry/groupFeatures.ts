@@ -8,10 +8,11 @@ const NEARBY_SIDE = 7;
 const NEIGHBOUR_VALUES = 14;
 export const GROUP_FEATURES = SHAPE_FEATURES + NEARBY_SIDE ** 2 + 3 * NEIGHBOUR_VALUES + 7;
 
+const scratch = new Float64Array(NEARBY_SIDE ** 2);
 const closeness = (gap: number): number => 2 / (1 + 8 * gap);
 
-function nearbyInk({ traces, unit }: InkLine, group: Group, others: readonly number[]): number[] {
-  const map = new Array<number>(NEARBY_SIDE ** 2).fill(0);
+function nearbyInk({ traces, unit }: InkLine, group: Group, others: readonly number[]): Float64Array {
+  const map = scratch.fill(0);
   const margin = 0.45 * unit + 0.15 * Math.min(sizeOf(group), 2 * unit);
   const [width, height] = [widthOf(group) + 2 * margin, heightOf(group) + 2 * margin];
   for (const other of others) {
@@ -23,7 +24,8 @@ function nearbyInk({ traces, unit }: InkLine, group: Group, others: readonly num
       if (x > 0 && x < 1 && y > 0 && y < 1) addInk(map, 0, NEARBY_SIDE, x, y, ink);
     }
   }
-  return map.map(Math.sqrt);
+  for (let cell = 0; cell < map.length; cell++) map[cell] = Math.sqrt(map[cell]!);
+  return map;
 }
 
 const gapTo = (line: InkLine, strokes: readonly number[], other: number): number =>
@@ -86,7 +88,9 @@ export function groupFeatures(line: InkLine, group: Group): Features {
   const { strokes } = group;
   const isNear = (trace: Bounds): boolean =>
     gapAcross(trace, group) < 0.7 * unit && gapDown(trace, group) < unit;
-  const others = traces.flatMap((trace, index) => (isNear(trace) && !strokes.includes(index) ? [index] : []));
+  const others: number[] = [];
+  for (let at = 0; at < traces.length; at++)
+    if (isNear(traces[at]!) && !strokes.includes(at)) others.push(at);
   const before = strokes[0]! - 1;
   let after = strokes[0]!;
   while (strokes.includes(after)) after++;
@@ -96,12 +100,19 @@ export function groupFeatures(line: InkLine, group: Group): Features {
     .sort((a, b) => a.gap - b.gap);
 
   const members = strokes.map((stroke) => traces[stroke]!);
-  const surroundings = nearbyInk(line, group, others).concat(
+  const surroundings = [
+    nearbyInk(line, group, others),
     neighbour(line, group, before),
     neighbour(line, group, after),
     neighbour(line, group, nearest?.other),
     cohesion(line, group),
-    squash(line.spacing),
-  );
-  return shapeFeatures(members, unit).concat(toBytes(surroundings));
+    [squash(line.spacing)],
+  ];
+  const features = shapeFeatures(members, unit, new Int8Array(GROUP_FEATURES));
+  let start = SHAPE_FEATURES;
+  for (const part of surroundings) {
+    toBytes(part, features, start);
+    start += part.length;
+  }
+  return features;
 }

@@ -33,7 +33,7 @@ function normalised(traces: readonly Trace[], unit: number): Path[] {
 }
 
 /** What the ink looks like, whatever the order and direction of its strokes. */
-function drawMaps(values: number[], paths: readonly Path[]): void {
+function drawMaps(values: Float64Array, paths: readonly Path[]): void {
   for (const path of paths) {
     for (let i = 2; i < path.length; i += 2) {
       const dx = path[i]! - path[i - 2]!;
@@ -54,7 +54,7 @@ function drawMaps(values: number[], paths: readonly Path[]): void {
 }
 
 /** How the pen moved: its place and heading at even steps, and whether it was lifted. Returns the length. */
-function followPen(values: number[], paths: readonly Path[]): number {
+function followPen(values: Float64Array, paths: readonly Path[]): number {
   const moves: { x: number; y: number; dx: number; dy: number; lifted: boolean; weight: number }[] = [];
   let x = paths[0]![0]!;
   let y = paths[0]![1]!;
@@ -89,8 +89,10 @@ function followPen(values: number[], paths: readonly Path[]): number {
   return total;
 }
 
-export function shapeFeatures(traces: readonly Trace[], unit: number): Features {
-  const values = new Array<number>(SHAPE_FEATURES).fill(0);
+const scratch = new Float64Array(SHAPE_FEATURES);
+
+export function shapeFeatures(traces: readonly Trace[], unit: number, into?: Features): Features {
+  const values = scratch.fill(0);
   const paths = normalised(traces, unit);
   const bounds = around(traces);
   const [width, height] = [widthOf(bounds) / unit, heightOf(bounds) / unit];
@@ -100,5 +102,5 @@ export function shapeFeatures(traces: readonly Trace[], unit: number): Features 
   values[MEASURES_AT + 2] = logSize(width);
   values[MEASURES_AT + 3] = logSize(height);
   values[MEASURES_AT + 3 + Math.min(traces.length, 4)] = 1;
-  return toBytes(values);
+  return toBytes(values, into);
 }

@@ -15,7 +15,7 @@ const INPUT_STEPS = 255;
 const ROWS_AT_ONCE = 8;
 
 export class Dense {
-  readonly outputs: number;
+  private readonly outputs: number;
   private readonly rows: Float64Array[] = [];
   private readonly scales: Float32Array;
   private readonly biases: Float32Array;
@@ -23,14 +23,15 @@ export class Dense {
   private readonly active: Float64Array[] = [];
   private readonly levels: number[] = [];
 
-  constructor({ weights, scales, biases }: StoredLayer) {
+  /** `from` and `to` take only some of the layer's outputs. */
+  constructor({ weights, scales, biases }: StoredLayer, from = 0, to = scales.length) {
     const bytes = atob(weights);
-    const outputs = (this.outputs = scales.length);
+    const outputs = (this.outputs = to - from);
     const pairs = Math.ceil(outputs / 2);
-    this.scales = Float32Array.from(scales);
-    this.biases = Float32Array.from(biases);
+    this.scales = Float32Array.from(scales.slice(from, to));
+    this.biases = Float32Array.from(biases.slice(from, to));
     this.sums = new Float64Array(pairs);
-    for (let start = 0; start < bytes.length; start += outputs) {
+    for (let start = from; start < bytes.length; start += scales.length) {
       const row = new Float64Array(pairs);
       for (let output = 0; output < outputs; output++) {
         row[output >> 1]! += (bytes.charCodeAt(start + output) - 128) * (output & 1 ? LANE : 1);
@@ -40,7 +41,7 @@ export class Dense {
   }
 
   /** Outputs below `floor` are raised to it, so a floor of 0 is a ReLU. */
-  apply(input: readonly number[], floor = -Infinity): number[] {
+  apply(input: ArrayLike<number>, floor = -Infinity): number[] {
     const { rows, sums, active, levels, scales, biases, outputs } = this;
     const inputs = rows.length;
     let largest = 1e-9;

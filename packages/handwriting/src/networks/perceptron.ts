@@ -1,4 +1,4 @@
-import { Dense, type StoredNetwork } from './dense';
+import { Dense, type StoredLayer, type StoredNetwork } from './dense';
 
 export interface Perceived {
   scores: number[];
@@ -6,20 +6,37 @@ export interface Perceived {
   likeness: number[];
 }
 
+/** About 2 ms of work without a JIT. */
+const OUTPUTS_AT_ONCE = 320;
+
+const inParts = (layer: StoredLayer): Dense[] =>
+  Array.from(
+    { length: Math.ceil(layer.scales.length / OUTPUTS_AT_ONCE) },
+    (_, part) =>
+      new Dense(layer, part * OUTPUTS_AT_ONCE, Math.min(layer.scales.length, (part + 1) * OUTPUTS_AT_ONCE)),
+  );
+
 /** Layers one after another, with a ReLU between them. */
 export class Perceptron {
-  private readonly layers: Dense[];
+  private readonly hidden: Dense[][];
+  private readonly last: Dense;
 
   constructor(stored: StoredNetwork) {
-    this.layers = Object.values(stored).map((layer) => new Dense(layer));
+    const layers = Object.values(stored);
+    this.hidden = layers.slice(0, -1).map(inParts);
+    this.last = new Dense(layers.at(-1)!);
   }
 
-  *run(features: readonly number[]): Generator<void, Perceived> {
-    let likeness = this.layers[0]!.apply(features, 0);
-    for (const layer of this.layers.slice(1, -1)) {
-      yield;
-      likeness = layer.apply(likeness, 0);
+  *run(features: Int8Array): Generator<void, Perceived> {
+    let likeness: number[] | undefined;
+    for (const parts of this.hidden) {
+      const input = likeness ?? features;
+      likeness = [];
+      for (const part of parts) {
+        likeness = likeness.concat(part.apply(input, 0));
+        yield;
+      }
     }
-    return { scores: this.layers.at(-1)!.apply(likeness), likeness };
+    return { scores: this.last.apply(likeness!), likeness: likeness! };
   }
 }

@@ -25,7 +25,7 @@ export function normalise(vector: number[]): number[] {
   return scaled;
 }
 
-export function addTo(vector: number[], more: number[]): number[] {
-  for (let i = 0; i < vector.length; i++) vector[i]! += more[i]!;
+export function addTo(vector: number[], more: readonly number[], share = 1): number[] {
+  for (let i = 0; i < more.length; i++) vector[i]! += share * more[i]!;
   return vector;
 }

@@ -55,7 +55,8 @@ export function toLatex(written: Row): string {
       : word
         ? `\\text{${at > 0 ? ' ' : ''}${word} }`
         : termLatex(term);
-    const needsSpace = isLetters(part[0]!) && (/\\[a-z]+$/i.test(latex) || (term.spaced && at > 0));
+    const needsSpace =
+      isLetters(part[0]!) && (/\\[a-z]+$/i.test(latex) || (term.spaced && at > 0 && !latex.endsWith(' }')));
     latex += (needsSpace ? ' ' : '') + part;
     at += (name ?? word)?.length ?? 1;
   }

@@ -12,14 +12,15 @@ export interface Candidate extends Group {
   wholeness: number;
 }
 
-const PLAUSIBLE = -4.5;
+/** Groupings this far behind the best, in log-odds, are dropped. */
+const OUT_OF_REACH = 11;
 const SPARE_SHARE = 0.6;
 
 export function* scoreGroup(line: InkLine, group: Group, grouping: Perceptron): Generator<void, Candidate> {
   const features = groupFeatures(line, group);
   yield;
   const { scores } = yield* grouping.run(features);
-  return { ...group, shape: features.slice(0, SHAPE_FEATURES), wholeness: scores[0]! };
+  return { ...group, shape: features.subarray(0, SHAPE_FEATURES), wholeness: scores[0]! };
 }
 
 /** The groups worth a closer look. Some choice of them always takes in each stroke once. */
@@ -34,7 +35,7 @@ export function* findCandidates(line: InkLine, grouping: Perceptron): Generator<
     all.map(({ wholeness }) => wholeness),
     line.traces.length,
   );
-  const close = covers.filter(({ score }) => score > covers[0]!.score + 2 * PLAUSIBLE);
+  const close = covers.filter(({ score }) => score > covers[0]!.score - OUT_OF_REACH);
   const most = covers[0]!.members.length * (1 + SPARE_SHARE) + 4;
   const kept = new Set<number>();
   for (const { members } of close) if (kept.size < most) members.forEach((member) => kept.add(member));

@@ -7,15 +7,15 @@ export interface Cover {
   score: number;
 }
 
-interface Partial {
+interface Start {
   score: number;
   member: number;
-  before?: Partial;
-  /** Strokes past the current one that a member has already taken. */
+  before?: Start;
+  /** Strokes past the first free one that members have already taken. */
   ahead: number[];
 }
 
-const BEAM = 24;
+const BEAM = 12;
 
 /** The choices of groups that take in each stroke once, best first by the sum of their scores. */
 export function* bestCovers(
@@ -25,34 +25,41 @@ export function* bestCovers(
 ): Generator<void, Cover[]> {
   const startingAt = Array.from({ length: strokes }, (): number[] => []);
   groups.forEach((group, index) => startingAt[group.strokes[0]!]!.push(index));
+  const reaching = Array.from({ length: strokes + 1 }, (): Start[] => []);
+  reaching[0]!.push({ score: 0, member: -1, ahead: [] });
 
-  let beam: Partial[] = [{ score: 0, member: -1, ahead: [] }];
   for (let stroke = 0; stroke < strokes; stroke++) {
-    const next = beam.flatMap((partial): Partial[] => {
-      if (partial.ahead.includes(stroke))
-        return [{ ...partial, ahead: partial.ahead.filter((taken) => taken !== stroke) }];
-      return startingAt[stroke]!.filter(
-        (member) => !groups[member]!.strokes.some((own) => partial.ahead.includes(own)),
-      ).map((member) => ({
-        score: partial.score + scores[member]!,
-        member,
-        before: partial,
-        ahead: partial.ahead.concat(groups[member]!.strokes.slice(1)),
-      }));
-    });
-    // The best way to each state is always kept, so the search cannot end empty-handed.
-    const states = new Set<string>();
-    beam = next
-      .sort((a, b) => b.score - a.score)
-      .filter(({ ahead }, rank) => {
-        const isFirst = states.size < states.add(ahead.join()).size;
-        return rank < BEAM || (isFirst && states.size <= 4 * BEAM) || (isFirst && ahead.length === 0);
-      });
+    for (const before of fittest(reaching[stroke]!)) {
+      for (const member of startingAt[stroke]!) {
+        const own = groups[member]!.strokes;
+        if (before.ahead.length > 0 && own.some((taken) => before.ahead.includes(taken))) continue;
+        const taken = before.ahead.length > 0 ? [...before.ahead, ...own].sort((a, b) => a - b) : own;
+        let passed = 0;
+        while (taken[passed] === stroke + passed) passed++;
+        reaching[stroke + passed]!.push({
+          score: before.score + scores[member]!,
+          member,
+          before,
+          ahead: taken.slice(passed),
+        });
+      }
+    }
     yield;
   }
-  return beam.map((end) => {
+  return fittest(reaching[strokes]!).map((end) => {
     const members: number[] = [];
     for (let at = end; at.before; at = at.before) members.unshift(at.member);
     return { members, score: end.score };
   });
+}
+
+/** The best of each state is kept too, since the best overall may have taken a stroke that a later group needs. */
+function fittest(starts: Start[]): Start[] {
+  const states = new Set<string>();
+  return starts
+    .sort((a, b) => b.score - a.score)
+    .filter(({ ahead }, rank) => {
+      const isBestOfState = states.size < states.add(ahead.join()).size;
+      return rank < BEAM || (isBestOfState && (ahead.length === 0 || states.size <= 4 * BEAM));
+    });
 }

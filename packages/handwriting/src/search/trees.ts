@@ -21,7 +21,7 @@ interface Option {
 
 const BEAM = 16;
 const BRANCHES = 4;
-const TOO_UNLIKELY = 8;
+const TOO_UNLIKELY = 11;
 
 const byScore = (a: { score: number }, b: { score: number }): number => b.score - a.score;
 

@@ -6,13 +6,13 @@
  * Every digit is drawn on its own, so no line is likelier for being true and the reader cannot learn arithmetic.
  */
 export const MATHS_RULES = String.raw`
-line: 20 <equation> ¦ 7 =<sum> ¦ 9 <sum> ¦ 9 <arithmetic> ¦ 16 <formula> ¦ 11 <fragment> ¦ 5 <trigLine> ¦ 3 <logLine>
-  ¦ 8 <calculus> ¦ 4 <solution> ¦ 3 <measured> ¦ 3 <listing> ¦ 3 <worded> ¦ 1 <lead><equation> ¦ 4 <any><anys>
+line: 20 <equation> ¦ 7 =<sum> ¦ 9 <sum> ¦ 9 <arithmetic> ¦ 19 <formula> ¦ 11 <fragment> ¦ 6 <trigLine> ¦ 3 <logLine>
+  ¦ 10 <calculus> ¦ 4 <solution> ¦ 3 <measured> ¦ 3 <listing> ¦ 3 <worded> ¦ 1 <lead><equation> ¦ 1.5 <any><anys>
 
 rel: 80 = ¦ 3 < ¦ 3 > ¦ 5 \leq  ¦ 5 \geq  ¦ 2.5 \neq  ¦ 1.5 \approx  ¦ 0.7 \rightarrow 
 less: 1 < ¦ 1 \leq 
 sign: 50 + ¦ 45 - ¦ 1.2 \pm 
-times: 6 \times  ¦ 4 \cdot  ¦ 1 .
+times: 6 \times  ¦ 3 \cdot  ¦ 1.5 .
 lead: 3 \Rightarrow  ¦ 2 \therefore  ¦ 1 \rightarrow  ¦ 1 <nonzero>)~ ¦ 1 (<a>)~ ¦ 0.6 <a>)~ ¦ 0.6 (<nonzero>)~
 a: 1 a ¦ 1 b ¦ 1 c ¦ 0.5 d
 
@@ -21,7 +21,7 @@ nonzero: 2.5 1 ¦ 2 2 ¦ 1.5 3 ¦ 1.3 4 ¦ 1.1 5 ¦ 1 6 ¦ 1 7 ¦ 1 8 ¦ 1 9
 many: 5 2 ¦ 2.6 3 ¦ 2.2 4 ¦ 1.5 5 ¦ 1.2 6 ¦ 1 7 ¦ 1 8 ¦ 1 9
 int: 62 <nonzero> ¦ 3 0 ¦ 27 <nonzero><digit> ¦ 6 <nonzero><digit><digit> ¦ 1.3 <nonzero><digit><digit><digit>
 long: 25 <nonzero> ¦ 40 <nonzero><digit> ¦ 25 <nonzero><digit><digit> ¦ 3 <nonzero><digit><digit><digit> ¦ 1 <nonzero>,<digit>00 ¦ 0.7 <nonzero><digit>000
-decimal: 5 <int>.<digit> ¦ 4 <int>.<digit><digit> ¦ 2 0.<digit><digit> ¦ 1.5 0.<nonzero> ¦ 1.5 <digit>.<digit><digit><digit> ¦ 1.2 <int>,<digit> ¦ 0.6 <digit>,<digit><digit>
+decimal: 5 <int>.<digit> ¦ 4 <int>.<digit><digit> ¦ 2 0.<digit><digit> ¦ 1.5 0.<nonzero> ¦ 1.5 <digit>.<digit><digit><digit> ¦ 0.9 <int>,<digit> ¦ 0.4 <digit>,<digit><digit>
 number: 93 <int> ¦ 7 <decimal>
 coefficient: 70 <many> ¦ 17 <nonzero><digit> ¦ 2 <long> ¦ 3 <decimal> ¦ 7 <ratio>
 ratio: 3 \frac{1}{<many>} ¦ 4 \frac{<int>}{<many>} ¦ 1.5 \frac{<int>}{<nonzero><digit>}
@@ -29,8 +29,8 @@ value: 10 <number> ¦ 3 -<number> ¦ 2 <ratio> ¦ 0.8 -<ratio> ¦ 0.7 <surd> ¦ 
 surd: 5 \sqrt{<int>} ¦ 2 <many>\sqrt{<int>} ¦ 0.6 \sqrt{<int><sign><surd>} ¦ 0.4 \sqrt{<ratio>} ¦ 0.3 \sqrt[<many>]{<int>}
 piPart: 3 \pi  ¦ 2 <many>\pi  ¦ 3 \frac{\pi}{<many>} ¦ 1 \frac{<many>\pi}{<many>} ¦ 0.5 \pi /<many>
 
-power: 60 2 ¦ 15 3 ¦ 8 <many> ¦ 1.5 <int> ¦ 3 -1 ¦ 2 -<many> ¦ 6 <i> ¦ 2.5 <i><sign><nonzero> ¦ 3 <w> ¦ 1.2 \frac{<nonzero>}{<many>} ¦ 0.7 <nonzero>/<many>
-  ¦ 1 <many><w> ¦ 0.8 -<w> ¦ 0.8 <simple> ¦ 0.4 <letter> ¦ 0.3 \frac{1}{<w>} ¦ 0.2 (<i>)
+power: 60 2 ¦ 15 3 ¦ 8 <many> ¦ 1.5 <int> ¦ 3 -1 ¦ 2 -<many> ¦ 6 <i> ¦ 2.5 <i><sign><nonzero> ¦ 3 <w> ¦ 1.8 \frac{<nonzero>}{<many>} ¦ 0.8 \frac{<atom>}{<atom>} ¦ 0.4 <i><sign><letter> ¦ 0.6 0 ¦ 0.6 1 ¦ 0.4 <atom>^{<power>} ¦ 0.3 <letter><letter> ¦ 0.7 <nonzero>/<many>
+  ¦ 1 <many><w> ¦ 0.8 -<w> ¦ 0.8 <simple> ¦ 0.4 <letter> ¦ 0.7 \frac{1}{<w>} ¦ 0.2 (<i>)
 exponent: 5 <v> ¦ 2 -<v> ¦ 2 <many><v> ¦ 1.5 -<many><v> ¦ 2 <simple> ¦ 1 <k><v> ¦ 1 -<k><v> ¦ 1 <v>^{2} ¦ 1 i<t> ¦ 1 <i> ¦ 0.6 \frac{<w>}{<atom>} ¦ 0.5 <term>
 index: 5 0 ¦ 7 1 ¦ 6 2 ¦ 2.5 3 ¦ 1 <digit> ¦ 10 <i> ¦ 2.5 <i><sign>1 ¦ 9 <letter> ¦ 1 <nonzero><nonzero> ¦ 0.8 ij ¦ 1.5 <letter><letter> ¦ 0.6 <many><i> ¦ 0.4 max ¦ 0.3 min
   ¦ 0.4 <letter><letter><letter> ¦ 0.4 <i>,<letter> ¦ 0.3 <letter>_{<nonzero>} ¦ 0.3 <letter><digit>
@@ -40,14 +40,14 @@ monomial: 75 <unknown> ¦ 12 <unknown><unknown> ¦ 10 <k><unknown> ¦ 1 <unknown
 atom: 5 <w> ¦ 4 <int> ¦ 1.5 <k> ¦ 1 <many><w>
 simple: 4 <w><sign><int> ¦ 2 <many><w><sign><int> ¦ 2.5 <w><sign><w> ¦ 1.5 <int><sign><w> ¦ 1.5 <w>^{2}<sign><atom> ¦ 1 <w><sign><k> ¦ 0.5 <k><w><sign><k> ¦ 0.6 <w>^{2}<sign><w>^{2}
 short: 5 <simple> ¦ 3 <term><sign><term> ¦ 1 <term><sign><term><sign><term> ¦ 0.7 -<term> ¦ 0.4 -<simple>
-bracket: 90 (<short>) ¦ 3 [<short>] ¦ 3 |<short>| ¦ 2 |<w>| ¦ 3 (-<int>) ¦ 2 (<fraction>) ¦ 0.4 \{<short>\}
+bracket: 90 (<short>) ¦ 3 [<short>] ¦ 3 |<short>| ¦ 2 |<w>| ¦ 0.5 ||<short>|| ¦ 0.8 |<term>| ¦ 3 (-<int>) ¦ 2 (<fraction>) ¦ 0.4 \{<short>\}
 factor: 75 <bracket> ¦ 25 <bracket>^{<power>}
 part: 5 <atom> ¦ 2 1 ¦ 3 <term> ¦ 4 <short>
 fraction: 10 \frac{<part>}{<part>} ¦ 0.6 \frac{<sum>}{<part>}
-root: 4 \sqrt{<atom>} ¦ 4 \sqrt{<short>} ¦ 1 \sqrt{<term>} ¦ 1 \sqrt{<fraction>} ¦ 0.5 \sqrt[<many>]{<part>}
+root: 4 \sqrt{<atom>} ¦ 4 \sqrt{<short>} ¦ 1 \sqrt{<term>} ¦ 1 \sqrt{<fraction>} ¦ 0.6 \sqrt{<sum>} ¦ 0.5 \sqrt[<many>]{<part>}
 term: 22 <number> ¦ 25 <monomial> ¦ 24 <coefficient><monomial> ¦ 3 <k> ¦ 3 <factor> ¦ 3.5 <atom><factor> ¦ 2.5 <factor><factor> ¦ 7 <fraction> ¦ 2.5 <root> ¦ 1 <atom><root>
-  ¦ 1.2 <int>^{<power>} ¦ 0.8 <exponential> ¦ 1.2 <call> ¦ 1.5 <atom><times><term> ¦ 1 <atom>/<atom> ¦ 0.5 <fraction><monomial> ¦ 0.3 <factor>/<atom> ¦ 0.3 <atom>! ¦ 0.4 <atom>i ¦ 0.2 i<atom>
-sum: 24 <term> ¦ 42 <term><sign><term> ¦ 18 <term><sign><term><sign><term> ¦ 3 <term><sign><term><sign><term><sign><term> ¦ 3 -<term> ¦ 5 -<term><sign><term>
+  ¦ 1.5 <int>^{<power>} ¦ 0.8 <exponential> ¦ 1.2 <call> ¦ 1.5 <atom><times><term> ¦ 1.3 <atom>/<atom> ¦ 0.5 <fraction><monomial> ¦ 0.3 <factor>/<atom> ¦ 0.3 <atom>! ¦ 0.4 <atom>i ¦ 0.2 i<atom>
+sum: 24 <term> ¦ 42 <term><sign><term> ¦ 18 <term><sign><term><sign><term> ¦ 3 <term><sign><term><sign><term><sign><term> ¦ 3 -<term> ¦ 0.5 +<term> ¦ 5 -<term><sign><term>
   ¦ 4 <coefficient><v>^{2}<sign><coefficient><v><sign><int> ¦ 2 <v>^{2}<sign><coefficient><v><sign><int>
 equation: 5 <sum><rel><value> ¦ 2 <sum><rel>0 ¦ 4 <sum><rel><sum> ¦ 3 <w><rel><sum> ¦ 1.5 <call>=<sum> ¦ 0.5 <term>=<term>=<term> ¦ 0.6 <atom><less><term><less><atom>
 exponential: 5 e^{<exponent>} ¦ 2 <atom>e^{<exponent>} ¦ 2 <int>^{<exponent>} ¦ 0.2 \exp(<short>)
@@ -56,13 +56,13 @@ call: 20 <f>(<argument>) ¦ 4 <f>'(<argument>) ¦ 0.8 <f>''(<argument>) ¦ 0.8 <
 solution: 10 <w><rel><value> ¦ 1 <w>=<value>,~<w>=<value> ¦ 1 <w>_{<nonzero>}=<value> ¦ 1 <call>=<value> ¦ 1 <t>=<int>^{\circ}
 
 op: 5 + ¦ 5 - ¦ 3.5 \times  ¦ 2.2 \div  ¦ 1.2 / ¦ 1 \cdot  ¦ 0.4 \pm  ¦ 0.2 :
-figure: 50 <long> ¦ 12 <int> ¦ 8 <decimal> ¦ 8 <ratio> ¦ 9 (<figure><op><figure>) ¦ 2 (<figure><op><figure><op><figure>) ¦ 2 (-<int>) ¦ 3 <int>^{<many>} ¦ 3 <surd>
+figure: 50 <long> ¦ 12 <int> ¦ 8 <decimal> ¦ 8 <ratio> ¦ 9 (<figure><op><figure>) ¦ 2 (<figure><op><figure><op><figure>) ¦ 2 (-<int>) ¦ 4 <int>^{<digit>} ¦ 0.5 <int>^{-<nonzero>} ¦ 3 <surd>
   ¦ 2 \frac{<figure><op><figure>}{<long>} ¦ 0.7 \frac{<figure>}{<figure><op><figure>} ¦ 1.5 <int>(<figure><op><figure>) ¦ 1 <int>(<number>) ¦ 0.8 <int>\% ¦ 0.6 <int>! ¦ 0.5 <nonzero><ratio> ¦ 0.4 [<figure><op><figure>]
-figures: 2 <figure> ¦ 5 <figure><op><figure> ¦ 3 <figure><op><figure><op><figure> ¦ 1 <figure><op><figure><op><figure><op><figure> ¦ 1 -<figures>
+figures: 2 <figure> ¦ 5 <figure><op><figure> ¦ 3 <figure><op><figure><op><figure> ¦ 1.2 <figure><op><figure><op><figure><op><figure> ¦ 0.4 <figure><sign><figures> ¦ 1 -<figures>
 arithmetic: 4 <figures> ¦ 5 <figures><rel><figure> ¦ 1 <figures><rel>-<figure> ¦ 3 =<figures> ¦ 1 <figures>=<figures> ¦ 2 <letter>=<figures>
 
 name: 50 <letter> ¦ 24 <w> ¦ 17 <letter>_{<index>} ¦ 12 <w>_{<index>} ¦ 5 <letter>^{<power>} ¦ 1.5 <w>_{<index>}^{<power>} ¦ 1 <letter>_{<index>}^{<power>} ¦ 1.5 <letter>' ¦ 1 <w>' ¦ 1.3 \Delta <letter> ¦ 0.8 d<letter>
-product: 45 <name> ¦ 24 <name><name> ¦ 5 <name><name><name> ¦ 7 <many><name> ¦ 2 <coefficient><name><name> ¦ 5 <name><times><name> ¦ 5 <int> ¦ 4 <call> ¦ 2 <name>/<name> ¦ 1 <many>\pi <name> ¦ 0.6 <name><trig> ¦ 0.6 |<name>|
+product: 45 <name> ¦ 24 <name><name> ¦ 5 <name><name><name> ¦ 7 <many><name> ¦ 2 <coefficient><name><name> ¦ 5 <name><times><name> ¦ 5 <int> ¦ 4 <call> ¦ 2.5 <name>/<name> ¦ 0.7 <name>/<many> ¦ 0.7 1/<name> ¦ 1 <many>\pi <name> ¦ 0.6 <name><trig> ¦ 0.6 |<name>|
 quantity: 62 <product> ¦ 17 \frac{<product>}{<product>} ¦ 3 \frac{1}{<product>} ¦ 3 \frac{<product><sign><product>}{<product>} ¦ 3 \frac{<product>}{<product><sign><product>} ¦ 2 \sqrt{<quantities>} ¦ 4 <name>(<quantity><sign><quantity>)
   ¦ 2 (<product><sign><product>)^{<power>} ¦ 2 <name>\frac{<product>}{<product>} ¦ 1 \frac{<product>}{<product>}<name>
 quantities: 60 <quantity> ¦ 32 <quantity><sign><quantity> ¦ 6 <quantity><sign><quantity><sign><quantity> ¦ 4 -<quantity>
@@ -93,7 +93,7 @@ summand: 4 <w>_{<i>} ¦ 2 <i>^{<power>} ¦ 1 <i> ¦ 2 \frac{<part>}{<i>^{<power>
 last: 6 n ¦ 3 \infty  ¦ 2 <int> ¦ 1 N ¦ 1 <i><sign>1 ¦ 1 m ¦ 1 <letter>
 series: 5 \sum_{<i>=1}^{<last>}<summand> ¦ 3 \sum_{<i>=0}^{<last>}<summand> ¦ 1 \sum_{<i><rel><atom>}^{<last>}<summand> ¦ 2.5 \sum <summand> ¦ 1.5 \sum_{<i>}<summand> ¦ 0.4 \sum_{<i><rel><atom>}<summand>
 derivative: 4 \frac{d<w>}{d<v>} ¦ 2 \frac{d}{d<v>}(<short>) ¦ 1 \frac{d}{d<v>}[<body>] ¦ 1.5 \frac{d}{d<v>}<body> ¦ 1.5 \frac{d<letter>}{dt} ¦ 0.8 \frac{d^{2}<w>}{d<v>^{2}} ¦ 1 \frac{\partial <f>}{\partial <w>} ¦ 1.5 <w>' ¦ 0.8 <w>''<sign><atom><w>' ¦ 0.4 d<w>/d<v> ¦ 0.6 d<w>
-operation: 7 <integral> ¦ 5 <series> ¦ 5 \lim_{<v>\rightarrow <limit>}<body> ¦ 1 \lim_{<i>\rightarrow \infty }<summand> ¦ 0.3 \lim <body> ¦ 5 <derivative> ¦ 1 [<part>]_{<lower>}^{<bound>} ¦ 0.2 <term>|_{<lower>}^{<bound>}
+operation: 7 <integral> ¦ 5 <series> ¦ 6 \lim_{<v>\rightarrow <limit>}<body> ¦ 1 \lim_{<i>\rightarrow \infty }<summand> ¦ 0.3 \lim <body> ¦ 5 <derivative> ¦ 1 [<part>]_{<lower>}^{<bound>} ¦ 0.2 <term>|_{<lower>}^{<bound>}
 calculus: 6 <operation> ¦ 4 <operation>=<sum> ¦ 1.5 =<operation> ¦ 2 <name>=<operation> ¦ 1 <term><sign><operation> ¦ 1 <operation><rel><operation> ¦ 1 <atom><operation> ¦ 1.3 =<body><sign><body>+C ¦ 0.7 <body>+C ¦ 0.4 <body>+c
 
 unit: 4 m ¦ 3 s ¦ 3 kg ¦ 3 N ¦ 2 J ¦ 2 W ¦ 2 V ¦ 2 A ¦ 2 \Omega  ¦ 3 m/s ¦ 2 m/s^{2} ¦ 2 cm ¦ 1 km ¦ 1 km/h ¦ 1 m^{2} ¦ 1 cm^{3} ¦ 1 ms^{-<nonzero>} ¦ 1 Hz ¦ 1 Pa ¦ 1 kN ¦ 0.7 Nm ¦ 1 g ¦ 1 h ¦ 0.7 min ¦ 0.7 mm ¦ 0.6 mA

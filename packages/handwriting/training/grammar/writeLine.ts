@@ -20,7 +20,7 @@ const RULES = new Map(
 
 const UNKNOWNS =
   parseOdds(String.raw`30 x ¦ 16 x y ¦ 6 x y z ¦ 7 a b ¦ 6 a b c ¦ 1.5 a b c d ¦ 4 t ¦ 4 n ¦ 3 y ¦ 3 z ¦ 2 u v ¦ 2 p q ¦ 1.5 m n
-  ¦ 2 x t ¦ 1.5 x h ¦ 1.5 r h ¦ 1 n k ¦ 1 s t ¦ 1.5 A B ¦ 1.5 A B C ¦ 1.2 X Y ¦ 1.5 \alpha \beta ¦ 1 z w ¦ 1.5 r \theta ¦ 2 x a`);
+  ¦ 2 x t ¦ 1.5 x h ¦ 1.5 r h ¦ 1 n k ¦ 1 s t ¦ 1.5 A B ¦ 1.5 A B C ¦ 1.2 X Y ¦ 0.8 X ¦ 0.6 p ¦ 0.6 m ¦ 0.6 s ¦ 0.6 k ¦ 0.6 u ¦ 0.5 v ¦ 0.5 w ¦ 1.5 \alpha \beta ¦ 1 z w ¦ 1.5 r \theta ¦ 2 x a`);
 const CONSTANTS = parseOdds(
   String.raw`6 a ¦ 5 b ¦ 4 c ¦ 1.5 d ¦ 2 k ¦ 1.5 m ¦ 1 n ¦ 1 p ¦ 0.7 q ¦ 0.7 r ¦ 0.7 A ¦ 0.5 B ¦ 0.5 C ¦ 0.7 \lambda ¦ 0.7 \alpha ¦ 1 \pi`,
 );
@@ -29,11 +29,14 @@ const INDICES = parseOdds('10 n ¦ 6 i ¦ 5 k ¦ 1.5 j ¦ 1.5 m ¦ 1 r ¦ 0.7 p 
 const ANGLES = parseOdds(
   String.raw`8 x ¦ 7 \theta ¦ 2 \alpha \beta ¦ 1.5 A B ¦ 1.5 x y ¦ 1.5 t ¦ 1 a b ¦ 1 \alpha ¦ 0.8 \phi ¦ 0.5 z`,
 );
+/** People avoid letters that look like digits. */
+const SHUNNED_LETTERS = new Set(['o', 'O']);
 const RARE_LETTERS = new Set(
-  'o O l J Z U Y \\eta \\tau \\rho \\sigma \\delta \\epsilon \\Omega \\gamma'.split(' '),
+  'l J Z U K W D Q \\omega \\phi  \\eta \\tau \\rho \\sigma \\delta \\epsilon \\Omega \\gamma'.split(' '),
 );
 const LETTERS: Odds<string> = [...LATIN, ...GREEK].map((letter) => [
-  (RARE_LETTERS.has(letter) ? 0.3 : 1) * (/^[a-z]$/.test(letter) ? 2 : 1),
+  (SHUNNED_LETTERS.has(letter) ? 0.12 : RARE_LETTERS.has(letter) ? 0.35 : 1) *
+    (/^[a-z]$/.test(letter) ? 1.7 : 1),
   `${letter} `,
 ]);
 const LOOSE = LABELS.filter((label) => ![...JOINED, ...DIGITS, SCRAWL, '\\sqrt', '\\circ'].includes(label));
@@ -59,7 +62,7 @@ function ownWords(dice: Dice): Record<string, () => string> {
     k: () => dice.weighted(CONSTANTS),
     f: () => (dice.chance(0.75) ? name : dice.weighted(FUNCTION_NAMES)),
     i: () => (dice.chance(0.8) ? index : dice.weighted(INDICES)),
-    letter: () => (dice.chance(0.45) ? dice.pick(letters) : dice.weighted(LETTERS)),
+    letter: () => (dice.chance(0.5) ? dice.pick(letters) : dice.weighted(LETTERS)),
     any: () => `${dice.pick(dice.chance(0.15) ? DIGITS : LOOSE)} `,
     word: () => word(PROSE_WORDS),
     longWord: () => word(PROSE_WORDS.filter(({ length }) => length > 4)),
@@ -69,7 +72,7 @@ function ownWords(dice: Dice): Record<string, () => string> {
 
 export function writeLine(dice: Dice): { kind: LineKind; row: Row } {
   const kind = dice.weighted(KINDS);
-  const longest = kind === 'maths' ? dice.pick([12, 16, 22, 32]) : 26;
+  const longest = kind === 'maths' ? dice.pick([14, 18, 26, 34]) : 26;
   for (;;) {
     const own = ownWords(dice);
     const expand = (text: string, depth: number): string =>

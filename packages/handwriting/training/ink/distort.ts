@@ -3,6 +3,8 @@ import {
   distance,
   heightOf,
   lengthOf,
+  middleX,
+  middleY,
   resample,
   sizeOf,
   widthOf,
@@ -64,18 +66,56 @@ export function drawForm(dice: Dice, form: string): Shape {
   });
 }
 
-function reversed(path: Path): Path {
+export function reversed(path: Path): Path {
   return path.map((_, at) => path[path.length - 2 - at + 2 * (at % 2)]!);
 }
 
 /** The flick that a pen leaves as it lands or lifts. */
 function hooked(dice: Dice, path: Path, size: number): Path {
-  const reach = size * dice.between(0.02, 0.13);
+  const reach = size * 0.06 * dice.factor(0.6);
   const angle = dice.between(0, 2 * Math.PI);
   const [dx, dy] = [reach * Math.cos(angle), reach * Math.sin(angle)];
   return dice.chance(0.5)
     ? [path[0]! + dx, path[1]! + dy, ...path]
     : [...path, path.at(-2)! + dx, path.at(-1)! + dy];
+}
+
+/** The sharpest turn away from a path's ends, where a pen is likeliest to lift. */
+function sharpestTurn(path: Path): number {
+  const chord = (at: number): number =>
+    distance(path[at + 4]! - path[at - 4]!, path[at + 5]! - path[at - 3]!);
+  let sharpest = 10;
+  for (let at = 12; at < path.length - 10; at += 2) if (chord(at) < chord(sharpest)) sharpest = at;
+  return sharpest;
+}
+
+/** The strokes into and out of a letter that people keep from joined-up writing. */
+export function withTails(dice: Dice, shape: Shape): Shape {
+  const bounds = boundsOfPaths(shape);
+  const [first, ...rest] = shape as [Path, ...Shape];
+  const reach = (): number => dice.between(0.12, 0.4) * sizeOf(bounds);
+  const tail = (x: number, y: number, dx: number, dy: number): Path =>
+    curveThrough([x, y, x + 0.5 * dx, y + 0.3 * dy, x + dx, y + dy]);
+  const [startsLeft, endsRight] = [first[0]! < middleX(bounds), first.at(-2)! > middleX(bounds)];
+  const into =
+    startsLeft && dice.chance(0.6)
+      ? reversed(tail(first[0]!, first[1]!, -reach(), reach() * dice.between(0.3, 1.8)))
+      : [];
+  const out =
+    endsRight && dice.chance(0.6)
+      ? tail(first.at(-2)!, first.at(-1)!, reach(), -reach() * dice.between(0, 0.8))
+      : [];
+  return [[...into, ...first, ...out], ...rest];
+}
+
+/** Rounds the corners, as a quick hand does. */
+export function hurried(path: Path, passes: number): Path {
+  if (passes === 0) return path;
+  const isEnd = (at: number): boolean => at < 2 || at >= path.length - 2;
+  return hurried(
+    path.map((value, at) => (isEnd(at) ? value : (path[at - 2]! + 2 * value + path[at + 2]!) / 4)),
+    passes - 1,
+  );
 }
 
 /** Other habits of the pen: another order or direction, a lift more or fewer, a stroke gone over twice. */
@@ -88,9 +128,9 @@ export function varyPen(dice: Dice, original: Shape): Shape {
   if (next) {
     const jump = distance(next[0]! - path.at(-2)!, next[1]! - path.at(-1)!) / size;
     if (dice.chance(jump < 0.25 ? 0.25 : 0.015)) shape.splice(at, 2, [...path, ...next]);
-  } else if (shape.length < 3 && lengthOf(path) > 1.6 * size && dice.chance(0.035)) {
+  } else if (shape.length < 3 && lengthOf(path) > 1.3 * size && dice.chance(0.035)) {
     const even = resample(path, 30);
-    const cut = 2 * dice.whole(6, 23);
+    const cut = dice.chance(0.7) ? sharpestTurn(even) : 2 * dice.whole(6, 23);
     shape.splice(
       at,
       1,
@@ -99,7 +139,9 @@ export function varyPen(dice: Dice, original: Shape): Shape {
     );
   } else if (shape.length < 3 && dice.chance(0.006))
     shape.push(path.map((value) => value + dice.normal(0.015 * size)));
-  return shape.map((stroke) => (dice.chance(0.14) ? hooked(dice, stroke, size) : stroke));
+  if (shape.length < 3 && dice.chance(0.008))
+    shape.unshift(shape[0]!.slice(0, 2).map((value) => value + dice.normal(0.08 * size)));
+  return shape.map((stroke) => (dice.chance(0.16) ? hooked(dice, stroke, size) : stroke));
 }
 
 /** Bends, leans and turns a shape, and lets each stroke land a little off. */
@@ -109,7 +151,7 @@ export function warp(dice: Dice, shape: Shape, strength: number): Shape {
   const thin = (side: number): number => 0.3 + (0.7 * side) / size;
   const wave = (side: number): ((u: number, v: number) => number) => {
     const [height, p, q, phase] = [
-      dice.normal(0.05 * strength * thin(side)),
+      dice.normal(0.055 * strength * thin(side)),
       dice.normal(3),
       dice.normal(3),
       dice.between(0, 6.3),
@@ -123,13 +165,16 @@ export function warp(dice: Dice, shape: Shape, strength: number): Shape {
     wave(heightOf(bounds)),
   ];
   const [lean, turn] = [dice.normal(0.08 * strength), dice.normal(0.06 * strength)];
+  const haste = dice.chance(0.25) ? dice.whole(1, 5) : 0;
   return shape.flatMap((path) => {
-    const slip = shape.length > 1 ? 0.03 * strength : 0;
+    const slip = shape.length > 1 ? 0.04 * strength : 0;
+    const [across, down] = [dice.factor(3 * slip), dice.factor(3 * slip)];
+    const own = boundsOfPaths([path]);
     const [dx, dy] = [dice.normal(slip), dice.normal(slip)];
     const count = Math.min(56, 4 + Math.round((12 * lengthOf(path)) / size));
-    return mapPoints([resample(path, count)], (x, y) => {
-      const u = (x - bounds.left) / size + dx;
-      const v = (y - bounds.top) / size + dy;
+    return mapPoints([hurried(resample(path, count), haste)], (x, y) => {
+      const u = (middleX(own) + (x - middleX(own)) * across - bounds.left) / size + dx;
+      const v = (middleY(own) + (y - middleY(own)) * down - bounds.top) / size + dy;
       return [u + a(u, v) + b(u, v) + (lean - turn) * v, v + c(u, v) + d(u, v) + turn * u];
     });
   });

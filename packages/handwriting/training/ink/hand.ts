@@ -1,7 +1,7 @@
 import { clamp } from '@whiteboard/ink';
-import { boundsOfPaths, heightOf, sizeOf, widthOf } from '../../src/geometry/trace';
+import { boundsOfPaths, heightOf, lengthOf, sizeOf, widthOf, type Path } from '../../src/geometry/trace';
 import type { Dice } from '../random/dice';
-import { fitInto, mapPoints, varyPen, warp, type Shape } from './distort';
+import { fitInto, mapPoints, varyPen, warp, withTails, type Shape } from './distort';
 import type { Library, Source } from './library';
 
 const among = (labels: string): ((label: string) => boolean) => {
@@ -11,7 +11,7 @@ const among = (labels: string): ((label: string) => boolean) => {
 const isSmall = among(String.raw`a c e m n o r s u v w x z \alpha \epsilon \sigma \tau \omega \pi \infty`);
 const descends = among(String.raw`g p q y \gamma \eta \mu \rho`);
 const ascends = among(String.raw`b d h k l \delta \lambda \partial`);
-const isDot = among(String.raw`. \cdot`);
+export const isDot = among(String.raw`. \cdot`);
 export const isBracket = among(String.raw`( ) [ ] \{ \} |`);
 export const isSign = among(
   String.raw`+ - \times \div \pm = < > \leq \geq \neq \approx \rightarrow \Rightarrow \therefore`,
@@ -35,27 +35,35 @@ export class Hand {
   private readonly signSize: number;
   private readonly bracketSize: number;
   private readonly breadth: number;
-  private readonly habits = new Map<string, { source: Source; size: number; breadth: number }>();
+  /** Writes s, c and x as high as digits. */
+  private readonly isTall: boolean;
+  private readonly dotsItsIs: boolean;
+  private readonly habits = new Map<
+    string,
+    { source: Source; size: number; breadth: number; hasTails: boolean }
+  >();
 
   constructor(
     readonly dice: Dice,
     private readonly library: Library,
     readonly roughness: number,
   ) {
-    this.xHeight = dice.between(0.5, 0.92);
+    this.xHeight = dice.between(0.5, 1);
     this.axis = dice.between(0.28, 0.52);
     this.gap = 0.2 * dice.factor(0.6);
     this.signGap = this.gap + 0.14 * dice.factor(0.7);
-    this.scriptSize = dice.between(0.45, 0.8);
+    this.scriptSize = dice.between(0.4, 0.82);
     this.lift = dice.between(-0.3, 0.25);
-    this.drop = dice.between(0.3, 0.85);
+    this.drop = dice.between(0.2, 0.9);
     this.unrest = dice.between(0.45, 1.4) * roughness;
-    this.joinsLetters = dice.chance(0.35) ? dice.between(0.3, 1) : 0;
+    this.joinsLetters = dice.chance(0.45) ? dice.between(0.3, 1) : 0;
     this.ascender = dice.between(0.95, 1.35);
     this.descender = dice.between(0.25, 0.75);
-    this.signSize = dice.between(0.42, 0.85);
+    this.signSize = dice.between(0.42, 0.95);
     this.bracketSize = dice.between(1.1, 1.8);
     this.breadth = dice.factor(0.16);
+    this.isTall = dice.chance(0.12);
+    this.dotsItsIs = dice.chance(0.9);
   }
 
   /** The top and bottom of a symbol. */
@@ -67,9 +75,13 @@ export class Hand {
     ];
     if (label === '\\pi') return [-dice.between(xHeight, 1.05), 0];
     if (label === 'z' && dice.chance(0.15)) return [-xHeight, descender];
+    if (label === '0' && dice.chance(0.25)) return [-dice.between(xHeight, 1), 0];
+    if (/^[scx]$/.test(label) && this.isTall) return [-1, 0];
     if (isSmall(label)) return [-xHeight, 0];
     if (descends(label))
-      return dice.chance(0.15) ? [-xHeight - descender * 0.7, descender * 0.3] : [-xHeight, descender];
+      return dice.chance(label === 'y' ? 0.25 : 0.15)
+        ? [-xHeight - descender * 0.6, descender * 0.3]
+        : [-xHeight, descender];
     if (ascends(label)) return [-this.ascender, 0];
     if (isBracket(label) || label === '/') return about(-0.45, this.bracketSize);
     if (isSign(label)) return about(-axis, this.signSize * (/eq|pm|div/.test(label) ? 1.35 : 1));
@@ -93,23 +105,43 @@ export class Hand {
     return special[label] ?? [/^\d$/.test(label) ? -1 : -dice.between(1, Math.max(1.1, this.ascender)), 0];
   }
 
+  /** Of a few ways to write a letter, the one that runs best from left to right. */
+  writeFlowing(letter: string): Shape {
+    const tries = this.dice.times(1, 4, () => {
+      this.habits.delete(letter);
+      const shape = this.write(letter);
+      const body = shape.reduce((a, b) => (lengthOf(b) > lengthOf(a) ? b : a));
+      const detour = body[0]! + boundsOfPaths(shape).right - body.at(-2)! + 0.2 * shape.length;
+      return { shape, detour };
+    });
+    return tries.sort((a, b) => a.detour - b.detour)[0]!.shape;
+  }
+
   /** A symbol at full size, from x = 0. */
   write(label: string): Shape {
+    const shape = this.writeWhole(label);
+    const isBody = (path: Path): boolean => sizeOf(boundsOfPaths([path])) > 0.3;
+    return label === 'i' && !this.dotsItsIs && shape.some(isBody) ? shape.filter(isBody) : shape;
+  }
+
+  private writeWhole(label: string): Shape {
     const { dice, unrest } = this;
     let habit = this.habits.get(label);
     if (!habit) {
       habit = {
         source: this.library.source(dice, label),
-        size: dice.factor(0.09 * unrest),
-        breadth: dice.factor(0.14),
+        size: dice.factor((dice.chance(0.12) ? 0.25 : 0.1) * unrest),
+        breadth: dice.factor(isSign(label) ? 0.22 : 0.16),
+        hasTails: /^[a-z]$/.test(label) && dice.chance(0.1),
       };
       this.habits.set(label, habit);
     }
-    const shape = warp(dice, varyPen(dice, habit.source()), dice.between(0.4, 1.4) * this.roughness);
+    const form = habit.hasTails ? withTails(dice, habit.source()) : habit.source();
+    const shape = warp(dice, varyPen(dice, form), dice.between(0.4, 1.4) * this.roughness);
     const bounds = boundsOfPaths(shape);
     const [top, bottom] = this.extent(label);
     const middle = (top + bottom) / 2 + dice.normal(0.055 * unrest);
-    const size = habit.size * dice.factor(0.08 * unrest);
+    const size = habit.size * dice.factor((dice.chance(0.1) ? 0.22 : 0.08) * unrest);
     const aspect = (widthOf(bounds) + 1e-3) / (heightOf(bounds) + 1e-3);
 
     if (isDot(label)) {
@@ -122,7 +154,8 @@ export class Hand {
     let height = (bottom - top) * size;
     let width = height * aspect * this.breadth * habit.breadth * dice.factor(0.08);
     if (isWide(label)) {
-      width = this.signSize * size * habit.breadth * (label.endsWith('arrow') ? 1.8 : 1.1);
+      width =
+        this.signSize * size * habit.breadth * (label.endsWith('arrow') ? dice.between(1.2, 2.2) : 1.05);
       height = Math.min(width / aspect, width * (label === '-' ? 0.22 : 1.1)) * dice.factor(0.12);
     } else if (isBracket(label)) width = Math.min(width, 0.75);
     else width = clamp(width, 0, label === '\\infty' || /^[mwMW]$/.test(label) ? 2.4 * height : 1.6 * height);

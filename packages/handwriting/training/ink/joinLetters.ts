@@ -1,7 +1,7 @@
-import { boundsOfPaths, lengthOf, sizeOf, type Path } from '../../src/geometry/trace';
+import { boundsOfPaths, lengthOf, resample, sizeOf, type Path } from '../../src/geometry/trace';
 import { FUNCTIONS, isLetters, JOINED, SCRAWL, SHORT_WORDS } from '../../src/notation/labels';
 import { rowsUnder, type Row, type Term } from '../../src/notation/tree';
-import { curveThrough, mapPoints, type Shape } from './distort';
+import { curveThrough, hurried, mapPoints, type Shape } from './distort';
 import type { Hand } from './hand';
 
 export interface JoinedTerm extends Term {
@@ -48,7 +48,7 @@ export function writeJoined(hand: Hand, letters: readonly string[]): Shape {
   const extras: Shape = [];
   let left = 0;
   for (const letter of letters) {
-    const shape = mapPoints(hand.write(letter), (x, y) => [x + left, y]);
+    const shape = mapPoints(hand.writeFlowing(letter), (x, y) => [x + left, y]);
     const longest = shape.reduce((a, b) => (lengthOf(b) > lengthOf(a) ? b : a));
     const isExtra = (path: Path): boolean =>
       path !== longest && (letter === 't' || sizeOf(boundsOfPaths([path])) < 0.25);
@@ -71,5 +71,6 @@ export function writeJoined(hand: Hand, letters: readonly string[]): Shape {
     body.push(...stroke);
     left = boundsOfPaths(shape).right + dice.between(-0.03, 0.25);
   }
-  return [body, ...extras.slice(0, 2)];
+  const isUndotted = !letters.includes('t') && dice.chance(0.25);
+  return [hurried(resample(body, 60), dice.whole(0, 4)), ...(isUndotted ? [] : extras.slice(0, 2))];
 }

@@ -1,9 +1,9 @@
 import { boundsOfPaths, heightOf, middleX, middleY, widthOf, type Bounds } from '../../src/geometry/trace';
 import { isLetters } from '../../src/notation/labels';
 import { isFraction, NO_PARENT, type Place, type Row } from '../../src/notation/tree';
-import { curveThrough, drawForm, fitInto, mapPoints, type Shape } from './distort';
+import { curveThrough, drawForm, fitInto, mapPoints, reversed, type Shape } from './distort';
 import { RADICAL_TICKS } from './drawnForms';
-import { isBracket, isSign, type Hand } from './hand';
+import { isBracket, isDot, isSign, type Hand } from './hand';
 import { joinLetters, writeJoined, type JoinedTerm } from './joinLetters';
 
 export interface Glyph {
@@ -79,6 +79,7 @@ export class Layout {
   private gapBetween(before: JoinedTerm, term: JoinedTerm): number {
     const { dice, gap, signGap } = this.hand;
     if (term.spaced) return gap * dice.between(1, 2) + dice.between(isLetters(before.label) ? 0.25 : 0, 0.7);
+    if (isDot(before.label) || isDot(term.label)) return (0.1 + 0.6 * gap) * dice.factor(0.5);
     const isClose = [isLetters, (label: string) => /\d/.test(label)].some(
       (is) => is(before.label) && is(term.label),
     );
@@ -88,7 +89,7 @@ export class Layout {
         : isClose
           ? 0.75 * gap
           : gap;
-    return usual * dice.factor(0.4) + dice.normal(0.05) - 0.02;
+    return usual * dice.factor(0.4) + dice.normal(0.06) - 0.035;
   }
 
   private child(row: Row, parent: Glyph, place: Place, scale: number): Block {
@@ -121,7 +122,7 @@ export class Layout {
         const own = boundsOfPaths(head.shape);
         if (heightOf(inner) < heightOf(own)) continue;
         const [top, bottom] = [inner.top - dice.between(-0.25, 0.3), inner.bottom + dice.between(-0.25, 0.3)];
-        if (bottom - top < 0.7) continue;
+        if (bottom - top < 0.7 || heightOf(own) === 0) continue;
         head.shape = fitInto(head.shape, {
           left: 0,
           right: widthOf(own) * Math.sqrt((bottom - top) / heightOf(own)),
@@ -152,11 +153,11 @@ export class Layout {
       this.child(term.down!, block.head, 'down', scale),
     ];
     const [top, bottom] = [boundsOf(over), boundsOf(under)];
-    const width = Math.max(widthOf(top), widthOf(bottom), 0.45);
+    const width = Math.max(widthOf(top), widthOf(bottom), 0.35);
     const y = -axis + dice.normal(0.1 * unrest);
     const shift = (bounds: Bounds): number =>
       -middleX(bounds) + dice.normal(0.07 + 0.16 * (width - widthOf(bounds)));
-    const clearance = 0.2 * dice.factor(0.45);
+    const clearance = 0.18 * dice.factor(0.6);
     move(over, shift(top), y - top.bottom - clearance * dice.factor(0.4) + 0.03);
     move(under, shift(bottom), y - bottom.top + clearance * dice.factor(0.4) - 0.03);
     const reach = (): number => width / 2 + Math.max(-0.15 * width, 0.17 + dice.normal(0.2));
@@ -186,13 +187,21 @@ export class Layout {
     const top = Math.min(held.top, -0.6) - dice.between(0.08, 0.5);
     const bottom = held.bottom + dice.between(-0.2, 0.3);
     const right = held.left - dice.between(-0.05, 0.4);
-    const left = right - dice.between(0.3, 0.85) * Math.max(1, (bottom - top) / 2);
+    const left = right - dice.between(0.2, 0.85) * Math.max(1, (bottom - top) / 2);
     const tick = fitInto(drawForm(dice, dice.pick(RADICAL_TICKS)), { left, right, top, bottom })[0]!;
-    const end = Math.max(right + 0.4, held.right + dice.normal(0.25));
+    const end = Math.max(
+      right + 0.3,
+      held.right + dice.normal(0.25) - (dice.chance(0.1) ? dice.between(0, 0.4) * widthOf(held) : 0),
+    );
     const drawn = this.bar(tick.at(-2)!, end, 0);
     const roof = mapPoints(drawn, (x, y) => [x, y - drawn[0]![1]! + tick.at(-1)!])[0]!;
     if (dice.chance(0.2)) roof.push(end + dice.normal(0.05), roof.at(-1)! + dice.between(0.1, 0.45));
-    block.head.shape = dice.chance(0.1) ? [tick, roof] : [[...tick, ...roof]];
+    block.head.shape = dice.weighted([
+      [86, [[...tick, ...roof]]],
+      [9, [tick, roof]],
+      [4, [roof, tick]],
+      [1, [reversed([...tick, ...roof])]],
+    ]);
     block.glyphs = dice.chance(0.9) ? [block.head, ...inside.glyphs] : [...inside.glyphs, block.head];
     if (term.up) {
       const index = this.child(term.up, block.head, 'up', dice.between(0.4, 0.6));
@@ -222,7 +231,7 @@ export class Layout {
         row,
         block.head,
         place,
-        scriptSize * dice.factor(0.12) * (row.some(isFraction) ? 0.8 : 1),
+        scriptSize * dice.factor(0.12) * (row.some(isFraction) ? dice.between(0.7, 1) : 1),
       );
       const bounds = boundsOf(script);
       const height = Math.min(heightOf(bounds), 0.8);
@@ -232,7 +241,10 @@ export class Layout {
           place === 'up' ? base.top - clearance - bounds.bottom : base.bottom + clearance - bounds.top;
         move(script, middleX(base) - middleX(bounds) + dice.normal(0.25), dy);
       } else {
-        const tuck = term.label === '\\int' && place === 'down' ? 0.4 * widthOf(base) : 0;
+        const tuck =
+          place === 'down' && /^(\\int|[FPTVYW])$/.test(term.label)
+            ? dice.between(0, 0.55) * widthOf(base)
+            : 0;
         const dx = base.right - bounds.left + 0.55 * gap * dice.factor(0.5) + dice.normal(0.08) - tuck;
         const shoulder = isTall ? base.top + 0.35 : Math.min(base.top + 0.1, -0.85 * xHeight);
         const foot = isTall ? base.bottom - 0.25 : Math.min(0.6 * base.bottom, 0.3);

@@ -43,7 +43,10 @@ const LOOKALIKES: Record<string, Record<string, number>> = {
   '\\%': { '%': 1 },
 };
 const DRAWN_SHARE: Record<string, number> = {
-  x: 0.42,
+  x: 0.48,
+  n: 0.15,
+  v: 0.2,
+  '2': 0.14,
   '1': 0.33,
   z: 0.2,
   '7': 0.15,
@@ -77,7 +80,8 @@ export class Library {
       if (!shelf.get(key)?.push(symbol)) shelf.set(key, [symbol]);
     };
     for (const symbol of symbols) {
-      if (symbol.strokes.length > MAX_STROKES) continue;
+      const isOnePoint = symbol.strokes.every((points) => points.length < 2);
+      if (symbol.strokes.length > MAX_STROKES || (isOnePoint && !/^\.|cdot/.test(symbol.label))) continue;
       file(this.samples, symbol.label, symbol);
       file(this.byWriter, `${symbol.writer} ${symbol.label}`, symbol);
     }
@@ -89,7 +93,8 @@ export class Library {
     const kin: Odds<string> = Object.entries({ [label]: 1, ...LOOKALIKES[label] })
       .filter(([name]) => this.samples.has(name))
       .map(([name, weight]) => [weight, name]);
-    const drawnShare = DRAWN_SHARE[label] ?? (/^[a-z\d]$/.test(label) ? 0.07 : 0.4);
+    const drawnShare =
+      DRAWN_SHARE[label] ?? (/^[a-z\d]$/.test(label) ? 0.1 : /^[A-Z]$/.test(label) ? 0.05 : 0.45);
     if (forms && (kin.length === 0 || dice.chance(drawnShare))) {
       const form = dice.pick(forms);
       return () => drawForm(dice, form);
