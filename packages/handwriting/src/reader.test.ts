@@ -115,8 +115,8 @@ describe('context', () => {
     HANDS.filter((hand) => first(neatInk(latex, hand).ink, context) === wanted).length;
 
   it("settles look-alike letters by the problem's", () => {
-    expect(count('2x=5', '2X=5', { problem: 'Find the reactance X.' })).toBeGreaterThan(
-      count('2x=5', '2X=5', {}) + 3,
+    expect(count('2c=5', '2C=5', { problem: 'Find the capacitance C.' })).toBeGreaterThan(
+      count('2c=5', '2C=5', {}) + 3,
     );
   });
 

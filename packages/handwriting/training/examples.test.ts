@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { parseLatex, toLatex } from '../src';
 import { toRow } from '../src/notation/tree';
-import { weights } from '../weights';
+import { weights } from '../weights/weights';
 import { GROUP_FEATURES, LABELS, neatInk, PAIR_FEATURES, PLACE_FEATURES, SHAPE_FEATURES } from '.';
 
 describe('composing', () => {
