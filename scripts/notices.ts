@@ -2,6 +2,7 @@
 import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { format, resolveConfig } from 'prettier';
+import { HANDWRITING_NOTICE } from './handwritingNotice';
 import { ROOT } from './shell';
 
 const NOTICES = 'THIRD-PARTY-NOTICES.md';
@@ -53,7 +54,8 @@ PDFium in @embedpdf/pdfium (BSD-3-Clause), PostgreSQL in PGlite (PostgreSQL Lice
 | Library | Licence |
 | --- | --- |
 ${[...new Set(rows)].sort().join('\n')}
-`;
+
+${HANDWRITING_NOTICE}`;
 }
 
 function licenceText({ folder, licence }: Library): string {
