@@ -1,5 +1,6 @@
-import { hasOp, isConstant, mentions, variablesOf, within, type Expr } from '../expr/tree';
+import { hasOp, isConstant, literalOf, mentions, variablesOf, within, type Expr } from '../expr/tree';
 import { MATHS_LIMITS, withinBudget } from '../limits';
+import type { Evidence } from '../numeric/evidence';
 import { UNCHECKED, type Outcome } from '../numeric/outcome';
 import { readLine, type Claim } from '../read/line';
 import { derivativeNamed } from '../read/notation';
@@ -22,6 +23,9 @@ export interface Finding extends Said {
   tainted?: boolean;
   /** It is not true of the problem, though no ring says so. */
   untrue?: boolean;
+  refutation?: Evidence;
+  /** The problem's own solutions, or its formulas, bear it out. */
+  isTrue?: boolean;
 }
 
 export const inLineBudget = <T>(job: () => T): T | undefined => withinBudget(MATHS_LIMITS.workPerLine, job);
@@ -90,7 +94,13 @@ export class SectionCheck {
       : inLineBudget(() => judgeClaim(claim, chain));
     if (!judged) chain.loosen();
     const { outcome = UNCHECKED, against, keep } = judged ?? {};
-    const unproven = claim.unsure || chain.problem.otherAlgebra || against?.binding === false;
+    const isOwnArithmetic =
+      outcome.verdict === 'wrong' &&
+      outcome.within?.left &&
+      isConstant(outcome.within.left) &&
+      claim.unsure === 'lead';
+    const unproven =
+      (claim.unsure && !isOwnArithmetic) || chain.problem.otherAlgebra || against?.binding === false;
     return outcome.verdict === 'wrong' && unproven
       ? { outcome: UNCHECKED, opens: true, keep }
       : { ...judged, outcome };
@@ -212,7 +222,14 @@ export class SectionCheck {
       };
       inLineBudget(() => chain.add(entry));
     }
-    if (follows && outcome.rounded) chain.noteRounding(lastSide(statement.parts[0]));
+    const result = lastSide(statement.parts[0]);
+    // A result that could not be checked may have been rounded too.
+    const mayBeRounded =
+      outcome.verdict === 'unchecked' &&
+      chain.problem.measured &&
+      /\.\d/.test(literalOf(result)?.digits ?? '') &&
+      !chain.problem.numbers.has(literalOf(result)?.value ?? 0);
+    if ((follows && outcome.rounded) || mayBeRounded) chain.noteRounding(result);
     this.afterRing ||= outcome.verdict === 'wrong' && chain === this.chain;
     const traced =
       standing === 'traced' || (standing === 'provisional' && Boolean(found.truth ?? against?.standing));
@@ -233,7 +250,14 @@ export class SectionCheck {
       opens,
       standing,
       tainted,
-      untrue: found.truth === 'false' && !claim.assumed && !claim.rejecting && !isCleared(step),
+      untrue:
+        found.truth === 'false' &&
+        !claim.assumed &&
+        !claim.rejecting &&
+        !isCleared(step) &&
+        !(truth?.verdict === 'wrong' && truth.unlessRedeemed),
+      refutation: found.refutation,
+      isTrue: found.truth === 'whole' || found.truth === 'partial',
     });
   }
 }

@@ -1,6 +1,6 @@
 import { isConstant } from '../expr/tree';
 import { isSolvedInequality } from '../numeric/inequalities';
-import { wrong } from '../numeric/outcome';
+import { UNCHECKED, wrong } from '../numeric/outcome';
 import { isInequality, lastSide, subjectOf } from '../read/statement';
 import { assertionsIn, isWorkedOut, together } from '../topics/core/targets';
 import type { Finding, SectionCheck } from './SectionCheck';
@@ -22,12 +22,23 @@ function looksFinal({ claim, head }: Finding): boolean {
   });
 }
 
+/** A solution that is in the right answer was not lost, and a line that led there was no dead end. */
+function withdrawWeakRings(findings: Finding[]): void {
+  const rings = findings.filter(({ outcome }) => outcome.verdict === 'wrong');
+  const isWeak = ({ outcome }: Finding): boolean =>
+    outcome.verdict === 'wrong' && /^(?:lost|does not fit)/.test(outcome.evidence.rule);
+  if (!rings.every(isWeak)) return;
+  for (const ring of rings) Object.assign(ring, { outcome: UNCHECKED, untrue: false });
+  for (const finding of findings) finding.tainted = false;
+}
+
 /** Says how the working ends, and rings an answer that is surely wrong where no line has been ringed. */
 export function settleAnswer(check: SectionCheck): AnswerState {
   const { findings, setUp } = check;
   const { targets } = setUp.model;
   const last = (assertionsIn(findings) as Finding[]).at(-1);
   const found = targets.length > 0 ? together(targets.map((target) => target.assess(findings))) : undefined;
+  if (found?.state === 'met') withdrawWeakRings(findings);
   const hasRing = findings.some(({ outcome, claim }) => outcome.verdict === 'wrong' && claim);
   if (found?.state === 'missed') {
     const line = found.by as Finding;

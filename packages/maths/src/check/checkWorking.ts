@@ -4,6 +4,7 @@ import { NOTES } from '../explain/notes';
 import { MATHS_LIMITS, withinBudget } from '../limits';
 import type { Entry, Source } from '../steps/chain';
 import { settleAnswer, type AnswerState } from './answer';
+import { moveRingToFirstSlip } from './firstSlip';
 import { inLineBudget, SectionCheck, type Finding } from './SectionCheck';
 import { sectionsOf, type Working } from './sections';
 import { setUp } from './setUp';
@@ -82,7 +83,10 @@ function merged(checks: readonly LineCheck[], findings: readonly Finding[]): Lin
   const [worst] = checks
     .filter((_, at) => !isNew(at))
     .sort((a, b) => PRECEDENCE.indexOf(a.verdict) - PRECEDENCE.indexOf(b.verdict));
-  const statesMore = findings.some(({ claim, standing }, at) => isNew(at) && !claim?.assumed && !standing);
+  const statesMore = findings.some(
+    ({ claim, standing }, at) =>
+      isNew(at) && !claim?.assumed && !standing && claim?.readings[0].parts[0].sides.length !== 1,
+  );
   return worst?.verdict === 'right' && statesMore
     ? { ...worst, verdict: 'follows' }
     : (worst ?? checks[0] ?? { verdict: 'unchecked' });
@@ -107,6 +111,7 @@ export function followWorking(working: Working): { result: WorkingCheck; last?: 
     if (!check) return undefined;
     let afterRing = check.afterRing;
     const answer = (check.run() && inLineBudget(() => settleAnswer(check))) ?? 'unconfirmed';
+    moveRingToFirstSlip(check.findings, check.setUp.context);
     for (const { index, side } of section.lines) {
       const findings = check.findings.filter(({ line }) => line === index);
       const line = inLineBudget(() =>

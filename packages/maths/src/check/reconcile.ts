@@ -1,12 +1,13 @@
 import { evaluate, near } from '../expr/evaluate';
-import { type Expr } from '../expr/tree';
+import type { Expr } from '../expr/tree';
+import type { Evidence } from '../numeric/evidence';
 import { isCleared, UNCHECKED, type Outcome } from '../numeric/outcome';
 import type { Leeway } from '../numeric/rounding';
 import type { Claim } from '../read/line';
 import { isEquality, mapParts, relationsOf, type Statement } from '../read/statement';
 import type { Judgement } from '../steps/chain';
 import type { Model } from '../topics/core/model';
-import { judgeInScenes } from '../topics/core/scenes';
+import { judgeInScenes, MISFIT } from '../topics/core/scenes';
 
 // A claim is judged twice: as a step from the lines before it, and against what the problem makes true.
 
@@ -61,6 +62,8 @@ function changesSolutions(step: Outcome, truth: Outcome, { scenes }: Model): boo
 export interface Reconciled extends Judgement {
   /** It is true of the problem, or for some of its solutions. */
   truth?: 'whole' | 'partial' | 'false';
+  /** Why it is false, where it was put forward as true. */
+  refutation?: Evidence;
 }
 
 /** After a ring, later lines are false of the problem through no fault of their own. */
@@ -77,18 +80,32 @@ export function reconcile(
       ? { ...step, outcome: UNCHECKED, against: undefined, opens: true }
       : step;
   if (truth.verdict === 'follows') {
-    if (changesSolutions(step.outcome, truth, model)) return step;
+    const listsAStray =
+      step.outcome.verdict === 'wrong' &&
+      truth.partial &&
+      claim.readings[0].parts.length > 1 &&
+      step.outcome.evidence.rule !== 'stray root';
+    if (listsAStray || changesSolutions(step.outcome, truth, model)) return step;
+    if (truth.note === 'extra values' && !isCleared(step.outcome))
+      return { ...step, refutation: afterRing ? undefined : MISFIT };
     const extent = truth.partial ? 'partial' : 'whole';
     return step.outcome.verdict === 'follows'
       ? { ...step, opens: false, truth: extent }
       : { outcome: truth, keep: step.keep, truth: extent };
   }
-  const isTrial = claim.assumed || claim.unsure || claim.checking || claim.rejecting;
+  const isTrial =
+    claim.assumed ||
+    claim.unsure ||
+    claim.checking ||
+    (claim.rejecting &&
+      truth.evidence.rule === 'does not fit' &&
+      claim.readings[0].parts.some(({ rejected }) => rejected));
+  const refutation = isTrial || afterRing ? undefined : truth.evidence;
   const takesACase =
     isCleared(step.outcome) &&
     !step.opens &&
     (truth.evidence.rule === 'does not fit' || step.outcome.verdict !== 'follows');
-  if (step.outcome.verdict === 'wrong' || afterRing || isTrial || takesACase)
-    return { ...step, truth: 'false' };
-  return { outcome: truth, keep: step.keep, truth: 'false' };
+  if (step.outcome.verdict === 'wrong' || afterRing || isTrial || takesACase || truth.unlessRedeemed)
+    return { ...step, truth: 'false', refutation };
+  return { outcome: truth, keep: step.keep, truth: 'false', refutation };
 }

@@ -3,7 +3,7 @@ import { isPeriodic, type Range } from '../expr/roots';
 import { constant, isConstant, node, num, symbol, type Expr } from '../expr/tree';
 import { isSolvedInequality } from '../numeric/inequalities';
 import type { Domains } from '../numeric/samples';
-import type { AngleUnit } from '../read/notation';
+import type { Notation } from '../read/notation';
 import {
   isInequality,
   linksOf,
@@ -35,8 +35,9 @@ const between = (from: Expr, name: string, to: Expr): Statement =>
 /** Conditions that are put in words: "x is negative", "the positive root", "A is obtuse". */
 export function conditionsInWords(
   prose: string,
+  source: string,
   stated: readonly Statement[],
-  unit?: AngleUnit,
+  { angleUnit: unit, hasCalculus }: Notation,
 ): Statement[] {
   const letters = [...new Set(stated.flatMap(unknownsOf))];
   const angles = letters.filter((name) => stated.flatMap(sidesOf).some((side) => isPeriodic(side, name)));
@@ -69,7 +70,15 @@ export function conditionsInWords(
       ? [statementOf({ sides: [symbol(name), num(0)], relations: [relation] })]
       : [];
   });
-  return [...quadrants, ...signs];
+  const [, from, to, turns] = /(?:between|from) (-?\d+)°? (?:and|to) (\d*)(π|°| degrees)?/.exec(source) ?? [];
+  const end = turns === 'π' ? node('mul', num(Number(to || 1)), constant('pi')) : num(Number(to));
+  const range =
+    from && angles.length === 1
+      ? angles.map((name) =>
+          statementOf({ sides: [num(Number(from)), symbol(name), end], relations: ['\\le', '\\le'] }),
+        )
+      : [];
+  return [...quadrants, ...signs, ...(hasCalculus ? [] : range)];
 }
 
 export function domainsOf(conditions: readonly Statement[]): Domains {

@@ -155,11 +155,23 @@ export function readContext({ stem, part, lines = [], assumptions = {} }: Contex
     })),
   ];
   const written = all.map((one) => asCondition(one, all, maths));
-  const stated = all.filter((_, at) => !written[at]);
+  // The x of "x, y > 0" is part of the condition.
+  const isListed = ({ statement, place }: Stated): boolean =>
+    sidesOf(statement).every(({ op }) => op === 'symbol') &&
+    all.some((other, at) => other.place === place && written[at]);
+  const stated = all.filter((one, at) => !written[at] && !isListed(one));
   const statements = stated.map(({ statement }) => statement);
   const conditions = [
     ...written.filter((condition) => condition !== undefined),
-    ...conditionsInWords(prose, statements, notation.angleUnit),
+    ...conditionsInWords(
+      prose,
+      source
+        .replace(/\$/g, '')
+        .replace(/\^\{?\\circ\}?/g, '°')
+        .replace(/\\?pi\b/g, 'π'),
+      statements,
+      notation,
+    ),
   ];
   const givesOnlyValues = statements.every(
     ({ parts: [{ sides }] }) =>

@@ -25,7 +25,7 @@ export function readAnswer(text: string): Answer | undefined {
   if (claims?.length) {
     return {
       statements: claims.map(({ readings }) => readings[0]),
-      unsure: claims.some(({ unsure }) => unsure),
+      unsure: claims.some(({ unsure }) => Boolean(unsure)),
     };
   }
   const last = readProblemText(text).maths.at(-1);

@@ -65,14 +65,18 @@ const OTHER_ALGEBRA =
   /boolean|binary|hexadecimal|octal|\bbase[ -](?:2|8|16|two)\b(?! log)|modulo|\bmod\b|congruen|logic (?:gate|circuit|expression)|propositional|truth table|karnaugh|de morgan|two's complement|big[- ]o\b/i;
 /** Things that are worked out from the problem's maths, so that the working need not be a rearrangement of it. */
 const DERIVED =
-  /\b(?:lines?|curves?|circles?|graphs?|tangents?|normal|gradient|slope|parallel|perpendicular|intercepts?|ax[ie]s|vertex|points?|inverse|domain|range of(?! values)|sum of(?! log)|product of(?! (?:two |three )?(?:linear|factors))|discriminant|coefficients?|remainder|term|series|sequence|limit|maxim|minim|greatest|least|stationary|turning|critical|modulus|argument|determinant|eigen|(?<!(?:compound|double|half|multiple)[- ])angle|number of|nature|sketch|transform|approximat|iterat|newton|rate|asymptote|whose|equal roots|real roots|probability)/i;
+  /\b(?:lines?|curves?|circles?|graphs?|tangents?|normal|gradient|slope|parallel|perpendicular|intercepts?|ax[ie]s|vertex|points?|inverse|domain|range of(?! values)|sum of(?! log)|product of(?! (?:two |three )?(?:linear|factors))|discriminant|coefficients?|remainder|term|series|sequence|limit|maxim|minim|greatest|least|stationary|turning|critical|modulus|argument|determinant|eigen|(?<!(?:compound|double|half|multiple|all|the|acute|obtuse)[- ])angle(?!s)|angle between|number of|nature|sketch|transform|approximat|iterat|newton|rate|asymptote|whose|equal roots|real roots|probability)/i;
 
 export const asksToRound = (prose: string): boolean => prose.search(PRECISION) >= 0;
 export const isPhysical = (prose: string): boolean => PHYSICAL.test(prose);
 /** Boolean, binary or modular algebra, where the rules of real numbers prove nothing. */
 export const isOtherAlgebra = (prose: string): boolean => OTHER_ALGEBRA.test(prose);
 /** The prose without its maths, and without the numbers that only say how to round. */
-export const wordsOnly = (prose: string): string => prose.replace(/⟨\d*⟩/g, '⟨⟩').replace(PRECISION, '');
+export const wordsOnly = (prose: string): string =>
+  prose
+    .replace(/between -?\d+°? and \d+°/, '')
+    .replace(/⟨\d*⟩/g, '⟨⟩')
+    .replace(PRECISION, '');
 
 /** Only an instruction and its maths: no numbers in the words, and nothing to derive first. */
 export function isInstruction(prose: string): boolean {
@@ -87,8 +91,21 @@ function angleUnitOf(source: string): AngleUnit | undefined {
   const hasAngles = /sin|cos|tan|sec|cot|angle|∠|°|\\circ/.test(source);
   const degrees =
     /(?:°|\^\{?\\circ\}?)(?! ?[CF]\b)|degree(?!s? (?:C|F|\d))|[<≤e=] ?(?:90|180|360|720)\b/.test(source);
-  const radians = /radian|[<≤e=q,] ?\d?(?:π|\\?pi\b)|(?:and|to) \d?(?:π|pi\b)/.test(source);
+  const radians = /radian|π|(?<![a-z])pi\b/.test(source);
   return !hasAngles || degrees === radians ? undefined : degrees ? 'degrees' : 'radians';
+}
+
+/** It has 3i or 2 - j, but not both letters, as a vector would. */
+function writesImaginary(source: string): boolean {
+  const uses = ['i', 'j'].filter((letter) =>
+    new RegExp(`(?:\\d|[+-] ?|[+-] ?\\\\\\w+\\{)${letter}(?![A-Za-z_])|[+-] ?${letter}[\\dy√]`).test(source),
+  );
+  return (
+    uses.length === 1 &&
+    !/vector|interest|current|\b[ij] ?=|\b[jk]\b.*\bi\b|\bi\b.*\b[jk]\b|\d[jk]\b.*i\b|i\b.*\d[jk]\b/i.test(
+      source,
+    )
+  );
 }
 
 export function settingOf(source: string, prose: string, hasQuantities: boolean): Setting {
@@ -101,7 +118,9 @@ export function settingOf(source: string, prose: string, hasQuantities: boolean)
       /\bways\b|choose|chosen|select|arrange(?:ment|d)|combination|permutation|binomial|probabilit|coefficient|expan|committee|~|\\sim/i.test(
         source,
       ),
-    complex: /complex|imaginary|argand|moivre|modulus and|conjugate|polar form/i.test(source),
+    complex:
+      /complex|imaginary|argand|moivre|modulus and|conjugate|polar form/i.test(source) ||
+      writesImaginary(source),
     hasCalculus: task === 'differentiate' || /stationary|tangent|differential equation/i.test(prose),
     hasIntegrals: task === 'integrate',
   };

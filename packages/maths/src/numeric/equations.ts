@@ -35,13 +35,15 @@ export const listsValues = (statement: Statement): boolean =>
   });
 
 /** Squaring or clearing a denominator or a logarithm brings in such values, which are weeded out at the end. */
-function isCandidate(before: Part, point: Point, variable: string): boolean {
+function isCandidate(before: Part, after: Part, point: Point, variable: string): boolean {
   const residual = residualOf(before);
   if (Number.isNaN(measure(residual, point).value)) return true;
   const signed = partsOf(residual)
     .filter(
       (part) =>
-        ['root', 'abs', 'sin', 'cos'].includes(part.op) ||
+        ['root', 'abs', ...(isPeriodic(residualOf(after), variable) ? ['sin', 'cos'] : [])].includes(
+          part.op,
+        ) ||
         (part.op === 'pow' && evaluate(part.args[1] ?? part) === 0.5),
     )
     .filter((part) => mentions(part, variable))
@@ -94,6 +96,15 @@ function compareComplexSolutions(before: Statement, after: Statement, variable: 
   return wrong({ rule: 'stray complex root', variable, root: stray, equation });
 }
 
+/** Polynomials of one degree can share their real roots and still differ, as a cubic with a wrong quadratic factor does. */
+function haveOtherFactors(before: Expr, after: Expr, variable: string): boolean {
+  const [p, q] = [before, after].map((expr) => polynomialOf(expr, variable));
+  if (!p || !q || p.length !== q.length || p.length < 4) return false;
+  return !p.every(
+    (c, power) => near(c * (q.at(-1) ?? 0), (q[power] ?? 0) * (p.at(-1) ?? 0), 0.01) || c === q[power],
+  );
+}
+
 function unitMismatch(before: Part, after: Part): Outcome | undefined {
   const subject = subjectOf(after);
   const fullyDimensioned = before.sides.every((side) => side.op === 'symbol' || hasOp(side, 'unit'));
@@ -135,10 +146,12 @@ export function compareEquations(
     const point = at(unknown, root);
     if (Math.abs(root) > reach && kept.length > 0) return false;
     const innocent = (part: Part): boolean =>
-      isCandidate(part, point, variable) ||
+      isCandidate(part, after.parts[0], point, variable) ||
       (!isSolved(after) && changedBothSides(part, after.parts[0], point, variable));
     return (lost.length > 0 && (kept.length === 0 || reach === Infinity)) || !before.parts.some(innocent);
   });
+  // Whatever is true at a known value follows from it, though it may be true elsewhere too.
+  if (stray !== undefined && lost.length === 0 && isSolved(before) && !isSolved(after)) return FOLLOWS;
   if (stray !== undefined) {
     const equation = before.parts.length > 1 || isSolved(before) ? undefined : first;
     const isNearMiss = leeway.inherited && lost.some((root) => near(root, stray, NEAR_MISS));
@@ -149,5 +162,11 @@ export function compareEquations(
   if (lost.length > 0) return onLoss(difference);
   if (gained.length > 0) return { verdict: 'follows', note: 'extra values' };
   if (solutionsOf(after, unknown).length === 0) return compareComplexSolutions(before, after, variable);
+  const factorsDiffer =
+    before.parts.length + after.parts.length === 2 &&
+    !difference.rounded &&
+    !leeway.inherited &&
+    haveOtherFactors(residual, residualOf(after.parts[0]), variable);
+  if (factorsDiffer) return compareComplexSolutions(before, after, variable);
   return unitMismatch(first, after.parts[0]) ?? (difference.rounded ? ROUNDED : FOLLOWS);
 }

@@ -5,6 +5,7 @@ import {
   contains,
   hasConstant,
   hasOp,
+  isComplex,
   isNumber,
   isPlainValue,
   literalOf,
@@ -146,6 +147,8 @@ function compareQuantities(before: Expr, after: Expr, leeway: Leeway): Outcome {
 /** Two expressions without variables. */
 export function compareNumbers(before: Expr, after: Expr, leeway: Leeway): Outcome {
   if (Number.isNaN(evaluate(before)) || Number.isNaN(evaluate(after))) return compareComplex(before, after);
+  // The unit of 12 - j5 Ω belongs to both parts.
+  if (isComplex(before) && hasOp(before, 'unit')) return compareNumbers(withoutUnits(before), after, leeway);
   if (hasOp(before, 'unit') || hasOp(after, 'unit')) return compareQuantities(before, after, leeway);
   const outcome = compareReals(before, after, leeway);
   if (outcome) return outcome;

@@ -14,6 +14,8 @@ export type Outcome =
       evidence: Evidence;
       /** The fault is between two sides of the line itself. `left` is given where it has more than two. */
       within?: { left?: Expr };
+      /** A later line could still show it to be right, as a result's unit can. */
+      unlessRedeemed?: boolean;
     }
   | {
       verdict: 'unchecked';

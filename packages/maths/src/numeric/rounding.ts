@@ -110,3 +110,7 @@ export function slackAfter(before: readonly Expr[], leeway: Leeway, divided = fa
     return rounded && figures >= (leeway.marked ? 1 : 2) ? place / 2 : 0;
   };
 }
+
+/** 47 for 0.0047 and for 4700. */
+export const significantFigures = (value: number): string =>
+  value.toExponential(9).replace(/\.|0*e.*/g, '') || '0';

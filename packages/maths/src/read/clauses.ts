@@ -25,8 +25,8 @@ export interface Remarks {
   /** It follows an arrow, as the value that something tends to. */
   tending?: boolean;
   rounded?: boolean;
-  /** It has words that may change its meaning, so it can be confirmed but never called wrong. */
-  unsure?: boolean;
+  /** It has words that may change its meaning, so it can be confirmed but never called wrong. Words in its lead leave its own arithmetic as it is. */
+  unsure?: boolean | 'lead';
   /** The words before it. */
   lead?: string;
 }
@@ -73,7 +73,9 @@ function withName(tokens: Token[]): Token[] {
   const start = indexOrEnd(tokens, (token) => !isWords(token) || !HARMLESS.test(token.text));
   const verb = tokens.some(isRelation)
     ? -1
-    : tokens.findIndex(({ text }) => /^(?:is|are|equals)$/.test(text));
+    : tokens.findIndex(
+        ({ text }) => /^(?:is|are|equals)$/.test(text) || (text === 'at' && tokens.at(-1)?.text === '()'),
+      );
   const end = verb > 0 ? verb : tokens.findIndex(isRelation);
   const subject = tokens.slice(start, Math.max(start, end));
   const isLoneFunction = subject.length === 1 && /^\\(?:det|lim|arg)$/.test(spell(subject));
@@ -112,7 +114,8 @@ function stripLead(clause: Clause): void {
   clause.concluding ||= CONCLUDING.test(lead);
   clause.rejecting ||= REJECTS.test(lead) || EXPLAINS_CHOICE.test(lead);
   const isCase = /case/i.test(lead) && (!tokens.some(({ text }) => text === '=') || tokens.length < 5);
-  clause.unsure ||= isCase || (!clause.assumed && words.some(({ text }) => !HARMLESS.test(text)));
+  const hasOtherWords = !clause.assumed && words.some(({ text }) => !HARMLESS.test(text));
+  clause.unsure ||= isCase || (hasOtherWords && (clause.rejecting || 'lead'));
   if (REJECTS.test(wordsOf(words)) && tokens.length > 0) tokens.unshift(sign(REJECTED));
 }
 
@@ -130,7 +133,8 @@ function stripRun(run: readonly Token[], clause: Clause): Token[] {
     REJECTS.test(wordsOf(trailing)) ||
     comments.some((one) => REJECTS.test(wordsOf([one])) && !/\d/.test(spell([one])));
   const explains = isRejected || DESCRIBES_STEP.test(trailing[0]?.text ?? '');
-  clause.unsure ||= !explains && trailing.some((token) => !isWords(token) || CHANGES_VALUE.test(token.text));
+  if (!explains && trailing.some((token) => !isWords(token) || CHANGES_VALUE.test(token.text)))
+    clause.unsure = true;
   return isRejected && kept.length > 0 ? [sign(REJECTED), ...kept] : kept;
 }
 
@@ -164,13 +168,13 @@ function withDivisions(tokens: readonly Token[]): Token[] {
   const sides = splitAt(tokens, isRelation);
   const colons = (side: readonly Token[]): number => side.filter(({ text }) => text === ':').length;
   const isProportion = sides.length > 1 && sides.every((side) => colons(side) === 1 && !side.some(isWords));
-  const divides = (side: readonly Token[], at: number): boolean =>
-    colons(side) === 1 &&
-    (isProportion ||
-      (!holds(side, (token) => isLetter(token) || isWords(token)) &&
-        (at > 0
-          ? at === sides.length - 1 || (sides[0]?.length === 1 && side[0]?.text !== '0')
-          : side[0]?.type === 'number')));
+  const divides = (side: readonly Token[], at: number): boolean => {
+    const isNumeric = !holds(side, (token) => isLetter(token) || isWords(token));
+    return (
+      colons(side) === 1 &&
+      (isProportion || (isNumeric && (at === 0 ? side[0]?.type === 'number' : at === sides.length - 1)))
+    );
+  };
   const dividing = new Set(sides.filter(divides).flat());
   return tokens.map((token) => (token.text === ':' && dividing.has(token) ? sign('\\div') : token));
 }
@@ -216,7 +220,13 @@ function splitAtColon(clause: Clause): Clause[] {
   const checking = CHECKING.test(wordsOf(before));
   return [
     { tokens: before, assumed: true, checking },
-    { ...clause, tokens: tokens.slice(colon + 1), checking },
+    // In handwriting, x = 12:4 = 3 looks the same.
+    {
+      ...clause,
+      tokens: tokens.slice(colon + 1),
+      checking,
+      unsure: !holds(tokens.slice(colon), isLetter) && tokens.length - colon < 5,
+    },
   ];
 }
 
@@ -226,6 +236,12 @@ export function clausesOf(line: readonly Token[]): Clause[] {
     const isBoxed =
       token.text === '{}' && contentOf(token).some(isRelation) && !/^[_^]$/.test(line[at - 1]?.text ?? '');
     const isMember = token.text === 'in' && line[at - 1]?.type === 'letter' && line[at + 1]?.type === 'group';
+    const isArticle =
+      token.text === 'a' &&
+      isWords(line[at - 1]) &&
+      isWords(line[at + 1]) &&
+      !/^(?:and|or|so|is)$/.test(line[at + 1]?.text ?? '');
+    if (isArticle) return [{ type: 'words', text: 'a' }];
     return isBoxed ? contentOf(token) : [isMember ? sign('\\in') : token];
   };
   const tokens = withDivisions(line.flatMap(plain));

@@ -42,6 +42,8 @@ export function removeLabels(written: string): Unlabelled {
     .replace(OPERATION_NOTE, '')
     .replace(GAP_BETWEEN_EQUATIONS, ', ')
     .replace(CUT_SHORT, '')
+    .replace(/(?<==[^:=]{0,40}\d) : (?=\d[^:]*$)/, ' ÷ ')
+    .replace(/(?<=[a-z]{3} )at (?=\(-?[\d\\][^:]*$)/g, 'is ')
     .replace(/(?<![=+\-(] ?|[\w\\{])at (?=[a-zθ] ?=|\(-?\d)/gi, 'when ');
   return {
     text,

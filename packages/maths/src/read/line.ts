@@ -151,13 +151,28 @@ function readOnce(tree: Tree, notation: Notation, choose: Choose): Claim[] | und
 
 const signatureOf = (statement: Statement): string => sidesOf(statement).map(keyOf).join(';');
 
+/** The doubts that the page or the line settles. */
+function ruledOut({ text, tokens }: Written, { angleUnit, complex }: Notation): Doubt[] {
+  const mayBeInRadians =
+    /π|pi|rad/.test(text) || (/°|\\circ/.test(text) && !holds(tokens, isLetter) && !/sin|cos|tan/.test(text));
+  const calculates = tokens.some(
+    (token, at) =>
+      at > 0 && /^(?:[+-]|\\times|\\frac|\*)$/.test(token.text) && !isRelation(tokens[at - 1] as Token),
+  );
+  return [
+    ...(angleUnit === 'degrees' && !mayBeInRadians ? (['other angle unit'] as const) : []),
+    ...(complex ? (['other meaning of i'] as const) : []),
+    ...(calculates ? (['listing comma'] as const) : []),
+  ];
+}
+
 /** The claims of a line, each with its plausible readings. Undefined when the line is not maths that we read. */
 export function readLine(written: Written, notation: Notation): Claim[] | undefined {
   const versions: Claim[][] = [];
   for (const tree of written.tokens.length > 0 ? weighUnits(written, notation) : []) {
     // Each reading reveals the doubts that it met, and those are then tried the other way.
     const attempts: Doubt[][] = [[]];
-    const met = new Set<Doubt>();
+    const met = new Set<Doubt>(ruledOut(written, notation));
     for (const taken of attempts) {
       if (versions.length >= MATHS_LIMITS.readingsPerLine) break;
       const claims = readOnce(tree, notation, (doubt) => {

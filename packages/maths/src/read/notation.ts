@@ -119,6 +119,9 @@ export function notationOf(lines: readonly (readonly Token[])[], setting: Settin
   const functions = [
     ...found(/([fghFO])'{0,3}(?:\^\{-1\})?\(/g).filter((name) => !alone.has(name) && name !== 'F'),
     ...found(/([fgh])'{1,3}\(/g),
+    ...found(/(?<=^|[,§:])([A-Za-z])\((?:-?[\d.]+|n[+-]1)\)=/gm).filter(
+      (name) => !found(/([A-Za-z])(?![(_])/g).includes(name),
+    ),
     ...found(/(?<=^|[,§:])([A-Za-z])\((?!\1)\p{L}(?:,\p{L})*\)=/gmu),
   ];
   const hasIntegrals =

@@ -159,7 +159,11 @@ function differentiated(statement: Statement, chain: Chain): Entry[] {
   if (formula) return standIn(formula.entry, statementOf(equation(symbol(name), formula.value)));
   const { of, over = 'x', order } = derivative;
   const [latest] = equations;
-  if (!latest || order > 1 || !within([of, over], unknownsOf(latest.readings[0]))) return [];
+  const hasOtherDependent =
+    latest &&
+    unknownsOf(latest.readings[0]).some((other) => other !== of && chain.notation.dependents.has(other));
+  if (!latest || hasOtherDependent || order > 1 || !within([of, over], unknownsOf(latest.readings[0])))
+    return [];
   return standIn(
     latest,
     mapSides(latest.readings[0], (side) => differentiate(side, over, new Map([[of, name]]))),

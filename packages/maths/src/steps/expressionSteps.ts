@@ -40,6 +40,7 @@ export function carriedFrom(chain: Chain): Entry[] {
   const main = recent.find(
     (entry) =>
       !entry.aside &&
+      !entry.assumed &&
       !unknownsOf(entry.written).some((name) => name.startsWith('d ')) &&
       (entry.kind === 'expression' || !entry.given || !subjectOf(entry.readings[0].parts[0])),
   );
@@ -91,13 +92,16 @@ function restatesProblem(expr: Expr, against: Entry, chain: Chain): boolean {
   const written = against.written.parts[0].sides[0];
   const goesOn =
     chain.upcoming.length > 0 &&
-    chain.upcoming.every(({ readings, checking }) => readings[0].lead ?? checking);
+    chain.upcoming.every(({ readings, checking, unsure }) => readings[0].lead ?? (checking || unsure));
   const size = Math.min(sizeOf(written), chain.problem.numbers.size + 2 * variablesOf(written).length + 2);
   const isAlike = hasOp(asked, 'integral', 'limit')
     ? expr.op === asked.op
     : sizeOf(expr) >= 0.8 * Math.min(sizeOf(written), size + 2);
   return (
-    against.source === 'problem' && goesOn && isAlike && sameNames(variablesOf(expr), variablesOf(asked))
+    against.source === 'problem' &&
+    goesOn &&
+    isAlike &&
+    variablesOf(expr).length === variablesOf(asked).length
   );
 }
 
@@ -121,7 +125,13 @@ export function judgeBareExpression(claim: Claim, chain: Chain): Judgement {
         : termsOf(before).length > 1 && termsOf(expr).length > 1)
     : sameNames(variablesOf(expr), variablesOf(before)) &&
       (termsOf(expr).length > 1 || chain.upcoming.length === 0);
-  const isLatest = against === chain.recent().find(({ aside, assumed }) => !aside && !assumed);
+  const isLatest =
+    against ===
+    chain
+      .recent()
+      .find(
+        ({ aside, assumed, kind }) => !aside && !assumed && (kind === 'expression' || expr.op !== 'integral'),
+      );
   if (
     ((stepsWithoutEquals && isWholeStep && !isPlainValue(before)) || restatesProblem(expr, against, chain)) &&
     isLatest &&

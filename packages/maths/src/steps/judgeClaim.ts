@@ -141,7 +141,7 @@ function judgeByKind(unresolved: Claim, chain: Chain): Judgement {
       statement.parts[0].sides[0].op === 'symbol' ||
       isIndeterminate(statement.parts[0].sides[0]);
     return isNote
-      ? { outcome: UNCHECKED }
+      ? { outcome: UNCHECKED, opens: true }
       : { ...judgeBareExpression(claim, chain), keep: { kind: 'expression', readings: claim.readings } };
   }
   if (isEquation(statement) && !unknowns.includes(UNNAMED)) return judgeEqualities(claim, written, chain);

@@ -1,8 +1,3 @@
-import { isSolved } from '../numeric/equations';
-import { truthOfPart } from '../numeric/inequalities';
-import { excused, FOLLOWS, isCleared, UNCHECKED, worstOf, wrong, type Outcome } from '../numeric/outcome';
-import { solutionsOf } from '../numeric/solutions';
-import { compareValues, isIdentity } from '../numeric/values';
 import { evaluate, near } from '../expr/evaluate';
 import { polynomialOf } from '../expr/polynomial';
 import {
@@ -15,10 +10,16 @@ import {
   keyOf,
   literalOf,
   mentions,
+  operands,
   sameNames,
   variablesOf,
   type Expr,
 } from '../expr/tree';
+import { isSolved } from '../numeric/equations';
+import { truthOfPart } from '../numeric/inequalities';
+import { excused, FOLLOWS, isCleared, UNCHECKED, worstOf, wrong, type Outcome } from '../numeric/outcome';
+import { solutionsOf } from '../numeric/solutions';
+import { compareValues, isIdentity } from '../numeric/values';
 import type { Claim } from '../read/line';
 import {
   equation,
@@ -79,7 +80,17 @@ export function judgeLinks(part: Part, written: Part, claim: Claim, chain: Chain
       continue;
     }
     const looksStated =
-      links.length === 1 || [left, right].some((side) => side.op === 'symbol' || isConstant(side));
+      links.length === 1 ||
+      [left, right].some(
+        (side) =>
+          side.op === 'symbol' ||
+          isConstant(side) ||
+          (at === 0 &&
+            side === left &&
+            side.op === 'pow' &&
+            side.args[0].op === 'symbol' &&
+            isConstant(operands(side)[1])),
+      );
     if (
       hasUnknowns &&
       !stated &&
@@ -127,7 +138,9 @@ function endOfEquation(part: Part, holds: boolean, chain: Chain): Judgement | un
   const [against] = chain.recent();
   const [variable, other] = against?.kind === 'equation' ? unknownsOf(against.readings[0]) : [];
   if (!against || !variable) return undefined;
-  if (other) return holds ? undefined : { outcome: UNCHECKED };
+  const isSettled =
+    part.sides.length === 2 && part.sides.every((side) => literalOf(side) && !hasOp(side, 'unit'));
+  if (other) return holds || !isSettled ? undefined : { outcome: UNCHECKED };
   const cancels = polynomialOf(residualOf(against.readings[0].parts[0]), variable)?.length === 1;
   if (!holds && cancels) return { outcome: { verdict: 'follows', note: 'never true' }, against };
   if (!holds && solutionsOf(against.readings[0], { variable }).length === 0) return { outcome: UNCHECKED };
@@ -152,13 +165,18 @@ export function judgeComparison(claim: Claim, chain: Chain): Judgement {
 }
 
 /** "10% = 8" and "5 kg = 12" say what goes with what, and claim no equality. */
-function isShorthand({ sides: [left, right] }: Part, { problem }: Chain): boolean {
+function isShorthand({ sides: [left, right, more] }: Part, { problem }: Chain): boolean {
   if (!right || !literalOf(left)) return false;
   const power = Math.log10(evaluate(right) / evaluate(left));
   const isMisplacedPoint = evaluate(right) < 1 && Math.abs(power - Math.round(power)) < 1e-9;
   if (hasConstant(left, 'percent')) return !hasConstant(right, 'percent') && !isMisplacedPoint;
   return (
-    problem.prose !== '' && hasOp(left, 'unit') && !hasOp(right, 'unit') && literalOf(right) !== undefined
+    problem.prose !== '' &&
+    !problem.direct &&
+    !more &&
+    literalOf(right) !== undefined &&
+    !hasOp(right, 'unit', 'constant') &&
+    (hasOp(left, 'unit') || Number.isInteger(evaluate(left)))
   );
 }
 

@@ -1,7 +1,3 @@
-import { isSolved, listsValues } from '../numeric/equations';
-import { compareFormulas } from '../numeric/formulas';
-import { isCleared, UNCHECKED } from '../numeric/outcome';
-import { compareWithSystem, solveSystem } from '../numeric/systems';
 import { ratioOf } from '../expr/build';
 import { evaluate } from '../expr/evaluate';
 import { isSimplified } from '../expr/simplified';
@@ -11,16 +7,24 @@ import {
   isNumber,
   isPlainValue,
   keyOf,
+  literalOf,
+  num,
   partsOf,
+  replace,
   termsOf,
   variablesOf,
   within,
   type Expr,
 } from '../expr/tree';
+import { isSolved, listsValues } from '../numeric/equations';
+import { compareFormulas } from '../numeric/formulas';
+import { isCleared, UNCHECKED } from '../numeric/outcome';
+import { compareWithSystem, solveSystem } from '../numeric/systems';
 import type { Claim } from '../read/line';
 import {
   isEquation,
   lastSide,
+  mapSides,
   residualOf,
   sidesOf,
   subjectOf,
@@ -66,8 +70,14 @@ export function systemAround(variables: readonly string[], chain: Chain): Entry[
     : [];
 }
 
-export const partsOfSystem = (system: readonly Entry[]): Part[] =>
-  system.map(({ readings }) => readings[0].parts[0]);
+/** In a system of forces g is a number, and no unknown. */
+function withGravity(statement: Statement, { problem }: Chain): Statement {
+  const g = [9.81, 10, 9.8].find((value) => problem.numbers.has(value) && /\bg\b/.test(problem.source));
+  return mapSides(statement, (side) => (g ? replace(side, 'g', num(g)) : side));
+}
+
+const partsOfSystem = (system: readonly Entry[], chain: Chain): Part[] =>
+  system.map(({ readings }) => withGravity(readings[0], chain).parts[0]);
 
 /** Whether like terms are collected: `3x + 2y = 7` is "standard", and `y = 2x + 1` is "y". */
 function formOf({ parts: [part] }: Statement): string | undefined {
@@ -169,9 +179,15 @@ export function judgeEquation(claim: Claim, chain: Chain): Judgement {
     unknownsOf(entry.readings[0]).length === 1 &&
     unknowns.length === 1 &&
     !isFinished(entry.readings[0]);
+  const leeway = {
+    ...chain.leewayFor(claim),
+    ...(chain.problem.measured && unknowns.length === 1 && { inherited: true }),
+  };
   const system = isDirectStep ? [] : systemAround(unknowns, chain);
   const outcome =
-    system.length > 0 ? compareWithSystem(partsOfSystem(system), after, chain.leewayFor(claim)) : UNCHECKED;
+    system.length > 0
+      ? compareWithSystem(partsOfSystem(system, chain), withGravity(after, chain), leeway)
+      : UNCHECKED;
   const last = system.at(-1);
   if (outcome.verdict === 'follows') return { outcome, against: last };
   if (claim.assumed || claim.numbered) return OPENS;
@@ -189,9 +205,16 @@ export function judgeEquation(claim: Claim, chain: Chain): Judgement {
   const isWordProblem = !direct && task !== 'solve' && prose.trim() !== '';
   if (isWordProblem && entry && [entry.readings[0], after].every(statesNumber) && outcome.verdict !== 'wrong')
     return OPENS;
+  const calculatesAgain =
+    entry &&
+    isFinished(entry.readings[0]) &&
+    isSolved(after) &&
+    !literalOf(subjectOf(after.parts[0])?.value ?? num(0)) &&
+    !hasOp(lastSide(after.parts[0]), 'unit');
+  if (isWordProblem && calculatesAgain && outcome.verdict !== 'wrong') return OPENS;
   // The equations in a wordy problem can clear a line, but need not be what the student is solving.
   const held = system.filter(({ binding }) => binding);
-  const rankOf = (entries: Entry[]): number => solveSystem(partsOfSystem(entries)).rank;
+  const rankOf = (entries: Entry[]): number => solveSystem(partsOfSystem(entries, chain)).rank;
   if (outcome.verdict === 'wrong' && rankOf(held) === rankOf(system))
     return { outcome, against: held.at(-1) };
   if (!earlier || !entry) return dropsTerm(after, chain) ?? OPENS;

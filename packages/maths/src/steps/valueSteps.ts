@@ -1,17 +1,11 @@
-import { excused, isCleared, UNCHECKED, wrong, type Outcome } from '../numeric/outcome';
-import type { Leeway } from '../numeric/rounding';
-import {
-  areAntiderivatives,
-  compareAntiderivatives,
-  compareValues,
-  isIntegrationConstant,
-} from '../numeric/values';
 import {
   argsOf,
   contains,
   hasOp,
   isConstant,
   keyOf,
+  literalOf,
+  partsOf,
   sameNames,
   substitute,
   variablesOf,
@@ -19,7 +13,15 @@ import {
   type Expr,
 } from '../expr/tree';
 import { dimensionsOf, sameDimensions } from '../expr/units';
-import { subjectOf, type Statement } from '../read/statement';
+import { excused, isCleared, UNCHECKED, wrong, type Outcome } from '../numeric/outcome';
+import { significantFigures, type Leeway } from '../numeric/rounding';
+import {
+  areAntiderivatives,
+  compareAntiderivatives,
+  compareValues,
+  isIntegrationConstant,
+} from '../numeric/values';
+import { sidesOf, subjectOf, unknownsOf, type Statement } from '../read/statement';
 import type { Chain, Judgement } from './chain';
 import { plugIn } from './definitions';
 
@@ -72,7 +74,39 @@ function compareAsWritten(before: Expr, after: Expr, chain: Chain, step: ValueSt
   if (!within(is, was) && !gainsOnlyItsVariable) return undefined;
   const valuesInProse =
     !chain.problem.direct && /\b(?:when|if|at|given|where|for)\b.{0,40}\d/.test(chain.problem.prose);
-  return step.fromFormula || valuesInProse || fillsIn(before, after) ? UNCHECKED : outcome;
+  // Other equations may fix the value of an expression without fixing its letters.
+  const isTied =
+    is.length === 0 &&
+    chain
+      .recent('equation')
+      .some(
+        ({ readings, source }) =>
+          source !== 'problem' && unknownsOf(readings[0]).length > 1 && within(unknownsOf(readings[0]), was),
+      );
+  return step.fromFormula || valuesInProse || isTied || fillsIn(before, after) ? UNCHECKED : outcome;
+}
+
+const figuresIn = (exprs: readonly Expr[]): string[] =>
+  exprs.flatMap(partsOf).flatMap((part) => (part.op === 'number' ? [significantFigures(part.value)] : []));
+
+/** With two resistors in the problem, the R of V = IR may be either, whichever has been given the letter. */
+function mayBeOtherQuantities(before: Expr, after: Expr, chain: Chain): boolean {
+  const { quantities, numbers, direct } = chain.problem;
+  const kinds = quantities.map((quantity) => dimensionsOf(quantity)?.join());
+  const hasSeveral =
+    new Set(kinds).size < kinds.length ||
+    variablesOf(before).some((name) => chain.definitions.valuesOf(name).length > 1);
+  const known = [
+    ...[...numbers].map(significantFigures),
+    '0',
+    ...figuresIn([before, ...chain.recent().flatMap(({ written }) => sidesOf(written))]),
+  ];
+  return (
+    !direct &&
+    hasSeveral &&
+    !literalOf(after) &&
+    figuresIn([after]).every((figures) => known.includes(figures))
+  );
 }
 
 /** Whether `after` has the value of `before`, given what the letters stand for. Undefined if they are unrelated. */
@@ -98,7 +132,9 @@ export function compareInContext(
   if (chain.notation.hasIntegrals && !first && !plain && variablesOf(after).length > 0) {
     return isConstant(before) ? excused('limits of integration') : undefined;
   }
-  return first ?? plain;
+  return first?.verdict === 'wrong' && mayBeOtherQuantities(before, after, chain)
+    ? UNCHECKED
+    : (first ?? plain);
 }
 
 /** A result's unit against that of its formula, for working that leaves the units out in between. */

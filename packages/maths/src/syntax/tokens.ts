@@ -95,7 +95,9 @@ class Scanner {
     if (this.spaced || !previous || !/^\d{1,2}$/.test(digits)) return false;
     if (previous.latex === '\\log') return this.text[end] === '(';
     const isScript = /^[_^]$/.test(this.back(2)?.latex ?? '');
-    // The j8 of an impedance is a product.
+    // The j8 of an impedance is a product, and so is the i5π of an exponent.
+    if (previous.latex === 'i' && (Number(digits) > 3 || /^(?:π|\\?pi)/.test(this.text.slice(end, end + 3))))
+      return false;
     return /^[A-Za-ik-z]$/.test(previous.latex) && !isScript && !/^\.\d/.test(this.text.slice(end, end + 2));
   }
 
@@ -142,7 +144,13 @@ class Scanner {
     if (run.length === 1 && this.isTimesSign()) return this.push('sign', '\\times', 1);
     // The "as" of 2as is no word.
     const isFactors = /^(?:as|an|be|is|it)$/.test(run) && !this.spaced && this.back(1)?.kind === 'number';
-    const parts = isFactors ? [...run] : readLetters(run);
+    const isOperand =
+      /^[-+=]$/.test(this.back(1)?.latex ?? '') &&
+      this.match(/[A-Za-z]{2} ?(?:[-+=/]|$)/y) &&
+      !/^(?:no|or|so)$/.test(run);
+    const isRaised = run.length === 2 && /[_^]/.test(this.text.charAt(this.at + 2));
+    const parts =
+      (isFactors || isOperand || isRaised) && !/^(?:ln|pi|mu|oo)$/i.test(run) ? [...run] : readLetters(run);
     const isLabel = run.length > 2 ? !LETTER_COMMANDS.has(parts?.[0] ?? '') : SUBSCRIPT_WORDS.has(run);
     if (this.back(1)?.latex === '_' && isLabel) return this.push('letter', `\\mathrm{${run}}`, run.length);
     if (!parts) return this.push('word', /^(or|and)$/i.test(run) ? run.toLowerCase() : run, run.length);

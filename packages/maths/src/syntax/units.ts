@@ -1,7 +1,7 @@
 const NAMES = `
   mmHg kWh kcal MeV keV GeV mol rad rpm atm bar psi min hrs mph kph kPa MPa GPa kHz MHz GHz ohms ohm lbs cal
-  kg mg μg km cm mm μm nm ms μs ns hr Hz Pa kN MN kJ MJ kW MW mW kV mV mA μA kΩ MΩ μF nF pF mH μC nC mL ml
-  eV Nm Wb dB ft yd mi lb oz °C °F m s g h N J W V A K L C F H T Ω`
+  kg mg μg km cm mm μm nm ms μs ns hr Hz Pa kN MN kJ MJ kW MW mW kV mV mA μA kΩ MΩ μF nF pF mH μH uF uH uA uC μC nC mL ml
+  kNm kohm eV Nm Wb dB ft yd mi lb oz °C °F m s g h N J W V A K L C F H T Ω`
   .trim()
   .split(/\s+/);
 

@@ -1,7 +1,8 @@
 import type { Context } from '../context/context';
 import { MATHS_LIMITS, withinBudget } from '../limits';
+import { firstOf } from './core/constants';
 import type { Model } from './core/model';
-import { goalPart, goalTarget } from './identities/rules';
+import { goalPart, goalTarget } from './identities/goal';
 import { miscopyJudge } from './quantities/rules';
 import { TOPICS, type TopicName } from './topics';
 
@@ -11,12 +12,15 @@ export interface Understanding extends Model {
   rule?: string;
 }
 
+const ALL_RULES = Object.entries(TOPICS).flatMap(([topic, { rules }]) =>
+  rules.map((rule) => ({ ...rule, topic: topic as TopicName })),
+);
+const RULES = [...ALL_RULES.filter(({ early }) => early), ...ALL_RULES.filter(({ early }) => !early)];
+
 function firstReading(context: Context): Understanding | undefined {
-  for (const [topic, { rules }] of Object.entries(TOPICS)) {
-    for (const { name, read } of rules) {
-      const model = read(context);
-      if (model) return { ...model, topic: topic as TopicName, rule: name };
-    }
+  for (const { topic, name, read } of RULES) {
+    const model = read(context);
+    if (model) return { ...model, topic, rule: name };
   }
   return undefined;
 }
@@ -30,15 +34,13 @@ export function understand(context: Context): Understanding {
   const goal =
     context.task === 'prove' &&
     model.topic !== 'identities' &&
+    model.rule !== 'verify a solution' &&
     !/\b(?:find|solve|determine|calculate|factori[sz]e)\b/i.test(context.ask);
   const shown = goal ? goalPart(context) : undefined;
   const miscopies = context.direct ? undefined : miscopyJudge(context);
   return {
     ...model,
     targets: shown ? [goalTarget(shown)] : goal ? [] : model.targets,
-    judge: (claim, leeway, head) => {
-      const miscopy = miscopies?.(claim, leeway, head);
-      return model.judge?.(claim, leeway, head) ?? miscopy;
-    },
+    judge: firstOf(model.judge, miscopies),
   };
 }

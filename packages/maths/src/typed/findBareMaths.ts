@@ -22,6 +22,8 @@ interface Chunk {
   inEvent: boolean;
   /** An operator comes before it. */
   inFormula: boolean;
+  /** It is the last factor of an integrand. */
+  beforeDifferential: boolean;
 }
 
 const OPERATOR =
@@ -32,6 +34,7 @@ const SURELY_MATHS =
 const LIKELY_MATHS = [
   /^[-(]*[\dΑ-ω.]*[a-zΑ-ω]?\/[\dΑ-ω.]*[a-zΑ-ω]?\)?$/,
   /^d[a-z]?\/d[a-z]/,
+  /^[a-zA-Z]\d\/?[a-zA-Z]\d$|^[fgh]{2}\(/,
   /^[A-Za-z]'+$|^\|\w{1,3}\|$|^-?\d*π$|^[A-Za-z]\^?[*]$/,
   /^[-(|]*\d*[a-z]-\d*[a-z\d][)|]?$/,
   /^-?\d*(?:[a-zA-Z]'*|[a-z]{2,6}\d{0,2})\((?!s\))/,
@@ -51,14 +54,15 @@ function roleOf(text: string): Role {
   if (OPERATOR.test(text)) return 'operator';
   if (DOTS.test(text)) return 'operand';
   if (text.length > LONGEST_CHUNK || !MATHS_CHARACTERS.test(text) || NOT_MATHS.test(text)) return 'prose';
-  if (/__|^_|_$|^\*|\*$|\]\(|\w\\\w+\\\w+\./.test(text)) return 'prose';
+  if (/__|^_|_$|^\*|(?<![zw]\d?)\*$|\]\(|\w\\\w+\\\w+\./.test(text)) return 'prose';
   const names = text
-    .replace(/\\(?:text|mathrm)\{[^}]*\}|\\[A-Za-z]+|_\{?[A-Za-z]+/g, ' ')
+    .replace(/[A-Z]e\^|\\(?:text|mathrm)\{[^}]*\}|\\[A-Za-z]+|_\{?[A-Za-z]+/g, ' ')
     .match(/[A-Za-z]+/g);
   if (names?.some((name) => !readLetters(name) && !unitAt(name, 0))) return 'prose';
   if (FUNCTIONS.has(text) || text === 'sqrt') return 'function';
   if (/^[A-Za-z]{2,}$/.test(text)) return readLetters(text)?.length === 1 ? 'operand' : 'letters';
-  if (/^[a-z]{2,}\((?!s\))/.test(text) && readLetters(names?.[0] ?? '')?.length !== 1) return 'operand';
+  if (/^(?![fgh]{2}\()[a-z]{2,}\((?!s\))/.test(text) && readLetters(names?.[0] ?? '')?.length !== 1)
+    return 'operand';
   const isUnit = unitAt(text, 0)?.length === text.length && !text.includes('^');
   if (!isUnit && (SURELY_MATHS.test(text) || LIKELY_MATHS.some((shape) => shape.test(text))))
     return 'formula';
@@ -70,7 +74,8 @@ function trimmed(typed: string): [from: number, to: number] {
   if (OPERATOR.test(typed) || DOTS.test(typed)) return [0, typed.length];
   const from = /^(?:["“‘'*]|\([a-h]\)(?=\w)|[A-Za-z]{4,12}:(?=[\w(-]))*/.exec(typed)?.[0].length ?? 0;
   let to = typed.length;
-  while (to > from && /[.,;:?"”*]/.test(typed.charAt(to - 1))) to--;
+  const endsInConjugate = (): boolean => /(?<![A-Za-z*])[zw]{1,2}\d?\*$/.test(typed.slice(0, to));
+  while (to > from && /[.,;:?"”*]/.test(typed.charAt(to - 1)) && !endsInConjugate()) to--;
   if (from > 0 && /['’]/.test(typed.charAt(to - 1))) to--;
   return [from, Math.max(from, to)];
 }
@@ -94,6 +99,7 @@ function chunksOf(text: string): Chunk[] {
       parted,
       inEvent: /\bP\([^()]*$/.test(recent),
       inFormula,
+      beforeDifferential: /∫/.test(recent) && /^ d[a-z]\b/.test(text.slice(end, end + 4)),
     };
   });
 }
@@ -121,12 +127,26 @@ function continues(
   if (chunk.role === 'operator' || before.role === 'operator') return true;
   if (DOTS.test(chunk.text) || DOTS.test(before.text)) return false;
   if (/[-+*/^=<>×÷±≤≥(]$/.test(before.text) || /^[+*/^=<>×÷±≤≥)]/.test(chunk.text)) return true;
+  // The unit after a formula, as in "v = 3t - 2t^2 m/s", is not one of its factors.
+  const endsFormula =
+    /(?:[a-z)]|\^\d)$/.test(before.text) &&
+    before.role !== 'function' &&
+    (!next || next.parted || next.role === 'prose');
+  if (
+    endsFormula &&
+    !/10\^/.test(before.text) &&
+    /^(?:[ck]?m(?:\/s\S*)?|[NVAJW])$/.test(chunk.text) &&
+    !RAISED_FUNCTION.test(before.text)
+  )
+    return false;
   if (isUnitAfter(before, chunk) || /^d[a-zθ]$/.test(chunk.text) !== (chunk.text === 'do')) return true;
+  if (chunk.beforeDifferential) return true;
   if (chunk.role === 'letters' || before.role === 'letters')
     return (
       depth > 0 ||
       (before.role === 'function' && chunk.text.length === 2) ||
-      (/^[A-Za-z]{2}$/.test(before.text) && chunk.role === 'function' && before.inFormula)
+      (/^[A-Za-z]{2}$/.test(before.text) && chunk.role === 'function' && before.inFormula) ||
+      (/^[A-Z]{2,3}$/.test(before.text) && chunk.role === 'function')
     );
   if (before.role === 'function' || RAISED_FUNCTION.test(before.text) || depth > 0) return true;
   const isEnglish = (candidate: Chunk): boolean => /^[aAI]$/.test(candidate.text);
@@ -146,8 +166,8 @@ function standsAlone(run: readonly Chunk[], chunk: Chunk): boolean {
 
 function isMaths(run: readonly Chunk[]): boolean {
   if (run.some((chunk) => chunk.role === 'formula')) return true;
-  if (run[0]?.role === 'function' && run[1]?.role === 'operand')
-    return !/^(?:min|max|sec)$/.test(run[0].text);
+  if (run[0]?.role === 'function' && run[1]?.role === 'operand' && !/^(?:min|max|sec)$/.test(run[0].text))
+    return true;
   const signs = run.filter(
     (chunk, at) =>
       chunk.role === 'operator' || (chunk.text === 'x' && /^\d/.test(run[at + 1]?.text ?? '') && at),

@@ -128,6 +128,67 @@ export const algebraHints: Hints = (place) => {
         'The remainder on dividing a polynomial by a linear factor is its value there. For a factor, that value is zero.',
         'Put that value into the polynomial',
       );
+    case 'named roots':
+      return quadratic(
+        'What do the coefficients tell you about the roots, without solving?',
+        tex`For $ax^2 + bx + c = 0$ the roots add to $-\frac{b}{a}$ and multiply to $\frac{c}{a}$.`,
+        'Write what is asked in terms of that sum and that product',
+      );
+    case 'proportion':
+      return functions(
+        'What equation says that the one is proportional to the other?',
+        'Write it with a constant $k$, and find $k$ from the pair of values that you are given.',
+        'Put that pair into your equation',
+      );
+    case 'intercepts':
+      return functions(
+        'What is the other coordinate of a point on an axis?',
+        'On the $x$-axis $y$ is zero, and on the $y$-axis $x$ is.',
+        'Put zero in for that letter',
+      );
+    case 'range':
+      return quadratic(
+        'Where does the graph turn, and which way does it open?',
+        'Completing the square shows the value at the turning point, which is one end of the range.',
+        'Complete the square',
+      );
+    case 'amplitude and period':
+      return movesOf('trigonometry')(
+        'Which number stretches the wave upwards, and which squeezes it sideways?',
+        'The factor outside gives the amplitude. A full turn divided by the factor inside gives the period.',
+        'Pick out those two factors',
+      );
+    case 'division':
+      return brackets(
+        'What must the leading term of the divisor be multiplied by?',
+        'Divide the leading terms, multiply the whole divisor by the result, subtract, and repeat.',
+        'Find the first term of the quotient',
+      );
+    case 'standard form':
+      return movesOf('order')(
+        'Where must the decimal point go to leave one digit before it?',
+        'The power of ten counts how many places the point has moved, and is negative for a small number.',
+        'Move the point, counting the places',
+      );
+    case 'percentage':
+      return movesOf('multiplying fractions')(
+        'What is a tenth of the whole?',
+        'A percentage is a number of hundredths, and "of" means multiply.',
+        'Write the percentage as a decimal, or build it from tenths and hundredths',
+      );
+    case 'curve through points':
+    case 'known root':
+      return movesOf('elimination')(
+        'What must be true of the equation at the values that you are given?',
+        'Each given point or root fits the equation, and so gives an equation for the constants.',
+        'Put each one in, and simplify',
+      );
+    case 'matching a form':
+      return brackets(
+        'What would the form look like multiplied out?',
+        'Two expressions that are always equal have the same coefficient for each kind of term.',
+        'Expand the form, and compare it with what you have, term by term',
+      );
     case 'discriminant':
       return quadratic(
         'What tells you how many real roots a quadratic has?',

@@ -3,14 +3,36 @@ import { minus, times } from '../../expr/build';
 import { differentiate } from '../../expr/differentiate';
 import { evaluate } from '../../expr/evaluate';
 import { polynomialOf } from '../../expr/polynomial';
-import { hasOp, isConstant, node, num, replace, symbol, variablesOf, type Expr } from '../../expr/tree';
+import {
+  hasOp,
+  isConstant,
+  mentions,
+  node,
+  num,
+  replace,
+  symbol,
+  variablesOf,
+  type Expr,
+} from '../../expr/tree';
 import { equation, lastSide, residualOf, statementOf, type Part } from '../../read/statement';
 import { equationModel, lettersOf } from '../core/equations';
 import { expressionModel } from '../core/expressions';
-import { definitionsOf, expressionsOf, givensOf, NUMBER, valueOfWord } from '../core/givens';
+import {
+  definitionIn,
+  definitionsOf,
+  equationsOf,
+  expressionsOf,
+  givensOf,
+  NUMBER,
+  valueOfWord,
+} from '../core/givens';
 import type { Model, Rule } from '../core/model';
 import { called, quantityModel } from '../core/quantities';
 import { anyOf, equationTarget, rangeTarget } from '../core/targets';
+import { intercepts, range, wave } from './graphs';
+import { percentage, standardForm } from './inWords';
+import { division, namedRoots, proportion } from './polynomials';
+import { curveThroughPoints, knownRoot, matchedForm } from './unknownConstants';
 
 function rearrangement(context: Context): Model | undefined {
   const { formulas, equations } = givensOf(context);
@@ -96,7 +118,7 @@ function remainderTheorem(context: Context): Model | undefined {
 
 const ROOT_COUNTS: [RegExp, '=' | '<' | '>' | '\\ge'][] = [
   [
-    /equal (?:real )?roots|repeated (?:real )?root|double root|(?:exactly|only) one (?:real )?(?:root|solution)/i,
+    /is (?:a )?tangent to|touches|equal (?:real )?roots|repeated (?:real )?root|double root|(?:exactly|only) one (?:real )?(?:root|solution)/i,
     '=',
   ],
   [/no real (?:roots?|solutions?)/i, '<'],
@@ -106,10 +128,16 @@ const ROOT_COUNTS: [RegExp, '=' | '<' | '>' | '\\ge'][] = [
 
 function discriminant(context: Context): Model | undefined {
   const relation = ROOT_COUNTS.find(([pattern]) => pattern.test(context.prose))?.[1];
-  const body = relation && polynomialIn(context);
+  const [line, curve] = equationsOf(context).map(definitionIn);
+  const touches =
+    /tangent to|touches/i.test(context.prose) && line?.name === 'y' && curve?.name === 'y'
+      ? minus(line.value, curve.value)
+      : undefined;
+  const body = touches ?? (relation && polynomialIn(context));
   const [letter, other] = body ? variablesOf(body).filter((name) => name !== 'x') : [];
   if (!relation || !body || !letter || other) return undefined;
   const slope = differentiate(body, 'x');
+  if (mentions(differentiate(slope, 'x'), 'x')) return undefined;
   const [c, b, twiceA] = [body, slope, differentiate(slope, 'x')].map((expr) =>
     replace(expr, 'x', num(0)),
   ) as [Expr, Expr, Expr];
@@ -131,6 +159,46 @@ function discriminant(context: Context): Model | undefined {
 }
 
 export const ALGEBRA_RULES: Rule[] = [
+  {
+    name: 'curve through points',
+    example: ['y = ax^2 + bx passes through (2, 2) and (-1, 8). Find a and b.', '$a = 3$, $b = -5$'],
+    read: curveThroughPoints,
+    early: true,
+  },
+  {
+    name: 'known root',
+    example: ['Given that x = 2 is a root of x^2 + kx - 14 = 0, find k.', '$k = 5$'],
+    read: knownRoot,
+    early: true,
+  },
+  {
+    name: 'matching a form',
+    example: ['Find A and B such that 5x + 7 ≡ A(x + 2) + B(x - 1)', '$A = 4$, $B = 1$'],
+    read: matchedForm,
+    early: true,
+  },
+  {
+    name: 'named roots',
+    example: ['The roots of 2x^2 - 6x + 1 = 0 are α and β. Find α^2 + β^2.', '$8$'],
+    read: namedRoots,
+    early: true,
+  },
+  {
+    name: 'proportion',
+    example: ['y is proportional to x^2, and y = 12 when x = 2. Find y when x = 5.', '$75$'],
+    read: proportion,
+    early: true,
+  },
+  {
+    name: 'intercepts',
+    example: ['Find the x-intercepts of y = x^2 - x - 6', '$x = -2$ or $x = 3$'],
+    read: intercepts,
+  },
+  { name: 'range', example: ['Find the range of f(x) = x^2 - 4x + 7'], read: range },
+  { name: 'amplitude and period', example: ['State the amplitude of y = 3 sin(2x)', '$3$'], read: wave },
+  { name: 'division', example: ['Divide x^3 - 2x^2 - 5x + 6 by x - 3'], read: division },
+  { name: 'standard form', example: ['Write 0.000345 in standard form'], read: standardForm },
+  { name: 'percentage', example: ['Work out 35% of 240', '$84$'], read: percentage },
   { name: 'inverse function', example: ['Find the inverse of f(x) = 2x + 3'], read: inverse },
   {
     name: 'remainder theorem',
@@ -141,6 +209,7 @@ export const ALGEBRA_RULES: Rule[] = [
     name: 'discriminant',
     example: ['x^2 + kx + 9 = 0 has equal roots. Find k.', '$k = -6$ or $k = 6$'],
     read: discriminant,
+    early: true,
   },
   { name: 'rearrange a formula', example: ['Make t the subject of v = u + at'], read: rearrangement },
   {

@@ -13,6 +13,18 @@ export const complexHints: Hints = ({ context, rule, tail }) => {
       'For square roots, square $a + bi$ and compare parts. In general, take the root of the modulus and share out the argument, adding whole turns first.',
       'Write the equation that a root must satisfy',
     );
+  if (rule === 'locus')
+    return move(
+      'What distance does each modulus stand for?',
+      'Write the number as $x + iy$, and square both sides to be rid of the roots.',
+      'Collect the real and the imaginary part inside each modulus',
+    );
+  if (rule === 'real or imaginary')
+    return move(
+      'Which part of the number has to be zero?',
+      'Write it as a real part plus an imaginary part, and set the unwanted one to zero.',
+      'Multiply out, using a conjugate to clear any denominator',
+    );
   if (rule === 'complex equation')
     return move(
       'Is the unknown one complex number, or are there real letters?',

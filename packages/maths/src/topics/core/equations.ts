@@ -2,11 +2,21 @@ import type { Context } from '../../context/context';
 import type { Formulas } from '../../context/formulas';
 import { isInstruction } from '../../context/wording';
 import { evaluate, evaluateComplex, near } from '../../expr/evaluate';
-import { hasOp, isComplex, isConstant, substitute, variablesOf, type Expr } from '../../expr/tree';
+import {
+  contains,
+  hasOp,
+  isComplex,
+  isConstant,
+  literalOf,
+  substitute,
+  variablesOf,
+  type Expr,
+} from '../../expr/tree';
+import { withoutUnits } from '../../expr/units';
 import { truthOf } from '../../numeric/inequalities';
 import { solveAll, type Case, type Solved } from '../../numeric/solveAll';
 import { isIdentity } from '../../numeric/values';
-import { equation, lastSide, unknownsOf, type Part } from '../../read/statement';
+import { equation, lastSide, subjectOf, unknownsOf, type Part } from '../../read/statement';
 import { askedExpressions, askedLetters, definitionIn, givensOf } from './givens';
 import type { Model, Target } from './model';
 import { solutionsTarget } from './solutions';
@@ -55,12 +65,23 @@ export interface Posed {
   understood?: boolean;
 }
 
+const statedValues = ({ stated }: Context): Expr[] =>
+  stated.flatMap(
+    ({
+      statement: {
+        parts: [part],
+      },
+    }) => (part.sides.length === 1 || subjectOf(part) ? [lastSide(part)].filter(isConstant) : []),
+  );
+
 function targetsFor(
   context: Context,
   { formulas, equations, understood }: Posed,
   { cases }: Solved,
 ): Target[] {
-  const asked = askedExpressions(context).filter((expr) => !hasOp(expr, 'matrix'));
+  const asked = askedExpressions(context).filter(
+    (expr) => !hasOp(expr, 'matrix') && (!isConstant(expr) || hasOp(expr, 'call')),
+  );
   const values = asked.map((start) => valueInAll(formulas.expand(start), cases));
   const isPlain = understood || isInstruction(context.ask) || context.direct;
   if (asked.length > 0 && !understood && context.task !== 'solve')
@@ -83,11 +104,17 @@ function targetsFor(
   const isPositive = (one: Case): boolean => letters.every((name) => evaluate(one.get(name) as Expr) > 0);
   const sensible = context.physical && cases.some(isPositive) ? cases.filter(isPositive) : cases;
   const certain = (isPlain || meets) && !context.physical && (cases.length > 0 || equations.length === 1);
-  return [solutionsTarget(letters, sensible, { certain, axes: unknowns })];
+  return [
+    solutionsTarget(letters, sensible, {
+      certain,
+      axes: unknowns,
+      known: /root|solution/i.test(context.prose) && letters.length === 1 ? statedValues(context) : [],
+    }),
+  ];
 }
 
 /** Letters that equations fix. The solutions are complex where the problem says so, or where none is real. */
-export function equationModel(context: Context, posed: Posed = givensOf(context)): Model | undefined {
+function inOneSystemOfUnits(context: Context, posed: Posed): Model | undefined {
   const equations = expandedBy(posed.formulas, posed.equations);
   const letters = lettersOf(equations);
   if (letters.length === 0 || equations.some(({ sides }) => sides.some((side) => hasOp(side, 'derivative'))))
@@ -115,5 +142,24 @@ export function equationModel(context: Context, posed: Posed = givensOf(context)
   return {
     scenes: [{ formulas, cases: solved.cases, firm, fixes: formulas.has }],
     targets: solved.complete ? targetsFor(context, { ...posed, equations }, solved) : [],
+  };
+}
+
+/** As the equations stand, and where they have units such as kN, also in bare numbers of those units. */
+export function equationModel(context: Context, posed: Posed = givensOf(context)): Model | undefined {
+  const model = inOneSystemOfUnits(context, posed);
+  const isScaled = posed.equations.some(({ sides }) =>
+    sides.some((side) => contains(side, (part) => part.op === 'unit' && part.value !== 1)),
+  );
+  const equations = posed.equations.map((part) =>
+    equation(withoutUnits(part.sides[0]), withoutUnits(lastSide(part))),
+  );
+  const bare = isScaled ? inOneSystemOfUnits(context, { ...posed, equations }) : undefined;
+  if (!model || !bare) return model;
+  const isMixed =
+    new Set(context.quantities.map((one) => evaluate(one) / (literalOf(one)?.value ?? 1))).size > 1;
+  return {
+    ...model,
+    scenes: [...model.scenes, ...bare.scenes].map((scene) => ({ ...scene, firm: scene.firm && !isMixed })),
   };
 }

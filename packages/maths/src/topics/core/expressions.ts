@@ -7,6 +7,7 @@ import {
   contains,
   factorsOf,
   hasOp,
+  isComplex,
   isConstant,
   keyOf,
   operands,
@@ -15,8 +16,9 @@ import {
   variablesOf,
   type Expr,
 } from '../../expr/tree';
+import { constantsJudge } from './constants';
 import { askedExpressions, definitionsOf, givensOf } from './givens';
-import type { Model } from './model';
+import type { Model, Scene } from './model';
 import { hasValue } from './quantities';
 import { isWorkedOut, valueTarget } from './targets';
 
@@ -72,6 +74,7 @@ const FORMS: [RegExp, (answer: Expr) => boolean][] = [
       !contains(answer, (part) => part.op === 'div' && hasOp(operands(part)[1], 'root')),
   ],
   [/(?:expand|multiply out)(?!.*(?:log|ln))/i, isExpanded],
+  [/cartesian|rectangular/i, (answer) => isWorkedOut(answer) && !hasOp(answer, 'polar', 'cos', 'pow')],
   [
     /in the form|\bas an? /i,
     (answer) => !isConstant(answer) || isWorkedOut(answer) || hasOp(answer, 'pow', 'log', 'ln'),
@@ -81,10 +84,10 @@ const FORMS: [RegExp, (answer: Expr) => boolean][] = [
 /** An expression to work out, or to put in another form. */
 export function expressionModel(context: Context): Model | undefined {
   const { formulas, equations } = givensOf(context);
-  const named = definitionsOf(context).filter(({ value }) => !isConstant(value));
+  const named = definitionsOf(context).filter(({ value }) => !isConstant(value) || isComplex(value));
   const asked = askedExpressions(context);
   const starts = asked.length > 0 ? asked : named.length === 1 ? named.map(({ value }) => value) : [];
-  const scenes = [{ formulas, fixes: formulas.has }];
+  const scenes: Scene[] = [{ formulas, fixes: formulas.has }];
   const form = FORMS.find(([pattern]) => pattern.test(context.ask))?.[1];
   const isAsked =
     (form && !/approx|series|terms/i.test(context.ask)) ||
@@ -110,6 +113,9 @@ export function expressionModel(context: Context): Model | undefined {
       : undefined;
   return {
     scenes,
+    judge: /partial fractions/i.test(context.ask)
+      ? constantsJudge(scenes, variablesOf(...starts)[0] ?? 'x')
+      : undefined,
     targets: starts.map((start, at) =>
       valueTarget(values[at] ?? start, {
         start,

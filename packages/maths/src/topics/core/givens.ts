@@ -16,7 +16,7 @@ import {
   type MatrixNode,
 } from '../../expr/tree';
 import { derivativeNamed } from '../../read/notation';
-import { equation, isEquation, lastSide, linksOf, type Part } from '../../read/statement';
+import { equation, isEquation, lastSide, linksOf, subjectOf, type Part } from '../../read/statement';
 
 // The problem's maths, sorted by the part that it plays.
 
@@ -46,7 +46,11 @@ export function statedEquations(context: Context): Stated[] {
       one !== goal &&
       !isTemplate(one) &&
       !HINTED_ROOT.test(one.after) &&
-      !/\b(?:root|solution) (?:is |at )?$/.test(one.before),
+      !(
+        /\b(?:root|solution) (?:is |at )?$/.test(one.before) &&
+        isConstant(lastSide(one.statement.parts[0])) &&
+        subjectOf(one.statement.parts[0])
+      ),
   );
 }
 

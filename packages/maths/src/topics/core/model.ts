@@ -19,6 +19,8 @@ export interface Scene {
   firm?: boolean;
   /** Names that can only mean one thing here, so that a line which gives one another value is wrong. */
   fixes?: (name: string) => boolean;
+  /** Fixed names that may first serve for something on the way, as θ does for a reference angle. */
+  reuses?: RegExp;
 }
 
 /** A claim of the working, or a line of words, as a target sees it. */
@@ -54,6 +56,9 @@ export interface Target {
   unjudged?: boolean;
 }
 
+/** `head` is the first side of a claim that starts with an equals sign. */
+export type Judge = (claim: Claim, leeway: Leeway, head?: Expr) => Outcome | undefined;
+
 /** What a rule makes of a problem. */
 export interface Model {
   scenes: Scene[];
@@ -62,12 +67,14 @@ export interface Model {
   /** The expression that the problem is about, for hints to start from. */
   subject?: Expr;
   /** Judges what a scene cannot, and may add scenes as the working brings in letters of its own. */
-  judge?(claim: Claim, leeway: Leeway, head?: Expr): Outcome | undefined;
+  judge?: Judge;
 }
 
 export interface Rule {
   name: string;
   /** A problem that it reads, with the key that it gives. */
   example: [problem: string, key?: string];
+  /** It is tried before the others, since an earlier topic would take its problems for its own. */
+  early?: true;
   read(context: Context): Model | undefined;
 }

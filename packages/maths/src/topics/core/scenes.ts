@@ -12,6 +12,7 @@ import {
   within,
   type Expr,
 } from '../../expr/tree';
+import type { Evidence } from '../../numeric/evidence';
 import { bestOf, FOLLOWS, UNCHECKED, worstOf, wrong, type Outcome } from '../../numeric/outcome';
 import type { Leeway } from '../../numeric/rounding';
 import {
@@ -31,7 +32,11 @@ const CALCULATED = 2e-6;
 /** Whether `written` has the calculated value, to the digits that it is written with. */
 export function matches(calculated: Expr, written: Expr, leeway: Leeway): Outcome {
   const compare = areAntiderivatives(calculated, written, false) ? compareAntiderivatives : compareValues;
-  const outcome = compare(calculated, written, { ...leeway, inherited: true });
+  // A value that ends after a few figures was not rounded on the way, unless the working shows that it was.
+  const size = evaluate(calculated);
+  const ends =
+    near(size, Number(size.toPrecision(5)), 1e-11) && size !== 0 && !hasOp(calculated, 'add', 'sub');
+  const outcome = compare(calculated, written, { ...leeway, inherited: leeway.inherited || !ends });
   if (outcome.verdict === 'follows' || !isConstant(calculated) || !isConstant(written)) return outcome;
   const [value, said] = [evaluate(calculated), evaluate(written)];
   const isExact = !literalOf(written) || !Number.isInteger(value);
@@ -49,20 +54,22 @@ export function matches(calculated: Expr, written: Expr, leeway: Leeway): Outcom
 interface Truth {
   outcome: Outcome;
   cases?: number[];
+  /** How many cases its scene has. */
+  of?: number;
 }
 
 /** The names in a side that the scene gives a meaning to. */
-const namesOf = (side: Expr, { formulas }: Scene): string[] =>
-  partsOf(side).flatMap((part) =>
-    part.op === 'call' || (part.op === 'symbol' && formulas.has(part.name)) ? [part.name] : [],
-  );
+const namesOf = (side: Expr, { formulas }: Scene): string[] => [
+  ...partsOf(side).flatMap((part) => (part.op === 'call' ? [part.name] : [])),
+  ...variablesOf(side).filter(formulas.has),
+];
 
 function differs(side: Expr): Outcome {
   const words = side.op === 'symbol' && /^\\text\{(.*)\}$/.exec(side.name)?.[1];
   return wrong({ rule: 'differs from the problem', subject: words ? `the ${words}` : maths(side) });
 }
 
-const DOES_NOT_FIT = wrong({ rule: 'does not fit', subject: 'the problem' });
+export const MISFIT: Evidence = { rule: 'does not fit', subject: 'the problem' };
 
 function judgeInCases(
   left: Expr,
@@ -87,9 +94,9 @@ function judgeInCases(
   const holding = outcomes.flatMap(({ verdict }, at) => (verdict === 'follows' ? [at] : []));
   const failing = outcomes.filter(({ verdict }) => verdict === 'wrong').length;
   if (sampled ? holding.length > 1 && failing === 0 : holding.length > 0)
-    return { outcome: bestOf(outcomes), cases: sampled ? undefined : holding };
+    return { outcome: bestOf(outcomes), cases: sampled ? undefined : holding, of: cases.length };
   const fails = sampled ? failing > 1 && holding.length === 0 : failing === cases.length;
-  return { outcome: fails ? DOES_NOT_FIT : UNCHECKED };
+  return { outcome: fails ? wrong(MISFIT) : UNCHECKED };
 }
 
 function judgeLink(left: Expr, right: Expr, scene: Scene, leeway: Leeway): Truth | undefined {
@@ -111,13 +118,22 @@ function judgeLink(left: Expr, right: Expr, scene: Scene, leeway: Leeway): Truth
     within(letters, [...variablesOf(a), formulas.variable ?? '', `d ${formulas.variable}`]);
   const refutation =
     whole.verdict === 'wrong' && isFixed && saysWhatItIs && !sampled
-      ? { outcome: letters.length > 0 ? whole : differs(left) }
+      ? {
+          outcome:
+            letters.length > 0
+              ? whole
+              : { ...differs(left), unlessRedeemed: names.some((name) => scene.reuses?.test(name)) },
+        }
       : undefined;
   if (refutation && (letters.length === 0 || names.some(derivativeNamed))) return refutation;
   const truth = judgeInCases(a, b, scene, leeway);
   if (truth?.outcome.verdict === 'follows') return truth;
   // On a curve, only a line about its slope as a whole must hold everywhere.
-  const isFirm = firm && (!sampled || (names.length > 0 && !(left.op === 'symbol' && isConstant(right))));
+  const isFirm =
+    firm &&
+    (!sampled ||
+      formulas.variable === undefined ||
+      (names.length > 0 && !(left.op === 'symbol' && isConstant(right))));
   return refutation ?? (isFirm && truth?.outcome.verdict === 'wrong' ? truth : undefined);
 }
 
@@ -133,13 +149,8 @@ function judgePart({ sides }: Part, scenes: readonly Scene[], leeway: Leeway): T
   });
   const decided = truths.filter((truth) => truth !== undefined);
   const failed = decided.find(({ outcome }) => outcome.verdict === 'wrong');
-  return (
-    failed ??
-    (truths.at(-1) && {
-      outcome: worstOf(decided.map(({ outcome }) => outcome)),
-      cases: decided.find(({ cases }) => cases)?.cases,
-    })
-  );
+  if (failed || !truths.at(-1)) return failed;
+  return { ...decided.find(({ cases }) => cases), outcome: worstOf(decided.map(({ outcome }) => outcome)) };
 }
 
 /** Whether a line of equations is true of the problem. It is `partial` where it holds in only some of the cases. */
@@ -152,9 +163,14 @@ export function judgeInScenes(
   const holding = truths.flatMap((truth) => (truth?.outcome.verdict === 'follows' ? [truth] : []));
   if (holding.length === 0) return truths.includes(undefined) ? undefined : truths[0]?.outcome;
   const covered = new Set(holding.flatMap(({ cases }) => cases ?? []));
-  const most = Math.max(...scenes.map(({ cases = [], sampled }) => (sampled ? 0 : cases.length)));
+  const most = Math.max(...holding.map(({ of = 0 }) => of));
   const isWhole =
     holding.length === truths.length && (covered.size >= most || holding.every(({ cases }) => !cases));
   const outcome = worstOf(holding.map((truth) => truth.outcome));
-  return outcome.verdict === 'follows' ? { ...outcome, partial: !isWhole } : outcome;
+  const hasStray = truths.some(
+    (truth, at) => truth?.outcome.verdict === 'wrong' && !statement.parts[at]?.rejected,
+  );
+  return outcome.verdict === 'follows'
+    ? { ...outcome, partial: !isWhole, ...(hasStray && { note: 'extra values' }) }
+    : outcome;
 }

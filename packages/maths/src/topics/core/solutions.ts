@@ -2,6 +2,7 @@ import { evaluate, near } from '../../expr/evaluate';
 import { isVector } from '../../expr/matrices';
 import { isComplex, isConstant, keyOf, symbol, type Expr } from '../../expr/tree';
 import type { Case } from '../../numeric/solveAll';
+import { isIdentity } from '../../numeric/values';
 import { equation, lastSide, statementOf, subjectOf, type Part } from '../../read/statement';
 import type { Assessment, Said, Target } from './model';
 import { matches } from './scenes';
@@ -27,7 +28,9 @@ function valuesGiven(
       return value.args[axes.indexOf(letter)];
     const subject = subjectOf(head ? equation(head, value) : part);
     const isBare =
-      (part.relations.length === 0 ? !head : subject?.name.startsWith('\\text{')) && alone && isLast;
+      (part.relations.length === 0 ? !head : subject?.name.startsWith('\\text{')) &&
+      alone &&
+      (isLast || /root|solution|factor/.test(subject?.name ?? ''));
     const isOwn =
       (anyName && subject && isComplex(subject.value)) ||
       subject?.name === letter ||
@@ -56,6 +59,8 @@ export interface SolutionOptions {
   axes?: readonly string[];
   /** It is sure that every solution is asked for, and that no other can be. */
   certain?: boolean;
+  /** Roots that the problem gives, which need not be repeated. */
+  known?: readonly Expr[];
   /** The problem names no letter, so the working may use any. */
   anyName?: boolean;
 }
@@ -88,7 +93,11 @@ function assessLetter(
   const superseded = (one: Stated): boolean =>
     one.said.line < last.line &&
     kept.some((other) => other.said.line === one.said.line && final.some((own) => isSame(own, other)));
+  const { from = -Infinity, to = Infinity } = last.leeway.domains?.[letter] ?? {};
+  const isOutside = ({ values: [value] }: Stated): boolean =>
+    value !== undefined && (evaluate(value) < from || evaluate(value) > to);
   const isDismissed = (one: Stated): boolean =>
+    (one.said.line < last.line && (isOutside(one) || final.every(({ part }) => isVector(lastSide(part))))) ||
     stated.some((other) => other.part.rejected && isSame(one, other)) ||
     (one.said !== last &&
       one.said.line <= last.line &&
@@ -111,7 +120,11 @@ function assessLetter(
     const isWrong = stray.values.every((value) =>
       roots.every((root) => matches(root, value, stray.said.leeway).verdict === 'wrong'),
     );
-    if (!isWrong) return OPEN;
+    if (
+      !isWrong ||
+      (stray.said.line < last.line && roots.every((root) => standing.some((one) => isRoot(one, root))))
+    )
+      return OPEN;
     const value = evaluate(stray.values[0] as Expr);
     const evidence = Number.isNaN(value)
       ? ({ rule: 'does not fit', subject: 'the problem' } as const)
@@ -125,11 +138,12 @@ function assessLetter(
           evidence: isSure && stray.said.line === last.line ? evidence : undefined,
         };
   }
-  if (roots.some((root) => !standing.some((one) => isRoot(one, root))))
+  const wanted = roots.filter((root) => !options.known?.some((one) => isIdentity(one, root)));
+  if (wanted.some((root) => !standing.some((one) => isRoot(one, root))))
     return isSure && !last.partial && standing.length > 0
       ? { state: 'missed', by: last, evidence: { rule: 'incomplete answer' } }
       : OPEN;
-  const isTidy = roots.every((root) =>
+  const isTidy = wanted.every((root) =>
     standing.some(
       (one) =>
         isRoot(one, root) && (isWorkedOut(one.values[0] as Expr) || !Number.isInteger(12 * evaluate(root))),

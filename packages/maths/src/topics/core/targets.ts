@@ -1,5 +1,5 @@
 import type { Formulas } from '../../context/formulas';
-import { workOutMatrices } from '../../expr/matrices';
+import { hasMatrix, workOutMatrices } from '../../expr/matrices';
 import { isSimplified } from '../../expr/simplified';
 import {
   CALCULUS,
@@ -22,10 +22,10 @@ import type { Claim } from '../../read/line';
 import {
   equation,
   isEquation,
-  isInequality,
   lastSide,
   mapSides,
   named,
+  relationsOf,
   statementOf,
   subjectOf,
   unknownsOf,
@@ -51,6 +51,7 @@ export const follows = ({ verdict }: Outcome): boolean => verdict === 'follows';
 export const isWorkedOut = (value: Expr): boolean =>
   !hasOp(value, ...CALCULUS, 'call', 'det', 'arg') &&
   (!isConstant(value) ||
+    (hasMatrix(value) && value.op !== 'matrix') ||
     (value.op === 'matrix' ? value.args : [value]).every(
       (one) => hasOp(one, 'matrix', 'polar') || isSimplified(one),
     ));
@@ -72,6 +73,8 @@ export interface ValueOptions {
   anyLetters?: boolean;
   /** It need only be right on this curve. */
   scene?: Scene;
+  /** The letters that it is to be given in, where they are not its own. */
+  letters?: string[];
   /** It may be given as this entry of a point. */
   coordinate?: number;
 }
@@ -88,7 +91,7 @@ export function valueTarget(value: Expr, options: ValueOptions = {}): Target {
     scene,
     coordinate,
   } = options;
-  const letters = variablesOf(value);
+  const letters = options.letters ?? variablesOf(value);
   const isAnswerItself = start === value && names !== undefined;
   const isAntiderivative = integrationVariables(value).length > 0;
   const valuesOf = ({ claim }: Claimed): Expr[][] =>
@@ -124,7 +127,14 @@ export function valueTarget(value: Expr, options: ValueOptions = {}): Target {
     const subject = head ?? part.sides[0];
     const isBare =
       part.relations.length === 0 && (!head || claim.tending) && claim.readings[0].parts.length === 1;
-    if (isBare) return last && Boolean(alone) && (letters.length === 0 || Boolean(claim.concluding));
+    if (isBare)
+      return (
+        last &&
+        Boolean(alone) &&
+        (letters.length === 0 ||
+          Boolean(claim.concluding) ||
+          (isAntiderivative && variablesOf(part.sides[0]).some(isIntegrationConstant)))
+      );
     return (
       (start !== undefined && keyOf(subject) === keyOf(start)) ||
       ((subject.op === 'symbol' || subject.op === 'call') && Boolean(names?.test(subject.name)))
@@ -177,12 +187,16 @@ export function together(assessments: readonly Assessment[]): Assessment {
 }
 
 /** The values for which an inequality holds. */
-export function rangeTarget(wanted: Statement, variable: string): Target {
+export function rangeTarget(wanted: Statement, variable: string, certain = true): Target {
   const assess = (working: readonly Said[]): Assessment => {
     const last = assertionsIn(working).findLast(
-      ({ claim }) => isInequality(claim.readings[0]) && unknownsOf(claim.readings[0]).length > 0,
+      ({ claim }) =>
+        !isEquation(claim.readings[0]) &&
+        relationsOf(claim.readings[0]).length > 0 &&
+        unknownsOf(claim.readings[0]).length > 0,
     );
-    const readings = last?.claim.readings.map((reading) => named(reading, variable)) ?? [];
+    const readings =
+      last?.claim.readings.map((reading) => named(mapSides(reading, asLetter), variable)) ?? [];
     if (!last || !readings.every((one) => isSolvedInequality(one) && sameNames(unknownsOf(one), [variable])))
       return OPEN;
     const unknown = { variable, range: last.leeway.domains?.[variable] };
@@ -193,7 +207,7 @@ export function rangeTarget(wanted: Statement, variable: string): Target {
     );
     if (outcome.verdict !== 'wrong') return follows(outcome) ? { state: 'met', by: [last] } : OPEN;
     const isLast = last === assertionsIn(working).at(-1);
-    return isLast && !last.traced && !last.partial
+    return certain && isLast && !last.traced && !last.partial
       ? { state: 'missed', by: last, evidence: last.claim.unsure ? undefined : outcome.evidence }
       : OPEN;
   };

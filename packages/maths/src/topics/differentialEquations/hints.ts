@@ -8,7 +8,25 @@ import { constantsIn } from './substitution';
 
 const move = movesOf('differential equations');
 
-export const differentialEquationHints: Hints = ({ context, reached, tail }) => {
+export const differentialEquationHints: Hints = ({ context, rule, reached, tail }) => {
+  if (rule === 'Laplace transform')
+    return move(
+      'Is it a sum of entries from your table of transforms?',
+      'The transform is linear, so take it a term at a time. Going back, use partial fractions or complete the square first.',
+      'Split it into standard pieces',
+    );
+  if (rule === 'verify a solution')
+    return move(
+      'Which derivatives does the equation need?',
+      'Work them out from the given function, put them into one side, and simplify until it is the other.',
+      'Differentiate the function',
+    );
+  if (rule === "Euler's method")
+    return move(
+      'What is the slope at the point where you are?',
+      'Each step adds the step size times the slope at the start of that step.',
+      'Work out the slope from the latest point, and take one step',
+    );
   const ode = differentialEquationOf(context);
   if (!ode) return undefined;
   const { name, variable, order, highest, conditions } = ode;

@@ -99,7 +99,7 @@ export function differentialEquationOf(context: Context): DifferentialEquation |
   );
   const [{ of: name = '', over: stated = undefined } = {}] = derivatives;
   const isDefined = parts.some(
-    (part) => part !== main && definitionIn(part)?.name === name && !isConstant(lastSide(part)),
+    (part) => part !== main && definitionIn(part)?.name === name && variablesOf(lastSide(part)).length === 1,
   );
   const isSystem = parts.some((part) => rates(part).some((rate) => derivativeNamed(rate)?.of !== name));
   if (!main || isDefined || isSystem || hasOp(residualOf(main), 'derivative', 'integral')) return undefined;

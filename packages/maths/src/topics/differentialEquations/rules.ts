@@ -1,5 +1,6 @@
 import type { Context } from '../../context/context';
 import { Formulas } from '../../context/formulas';
+import { FINDS } from '../../context/wording';
 import { negate, sum, times } from '../../expr/build';
 import { complexRoots, fromComplex } from '../../expr/complexRoots';
 import { differentiate } from '../../expr/differentiate';
@@ -15,16 +16,22 @@ import {
   substitute,
   symbol,
   variablesOf,
+  within,
   type Expr,
 } from '../../expr/tree';
 import { excused, FOLLOWS, wrong, type Outcome } from '../../numeric/outcome';
 import { solveAll } from '../../numeric/solveAll';
+import { isIdentity } from '../../numeric/values';
 import type { Claim } from '../../read/line';
 import { derivativeNamed } from '../../read/notation';
-import { equation, isEquation, lastSide, type Part } from '../../read/statement';
-import { askedExpressions } from '../core/givens';
+import { equation, isEquation, lastSide, subjectOf, type Part } from '../../read/statement';
+import { matchingConstants } from '../core/constants';
+import { askedExpressions, definitionIn, definitionsOf } from '../core/givens';
 import type { Assessment, Model, Rule, Said, Scene } from '../core/model';
+import { solutionsTarget } from '../core/solutions';
 import { assertionsIn, OPEN, valueTarget } from '../core/targets';
+import { eulersMethod } from './euler';
+import { laplaceTransform } from './laplace';
 import { differentialEquationOf, primed, withPrimes, type DifferentialEquation } from './problem';
 import { constantsIn, fitConditions, fitTrial, followsSlope, leftOver, vanishes } from './substitution';
 
@@ -80,6 +87,10 @@ class Solution {
   private trial(value: Expr, names: string[]): Outcome | undefined {
     const { cases, complete } = fitTrial(this.ode, value);
     if (!complete || cases.length !== 1) return undefined;
+    const isTaken = (scene: Scene): boolean =>
+      constantsIn(this.ode, value).some((name) => scene.cases?.[0]?.has(name));
+    for (const scene of this.scenes.filter((one) => isTaken(one) && !this.learnt.includes(one)))
+      scene.cases = [];
     const formulas = new Formulas(this.ode.variable).with(
       Object.fromEntries(names.map((name) => [name, value])),
     );
@@ -87,11 +98,22 @@ class Solution {
     return excused('estimate');
   }
 
+  private fitsSomeParameters(value: Expr, rest: Expr): boolean {
+    const fits =
+      matchingConstants(rest, num(0), this.ode.variable, 0.2).cases.length === 1 &&
+      fitConditions(this.ode, value).cases.length > 0;
+    if (fits) this.particular = value;
+    return fits;
+  }
+
   explicit(value: Expr, order: number): Outcome | undefined {
     const { ode } = this;
     const constants = constantsIn(ode, value);
     const rest = leftOver(ode, value, order);
     if (variablesOf(rest).some((name) => name.replace(/'/g, '') === ode.name)) return undefined;
+    // The working may have found the equation's own constants by now.
+    if (!within(ode.parameters, variablesOf(value)))
+      return constants.length === 0 && this.fitsSomeParameters(value, rest) ? FOLLOWS : undefined;
     const holds = vanishes(rest);
     if (!holds) return holds === undefined ? undefined : FAILS;
     const { cases, complete } = fitConditions(ode, value, order);
@@ -99,6 +121,9 @@ class Solution {
       constants.length === 0 && this.isForced && ode.order > 1 && mentions(ode.residual, ode.name);
     if (cases.length === 0 && complete && ode.parameters.length === 0)
       return isParticularIntegral ? excused('one case') : MISSES_CONDITION;
+    const [fitted, second] =
+      complete && order === 0 && ode.conditions.length > 0 ? cases.map((one) => substitute(value, one)) : [];
+    if (fitted && !second && within(variablesOf(fitted), [ode.variable])) this.particular = fitted;
     const formulas = new Formulas(ode.variable).define(primed(ode.name, order), value);
     if (constants.length + ode.parameters.length > 0)
       this.learn(
@@ -135,10 +160,10 @@ class Solution {
           : decided(vanishes(leftOver(ode, value)));
     if (name !== ode.name) return undefined;
     const outcome = this.explicit(value, 0);
-    if (outcome !== FAILS || !this.isForced || !hasConstants || ode.order === 1) return outcome;
+    if (outcome !== FAILS || !this.isForced || !hasConstants) return outcome;
     return vanishes(leftOver(this.homogeneous, value))
       ? excused('one case')
-      : (this.trial(value, [name]) ?? FAILS);
+      : ((ode.order > 1 ? this.trial(value, [name]) : undefined) ?? FAILS);
   }
 
   private relation({ sides: [left, right = left] }: Part): Outcome | undefined {
@@ -196,6 +221,8 @@ class Solution {
     if (statement.parts[0].sides.length === 1 && !head)
       return /try/.test(claim.lead ?? '') ? this.trial(value, [ode.name]) : undefined;
     if (!isEquation(statement) && !head) return undefined;
+    if (this.isForced && isIdentity(node('sub', left, value), this.homogeneous.residual))
+      return excused('one case');
     const isOfVariable =
       mentions(value, ode.variable) &&
       !variablesOf(value).some((name) => name.replace(/'/g, '') === ode.name);
@@ -257,32 +284,126 @@ class Solution {
   }
 }
 
+/** The problem gives the form of the solution, and asks for its constants. */
+function withOfferedForm(context: Context, ode: DifferentialEquation, form: Expr): Model | undefined {
+  const letters = constantsIn(ode, form);
+  const { cases, complete } = fitTrial(ode, form);
+  if (!complete || cases.length === 0 || letters.length === 0 || ode.parameters.length > 0) return undefined;
+  const formulas = new Formulas(ode.variable).define(ode.name, form);
+  const [only, other] = cases;
+  const byValues = solutionsTarget(letters, cases, { certain: true });
+  return {
+    scenes: [
+      { formulas, cases, firm: true, fixes: (name) => derivativeNamed(name) !== undefined },
+      ...(only && !other ? [{ formulas: formulas.with(Object.fromEntries(only)) }] : []),
+    ],
+    targets: /general|hence/i.test(context.ask) ? [] : [byValues],
+  };
+}
+
+/** A given function is put into the equation, whose two sides must come to the same. */
+function verification(context: Context): Model | undefined {
+  const parts = /verify|show/i.test(context.ask)
+    ? context.stated.map(({ statement }) => statement.parts[0])
+    : [];
+  const curve = parts
+    .map(definitionIn)
+    .find((one) => one && !derivativeNamed(one.name) && !isConstant(one.value));
+  const posed = parts.find(
+    (part) =>
+      part.sides.length > 1 &&
+      variablesOf(...part.sides).some((name) => derivativeNamed(name)?.of === curve?.name),
+  );
+  const variable = curve && variablesOf(curve.value).find((name) => /^[xt]$/.test(name));
+  if (!curve || !posed || !variable || /\b(?:find|solve|determine)\b/i.test(context.ask)) return undefined;
+  const given = new Formulas(variable).define(curve.name, curve.value);
+  const [left, right] = [given.expand(posed.sides[0]), given.expand(lastSide(posed))];
+  if (!isIdentity(left, right)) return undefined;
+  const formulas = given.with({ LHS: left, RHS: right });
+  const assess = (working: readonly Said[]): Assessment => {
+    const steps = assertionsIn(working);
+    const last = steps.at(-1);
+    const end = last?.claim.readings[0].parts[0].sides.at(-1);
+    return last &&
+      end &&
+      steps.length > 1 &&
+      steps.every(({ traced, sound }) => traced || sound) &&
+      isIdentity(formulas.expand(end), right)
+      ? { state: 'met', by: [last] }
+      : OPEN;
+  };
+  return {
+    scenes: [{ formulas, fixes: (name) => name !== curve.name }],
+    targets: [{ assess }],
+    subject: curve.value,
+  };
+}
+
 function differentialEquation(context: Context): Model | undefined {
   const ode = differentialEquationOf(context);
   if (!ode || /stationary|tangent|normal|euler|increasing|rate at which/i.test(context.ask)) return undefined;
   const solution = new Solution(ode);
-  const [place] = askedExpressions(context).filter((expr) => expr.op === 'call' && isConstant(expr));
+  const offered = definitionsOf(context).find(
+    ({ name, value }) => name === ode.name && mentions(value, ode.variable),
+  )?.value;
+  if (offered) return withOfferedForm(context, ode, offered);
+  const [written] = askedExpressions(context).filter((expr) => expr.op === 'call' && isConstant(expr));
+  const when = context.stated.findLast(
+    ({ statement, before }) =>
+      subjectOf(statement.parts[0])?.name === ode.variable &&
+      new RegExp(`${FINDS}.* (?:when|at) $`, 'i').test(before),
+  );
+  const place = written?.op === 'call' ? written.args[0] : when && lastSide(when.statement.parts[0]);
   const atPlace = (working: readonly Said[]): Assessment =>
-    solution.particular && place?.op === 'call'
-      ? valueTarget(replace(solution.particular, ode.variable, place.args[0])).assess(working)
+    solution.particular && place
+      ? valueTarget(replace(solution.particular, ode.variable, place)).assess(working)
       : OPEN;
   const asksMore =
     /value of|how (?:long|many|much)|\btime\b|after \d|particular integral|complementary|integrating factor(?! (?:method|to))/i.test(
       context.ask.replace(/us(?:e|ing) (?:an|the) integrating factor/i, ''),
     );
+  const anySolution = (working: readonly Said[]): Assessment => {
+    const last = assertionsIn(working).at(-1);
+    const value = last && lastSide(last.claim.readings[0].parts[0]);
+    return last && value && constantsIn(ode, value).length === 0 && vanishes(leftOver(ode, value))
+      ? { state: 'met', by: [last] }
+      : OPEN;
+  };
+  const wantsAnyOne =
+    /(?:a|the) particular integral|a particular solution|steady/i.test(context.ask) &&
+    ode.conditions.length === 0 &&
+    !/general/i.test(context.ask);
   return {
     scenes: solution.scenes,
-    targets: place
-      ? [{ assess: atPlace }]
-      : asksMore
-        ? []
-        : [{ assess: (working) => solution.assess(working) }],
+    targets: wantsAnyOne
+      ? [{ assess: anySolution }]
+      : place
+        ? [{ assess: atPlace }]
+        : asksMore
+          ? []
+          : [{ assess: (working) => solution.assess(working) }],
     judge: (claim, _, head) => solution.judge(claim, head),
     subject: ode.order === 1 ? ode.highest : negate(ode.residual),
   };
 }
 
 export const DIFFERENTIAL_EQUATION_RULES: Rule[] = [
+  {
+    name: 'Laplace transform',
+    example: ['Find the Laplace transform of 3t + e^(2t)'],
+    read: laplaceTransform,
+  },
+  {
+    name: 'verify a solution',
+    example: ["Verify that y = e^(2x) is a solution of y'' - 3y' + 2y = 0"],
+    read: verification,
+    early: true,
+  },
+  {
+    name: "Euler's method",
+    example: ["Use Euler's method with h = 0.5 to estimate y(1), if y' = x + 2y and y(0) = 3", '$12.25$'],
+    read: eulersMethod,
+  },
   {
     name: 'differential equation',
     example: ['Solve dy/dx = 6xy given y(0) = 4'],

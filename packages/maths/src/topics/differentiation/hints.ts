@@ -37,6 +37,12 @@ export const differentiationHints: Hints = ({ context, rule, reached, tail }) =>
         ? 'Set the derivative that you need equal to zero, and solve'
         : 'Differentiate first, so that you can set the derivative to zero',
     );
+  if (rule === 'given gradient')
+    return move(
+      'What gives the gradient of the curve at any point?',
+      'Set the derivative equal to the gradient that you are given, and solve.',
+      hasSlope ? 'Write that equation down' : 'Differentiate first',
+    );
   if (rule === 'increasing or decreasing')
     return move(
       'What does the sign of the gradient say about a curve?',

@@ -1,5 +1,5 @@
 import type { Context } from '../../context/context';
-import { negate, over, plus, times } from '../../expr/build';
+import { exact, negate, over } from '../../expr/build';
 import { differentiate } from '../../expr/differentiate';
 import { evaluate } from '../../expr/evaluate';
 import {
@@ -8,25 +8,36 @@ import {
   keyOf,
   node,
   num,
+  partsOf,
   substitute,
   symbol,
   variablesOf,
   type Expr,
 } from '../../expr/tree';
+import { excused } from '../../numeric/outcome';
 import type { Case } from '../../numeric/solveAll';
+import { isIdentity } from '../../numeric/values';
 import { derivativeNamed } from '../../read/notation';
 import { equation, statementOf, type Part } from '../../read/statement';
+import { firstOf } from '../core/constants';
 import { expandedBy, solveWithin } from '../core/equations';
-import { askedExpressions, definitionIn, equationsOf, numberAfter, pointsOf } from '../core/givens';
+import {
+  askedExpressions,
+  definitionIn,
+  definitionsOf,
+  equationsOf,
+  numberAfter,
+  pointsOf,
+} from '../core/givens';
 import { lineJudge, lineModel } from '../core/lines';
-import type { Assessment, Model, Rule, Said, Scene, Target } from '../core/model';
+import type { Assessment, Judge, Model, Rule, Said, Scene, Target } from '../core/model';
 import { called, hasValue } from '../core/quantities';
 import { solutionsTarget } from '../core/solutions';
 import { anyOf, OPEN, rangeTarget, UNJUDGED, valueTarget } from '../core/targets';
 import { curveOf, type Curve } from './curve';
 
 const STATIONARY =
-  /stationary|turning|critical|maxim|minim|extrem|greatest|least|largest|smallest|vertex|horizontal tangent|at rest/i;
+  /stationary|turning|critical|maxim|minim|extrem|greatest|least|largest|smallest|vertex|highest|lowest|how high|horizontal tangent|at rest/i;
 const SLOPE_NAMES = /'$|^\\frac\{d[^^]|^m$|^\\text\{(?:gradient|slope|derivative)\}$/;
 
 const solve = (context: Context, { formulas, equation: own }: Curve, equations: Part[]): Case[] => {
@@ -143,7 +154,10 @@ function stationaryPoints(context: Context, curve: Curve): Model | undefined {
     at(
       curve,
       found,
-      isPlain && !hasEnds && !bends && !/concav|inflect|sketch|intercept/i.test(context.prose),
+      isPlain &&
+        !hasEnds &&
+        !(bends ? STATIONARY : /concav|infle[cx]/i).test(context.prose) &&
+        !/sketch|intercept/i.test(context.prose),
     ),
     at(
       curve,
@@ -151,7 +165,7 @@ function stationaryPoints(context: Context, curve: Curve): Model | undefined {
     ),
   ];
   if (!isPlain) return { scenes, targets: [] };
-  const extreme = /(maxim|greatest|largest)|minim|least|smallest/i.exec(context.ask);
+  const extreme = /maxim|greatest|largest|how high|minim|least|smallest/i.exec(context.ask);
   if (
     extreme &&
     !/points?\b|coordinates|classify|nature|whether|value of \w (?:that|which|for)|when|time/i.test(
@@ -163,7 +177,7 @@ function stationaryPoints(context: Context, curve: Curve): Model | undefined {
       .sort((a, b) => evaluate(a) - evaluate(b));
     const wanted = [
       /minim|least|smallest/i.test(context.ask) ? values[0] : undefined,
-      /maxim|greatest|largest/i.test(context.ask) ? values.at(-1) : undefined,
+      /maxim|greatest|largest|how high/i.test(context.ask) ? values.at(-1) : undefined,
     ];
     return {
       scenes,
@@ -196,6 +210,37 @@ function stationaryPoints(context: Context, curve: Curve): Model | undefined {
   };
 }
 
+/** "The points at which the gradient is 9". */
+function givenSlope(context: Context, curve: Curve): Model | undefined {
+  const stated = equationsOf(context).find(
+    ({ sides: [left, right] }) =>
+      (left.op === 'symbol' || (left.op === 'call' && !isConstant(left))) &&
+      derivativeNamed(left.name) &&
+      right &&
+      isConstant(right),
+  );
+  const level = numberAfter(
+    '(?:gradient|slope)(?: of the (?:curve|tangent))?(?: is| of| equals| equal to)?(?: equal to)?',
+    context,
+  );
+  const fact = stated ?? (level === undefined ? undefined : equation(curve.slope, exact(level)));
+  const { body, variable } = curve;
+  const cases = fact && body && variablesOf(body).length === 1 ? solve(context, curve, [fact]) : [];
+  if (!body || cases.length === 0 || /equation of|normal/i.test(context.ask)) return undefined;
+  const heights =
+    /points?\b|coordinates/i.test(context.ask) && !/x-coord/i.test(context.ask)
+      ? cases.map((one) => valueTarget(substitute(body, one), { coordinate: 1 }))
+      : [];
+  const places = cases.map((one) => new Map([...one, ['y', substitute(body, one)]]));
+  return {
+    scenes: [curve.scene, at(curve, cases, true)],
+    targets: [
+      solutionsTarget([variable], places, { certain: !context.physical, axes: [variable, 'y'] }),
+      ...heights,
+    ],
+  };
+}
+
 function monotonic(context: Context, curve: Curve): Model | undefined {
   const [rises, falls] = [/increasing/i.test(context.ask), /decreasing/i.test(context.ask)];
   if ((!rises && !falls) || !curve.body || context.physical) return undefined;
@@ -216,7 +261,7 @@ function derivative(context: Context, curve: Curve): Model | undefined {
       (derivativeNamed(expr.name) !== undefined ||
         (/_[xyz]+$/.test(expr.name) && curve.formulas.has(expr.name))));
   const written = askedExpressions(context).filter(isRate);
-  const isAsked = context.task === 'differentiate' || /gradient|slope|rate of change/i.test(context.ask);
+  const isAsked = context.task === 'differentiate' || /gradient|slope\b|rate of change/i.test(context.ask);
   if (written.length === 0 && !isAsked) return undefined;
   const place = placeOn(context, curve);
   const order = /second|twice/i.test(context.ask) ? 2 : /third/i.test(context.ask) ? 3 : 1;
@@ -285,8 +330,27 @@ function motion(context: Context, curve: Curve): Model | undefined {
     scenes: [{ formulas, fixes, cases: place && [place] }],
     targets:
       place && !/average|rest|zero|max|min/i.test(context.ask)
-        ? asked.map(([, rate]) => valueTarget(substitute(plus(times(num(1), rate), num(0)), place)))
+        ? asked.map(([, rate]) => valueTarget(substitute(rate, place)))
         : [],
+  };
+}
+
+/** Where the problem has no f, the working may use the letter for a piece of the function. */
+function factorNames(context: Context, { body, variable }: Curve, scenes: readonly Scene[]): Judge {
+  const isFree = (name: string): boolean =>
+    /^[fg]$/.test(name) && !definitionsOf(context).some((one) => one.name === name);
+  return ({
+    readings: [
+      {
+        parts: [part],
+      },
+    ],
+  }) => {
+    const { name = '', value, parameter = variable } = definitionIn(part) ?? {};
+    if (!value || !body || !isFree(name) || isIdentity(value, body)) return undefined;
+    if (parameter === variable && !partsOf(body).some((piece) => isIdentity(piece, value))) return undefined;
+    for (const { formulas } of scenes) formulas.define(name, value, parameter);
+    return excused('one case');
   };
 }
 
@@ -294,15 +358,30 @@ const onCurve =
   (read: (context: Context, curve: Curve) => Model | undefined, words: RegExp): Rule['read'] =>
   (context) => {
     const curve =
-      words.test(context.ask) ||
-      (read === derivative && (context.task === 'differentiate' || context.notation.hasCalculus))
+      (words.test(context.ask) && (context.quantities.length === 0 || read !== derivative)) ||
+      (read === derivative &&
+        (context.task === 'differentiate' || context.notation.hasCalculus || /_\{?[xy]/.test(context.source)))
         ? curveOf(context)
         : undefined;
     const model = curve && read(context, curve);
-    return model && { ...model, subject: curve.body ?? curve.equation?.sides[0] };
+    return (
+      model && {
+        ...model,
+        judge: firstOf(model.judge, factorNames(context, curve, model.scenes)),
+        subject: curve.body ?? curve.equation?.sides[0],
+      }
+    );
   };
 
 export const DIFFERENTIATION_RULES: Rule[] = [
+  {
+    name: 'given gradient',
+    example: ['Find the x-coordinate of the point on y = x^2 + 3x where the gradient is 11', '$x = 4$'],
+    read: onCurve(
+      givenSlope,
+      /(?:where|which|when|solve|such that).*(?:gradient|slope|⟨)|with (?:gradient|slope)/i,
+    ),
+  },
   {
     name: 'tangent or normal',
     example: ['Find the tangent to y = x^2 + 3x at x = 2', '$y = 7x - 4$'],
@@ -326,6 +405,6 @@ export const DIFFERENTIATION_RULES: Rule[] = [
   {
     name: 'derivative',
     example: ['Differentiate y = 4x^3 + 2x', '$12x^{2} + 2$'],
-    read: onCurve(derivative, /gradient|slope|rate of change|∂|\\partial|_\{?[xy]/i),
+    read: onCurve(derivative, /gradient|slope\b|rate of change/i),
   },
 ];

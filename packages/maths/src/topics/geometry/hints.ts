@@ -4,6 +4,12 @@ const move = movesOf('straight lines');
 const LINE = tex`A gradient $m$ and a point $(a, b)$ give $y - b = m(x - a)$.`;
 
 export const geometryHints: Hints = ({ context, rule }) => {
+  if (rule === 'equation of a circle')
+    return move(
+      'What do all the points of a circle have in common?',
+      'With centre $(a, b)$ and radius $r$, a circle is $(x - a)^2 + (y - b)^2 = r^2$.',
+      'Find the centre and the square of the radius',
+    );
   if (rule === 'circle')
     return move(
       'What would the equation look like if you could read the centre from it?',

@@ -1,10 +1,10 @@
 import type { Context } from '../../context/context';
 import { Formulas } from '../../context/formulas';
-import { exact, negate, over } from '../../expr/build';
+import { exact, minus, negate, over } from '../../expr/build';
 import { differentiate } from '../../expr/differentiate';
 import { evaluate } from '../../expr/evaluate';
 import { vectorOf } from '../../expr/matrices';
-import { isConstant, node, num, variablesOf, type Expr } from '../../expr/tree';
+import { constant, isConstant, node, num, symbol, variablesOf, type Expr } from '../../expr/tree';
 import { solveAll } from '../../numeric/solveAll';
 import { equation, residualOf } from '../../read/statement';
 import { equationsOf, numberAfter, pointsOf } from '../core/givens';
@@ -12,6 +12,7 @@ import { lineJudge, lineModel } from '../core/lines';
 import type { Model, Rule } from '../core/model';
 import { called, quantityModel, questionOf, type Quantity } from '../core/quantities';
 import { solutionsTarget } from '../core/solutions';
+import { equationTarget } from '../core/targets';
 
 const SLOPE = 'gradient|slope';
 
@@ -36,7 +37,7 @@ function withLine(
   const model = quantityModel(context, new Formulas(), quantities);
   const question = questionOf(context);
   const asksForLine =
-    /equation|\bline\b/i.test(question) &&
+    /equation|\bline\b|bisector/i.test(question) &&
     !/(?:gradient|slope|length|midpoint) of|where|cross|meet|area/i.test(question.replace(/equation.*/i, ''));
   const lines = [...(own?.scenes ?? []), ...(other?.scenes.slice(1) ?? [])];
   if (asksForLine && own)
@@ -58,7 +59,14 @@ function withLine(
 
 function twoPoints(context: Context): Model | undefined {
   const [a, b, more] = planePoints(context);
-  if (!a || !b || more || inXAndY(context).length > 0 || /vector|circle|\\vec|angle/i.test(context.source))
+  if (
+    !a ||
+    !b ||
+    more ||
+    inXAndY(context).length > 0 ||
+    /vector|circle|\\vec|\\mathbf|angle|force/i.test(context.source) ||
+    /^[a-z]/.test(a.name ?? '')
+  )
     return undefined;
   const slope = (b.y - a.y) / (b.x - a.x);
   const middle = [(a.x + b.x) / 2, (a.y + b.y) / 2];
@@ -105,19 +113,62 @@ function lineThroughPoint(context: Context): Model | undefined {
 
 function circle(context: Context): Model | undefined {
   const [residual, other] = inXAndY(context);
-  if (!residual || other || !/centre|center|radius/i.test(questionOf(context))) return undefined;
+  if (
+    !residual ||
+    other ||
+    !(
+      /centre|center|radius/i.test(questionOf(context)) ||
+      (/circle/i.test(context.prose) && /area|square|standard form/i.test(questionOf(context)))
+    )
+  )
+    return undefined;
   const at = (x: number, y: number): number => evaluate(residual, { x, y });
   const scale = (at(1, 0) + at(-1, 0)) / 2 - at(0, 0);
   const [x, y] = [(at(-1, 0) - at(1, 0)) / (4 * scale), (at(0, -1) - at(0, 1)) / (4 * scale)];
   const squared = -at(x, y) / scale;
   if (!(Math.abs(at(x + 3, y + 4) / scale - 25 + squared) < 1e-9)) return undefined;
+  if (
+    /complet\w+[- ](?:the )?square|standard form/i.test(questionOf(context)) &&
+    !/centre|center|radius/i.test(questionOf(context))
+  )
+    return { scenes: [], targets: [equationTarget(equation(residual, num(0)))] };
   return quantityModel(context, new Formulas(), [
+    { asked: /area/i, names: called('A', 'area'), value: node('mul', exact(squared), constant('pi')) },
     { asked: /centre|center/i, names: called('C', 'cent(?:re|er)'), value: vectorOf([x, y].map(exact)) },
     { asked: /radius/i, names: called('r', 'radius'), value: node('root', exact(squared), num(2)) },
   ]);
 }
 
+function circleEquation(context: Context): Model | undefined {
+  const [a, b, more] =
+    /equation of (?:the|a|this) circle/i.test(context.ask) && inXAndY(context).length === 0
+      ? planePoints(context)
+      : [];
+  const isDiameter = b && /diameter/i.test(context.prose);
+  const centre = isDiameter && a ? { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 } : a;
+  const radius =
+    b && centre ? Math.hypot(b.x - centre.x, b.y - centre.y) : numberAfter('radius(?: of| is)?', context);
+  if (!centre || !radius || more || (b && !isDiameter && !/cent(?:re|er)[^⟨]*⟨0⟩/.test(context.prose)))
+    return undefined;
+  const square = (name: string, from: number): Expr => node('pow', minus(symbol(name), exact(from)), num(2));
+  const { scenes } = quantityModel(context, new Formulas(), [
+    { names: called('r', 'radius'), value: node('root', exact(radius ** 2), num(2)), sure: true },
+    { names: called('C', 'cent(?:re|er)'), value: vectorOf([centre.x, centre.y].map(exact)), sure: true },
+  ]);
+  return {
+    scenes,
+    targets: [
+      equationTarget(equation(node('add', square('x', centre.x), square('y', centre.y)), exact(radius ** 2))),
+    ],
+  };
+}
+
 export const GEOMETRY_RULES: Rule[] = [
+  {
+    name: 'equation of a circle',
+    example: ['Find the equation of the circle with centre (2, -4) and radius 3'],
+    read: circleEquation,
+  },
   {
     name: 'two points',
     example: ['Find the gradient of the line through (2, 3) and (6, 11)', '$2$'],

@@ -17,6 +17,18 @@ export const identityHints: Hints = ({ model, rule, reached, tail }) => {
           'Show the first case. Then assume one case, and use it to show the next.',
           'Work out both sides for the first value',
         );
+  if (rule === 'inequality proof')
+    return move(
+      'What would the difference of the two sides look like?',
+      'Show that the difference is a square, or is made of positive parts. Multiply only by what you know to be positive.',
+      'Clear any fractions, and bring everything to one side',
+    );
+  if (rule === 'property')
+    return move(
+      'What form would make the property plain to see?',
+      'A multiple shows as a factor outside a bracket, and a positive number as a square plus something positive.',
+      'Multiply out and collect the terms first',
+    );
   const side = tail ?? model.subject;
   if (!side) return undefined;
   return move(

@@ -2,7 +2,13 @@ import { isInequality, statementOf } from '../../read/statement';
 import { moveFromLine } from '../algebra/hints';
 import { movesOf, type Hints } from '../core/move';
 
-export const inequalityHints: Hints = ({ context, reached }) => {
+export const inequalityHints: Hints = ({ context, rule, reached }) => {
+  if (rule === 'domain')
+    return movesOf('inequality')(
+      'Which parts of the formula can fail to have a value?',
+      'A denominator cannot be zero, a square root needs at least zero, and a logarithm needs more than zero.',
+      'Write a condition for each such part, and solve it',
+    );
   const stated = context.stated.map(({ statement }) => statement).find(isInequality);
   const first = stated && !reached ? moveFromLine(statementOf(stated.parts[0])) : undefined;
   return (

@@ -1,8 +1,17 @@
 import type { Context } from '../../context/context';
-import { near } from '../../expr/evaluate';
+import { evaluate, near } from '../../expr/evaluate';
 import { quotientOf } from '../../expr/polynomial';
-import { num, sameNames } from '../../expr/tree';
-import { boundariesOf, isSolvedInequality, truthOf } from '../../numeric/inequalities';
+import {
+  hasOp,
+  isConstant,
+  num,
+  operands,
+  partsOf,
+  sameNames,
+  variablesOf,
+  type Expr,
+} from '../../expr/tree';
+import { boundariesOf, compareInequalities, isSolvedInequality, truthOf } from '../../numeric/inequalities';
 import { wrong } from '../../numeric/outcome';
 import { conjunction } from '../../read/relations';
 import {
@@ -10,13 +19,17 @@ import {
   isInequality,
   mapSides,
   sidesOf,
+  statementOf,
   unknownsOf,
+  type Part,
+  type Relation,
   type Statement,
 } from '../../read/statement';
-import { givensOf } from '../core/givens';
-import type { Model, Rule, Target } from '../core/model';
+import { definitionsOf, expressionsOf, givensOf } from '../core/givens';
+import type { Judge, Model, Rule, Target } from '../core/model';
+import { questionOf } from '../core/quantities';
 import { solutionsTarget } from '../core/solutions';
-import { rangeTarget } from '../core/targets';
+import { follows, rangeTarget } from '../core/targets';
 
 /** All that the problem's inequalities and conditions ask of their one letter. */
 export function inequalityOf(context: Context): { wanted: Statement; variable: string } | undefined {
@@ -98,9 +111,54 @@ function inequality(context: Context): Model | undefined {
   const judge = boundaryJudge(context, wanted, variable);
   if (/integer|whole number/i.test(context.prose))
     return { scenes, targets: wholeNumbers(context, wanted, variable) };
-  return { scenes, judge, targets: context.physical ? [] : [rangeTarget(wanted, variable)] };
+  return {
+    scenes,
+    judge,
+    targets:
+      context.physical && !/\bsolve/i.test(context.ask)
+        ? []
+        : [rangeTarget(wanted, variable, !context.physical)],
+  };
+}
+
+/** What must hold for an expression to have a value. */
+function needsOf(part: Expr): Part[] {
+  const [first, second] = 'args' in part ? operands(part) : [];
+  const need = (side: Expr | undefined, relation: Relation): Part[] =>
+    side && !isConstant(side) ? [{ sides: [side, num(0)], relations: [relation] }] : [];
+  if (part.op === 'div') return need(second, '\\ne');
+  if (part.op === 'ln' || part.op === 'log') return need(first, '>');
+  return part.op === 'root' && evaluate(second ?? part) % 2 === 0 ? need(first, '\\ge') : [];
+}
+
+function domain(context: Context): Model | undefined {
+  const bodies = [...definitionsOf(context).map(({ value }) => value), ...expressionsOf(context)].filter(
+    (expr) => !isConstant(expr) && !hasOp(expr, 'call'),
+  );
+  const [body, other] =
+    /domain|\bdefined\b/i.test(questionOf(context)) && !/range|inverse|-1/i.test(context.ask) ? bodies : [];
+  const [variable, second] = body ? variablesOf(body) : [];
+  const needs = body ? partsOf(body).flatMap(needsOf) : [];
+  if (!body || other || !variable || second || needs.length === 0 || hasOp(body, 'arcsin', 'arccos', 'tan'))
+    return undefined;
+  const wanted = statementOf(conjunction(needs));
+  const isSingle = needs.length === 1;
+  const judge: Judge = ({ readings: [statement] }, leeway) => {
+    const isRange = isInequality(statement) && sameNames(unknownsOf(statement), [variable]);
+    const outcomes = isRange
+      ? [...needs.map(statementOf), wanted].map((need) =>
+          compareInequalities(need, statement, { variable }, leeway),
+        )
+      : [];
+    return (
+      outcomes.find(follows) ??
+      (isSingle && statement.parts.length === 1 && !isSolvedInequality(statement) ? outcomes[0] : undefined)
+    );
+  };
+  return { scenes: [], judge, targets: [rangeTarget(wanted, variable)] };
 }
 
 export const INEQUALITY_RULES: Rule[] = [
+  { name: 'domain', example: ['State the domain of f(x) = sqrt(15 - 3x)', '$x \\le 5$'], read: domain },
   { name: 'solve an inequality', example: ['Solve -2x + 1 < 7', '$x > -3$'], read: inequality },
 ];

@@ -94,13 +94,25 @@ function integrandMove(body: Expr, variable: string): Move {
 }
 
 export const integrationHints: Hints = ({ model, rule, tail }) => {
+  if (rule === 'estimate')
+    return move(
+      'How wide is each strip, and at which points do you need the height?',
+      'Each rule adds up weighted heights and multiplies by the width. The end points count for less than those between them.',
+      'Make a table of the points and their heights',
+    );
   if (tail && hasOp(tail, 'between'))
     return move(
       'The integrating is done. What are the limits for?',
       'Take the value at the lower limit from the value at the upper one.',
       'Put each limit in, keeping the second value in brackets',
     );
-  if (rule !== 'integral' && !(tail && hasOp(tail, 'integral')))
+  if (rule === 'length or displacement' && !tail)
+    return move(
+      'What small pieces add up to what is asked?',
+      tex`A displacement is the integral of the velocity, and the length of a curve is $\int\sqrt{1 + (y')^2}\,dx$.`,
+      'Write the integral with its limits',
+    );
+  if (rule === 'area, volume or mean value' && !(tail && hasOp(tail, 'integral')))
     return move(
       'Where does the region start and end, and which curve is on top?',
       tex`An area is the integral of the upper curve less the lower one. A volume of revolution is $\pi\int y^2\,dx$, and a mean value is the integral divided by the width.`,

@@ -1,6 +1,7 @@
 import type { Context } from '../../context/context';
 import { Formulas } from '../../context/formulas';
-import { exact, minus, times } from '../../expr/build';
+import { exact, minus, plus, times } from '../../expr/build';
+import { differentiate } from '../../expr/differentiate';
 import { boundOf, evaluate } from '../../expr/evaluate';
 import { rootsOf } from '../../expr/roots';
 import {
@@ -14,13 +15,16 @@ import {
   variablesOf,
   type Expr,
 } from '../../expr/tree';
+import { withoutUnits } from '../../expr/units';
 import { compareAntiderivatives } from '../../numeric/values';
 import { derivativeNamed } from '../../read/notation';
 import { lastSide } from '../../read/statement';
+import { constantsJudge, firstOf } from '../core/constants';
 import { definitionsOf, expressionsOf, givensOf, NUMBER, valueOfWord } from '../core/givens';
-import type { Model, Rule } from '../core/model';
-import { called, hasValue } from '../core/quantities';
+import type { Judge, Model, Rule, Scene } from '../core/model';
+import { called, hasValue, questionOf } from '../core/quantities';
 import { valueTarget } from '../core/targets';
+import { estimate } from './estimates';
 
 /** "from 1 to 4", "between x = 0 and x = 2", or the problem's domain. */
 function limitsOf(context: Context, variable: string): [Expr, Expr] | undefined {
@@ -51,7 +55,7 @@ const curvesOf = (context: Context): Expr[] => {
 };
 
 /** By parts, `dv = e^x dx` comes before v, so v is held to it. */
-function judgeParts(): Model['judge'] {
+function judgeParts(): Judge {
   let rate: Expr | undefined;
   return (
     {
@@ -84,10 +88,11 @@ function modelOf(context: Context, start: Expr, variable: string, names: RegExp,
     hasValue(value) || partsOf(value).some((part) => part.op === 'integral' && part.args.length === 2);
   const fixes = (name: string): boolean =>
     (names.test(name) && !or && name !== 'A') || name === 'd u' || derivativeNamed(name)?.of === 'u';
+  const scenes: Scene[] = [{ formulas, fixes }];
   return {
-    scenes: [{ formulas, fixes }],
+    scenes,
     targets: isKnown ? [valueTarget(value, { start: or ? undefined : start, names, alone: true, or })] : [],
-    judge: judgeParts(),
+    judge: firstOf(judgeParts(), constantsJudge(scenes, variable)),
     subject: start,
   };
 }
@@ -138,14 +143,14 @@ function region(context: Context): Model | undefined {
   )
     return undefined;
   const [variable, other] = variablesOf(upper, lower);
-  if (variable !== 'x' || other) return undefined;
+  if (!variable || other || variable === 'y') return undefined;
   const gap = minus(upper, lower);
-  const crossings = rootsOf(gap, 'x', {}, context.domains.x);
+  const crossings = rootsOf(gap, variable, {}, context.domains[variable]);
   const values = definitionsOf(context)
-    .filter(({ name }) => name === 'x')
+    .filter(({ name }) => name === variable)
     .map(({ value }) => evaluate(value));
   const ends =
-    limitsOf(context, 'x')?.map((limit) => boundOf(limit)) ??
+    limitsOf(context, variable)?.map((limit) => boundOf(limit)) ??
     [...crossings, ...values, ...(/y-axis|first quadrant/.test(context.prose) ? [0] : [])].filter(
       (x) => x >= 0 || !/first quadrant|y-axis/.test(context.prose),
     );
@@ -153,7 +158,7 @@ function region(context: Context): Model | undefined {
   const isBoundedByAxisToo = lower.op !== 'number' && /x-axis/.test(context.ask) && kind === 'area';
   if (!(from < to) || isBoundedByAxisToo || (crossings.length > 6 && ends.length > 2)) return undefined;
   const over = (body: Expr, a = from, b = to): Expr =>
-    node('integral', body, symbol('x'), exact(a), exact(b));
+    node('integral', body, symbol(variable), exact(a), exact(b));
   const stops = [from, ...crossings.filter((x) => x > from + 1e-9 && x < to - 1e-9), to];
   const square = (expr: Expr): Expr => node('pow', expr, num(2));
   const pieces = stops.slice(1).map((end, at) => over(gap, stops[at], end));
@@ -166,19 +171,59 @@ function region(context: Context): Model | undefined {
   const model = modelOf(
     context,
     total,
-    'x',
+    variable,
     called(kind === 'volume' ? 'V' : 'A', `(?:total )?${kind}(?: value)?`),
     isSimple || (lower.op !== 'number' && pieces.length === 1) ? undefined : [],
   );
-  const formulas = givensOf(context, 'x').formulas;
+  const formulas = givensOf(context, variable).formulas;
   return {
     ...model,
-    scenes: [...model.scenes, { formulas, cases: crossings.map((x) => new Map([['x', exact(x)]])) }],
+    scenes: [...model.scenes, { formulas, cases: crossings.map((x) => new Map([[variable, exact(x)]])) }],
     subject: over(gap),
   };
 }
 
+/** The length of a curve, or how far a velocity takes something. */
+function length(context: Context): Model | undefined {
+  const [curve, other] = definitionsOf(context).filter(({ value }) => !isConstant(value));
+  const [variable, second] = curve ? variablesOf(withoutUnits(curve.value)) : [];
+  const limits = variable && !second && !other ? limitsOf(context, variable) : undefined;
+  if (!curve || !variable || !limits) return undefined;
+  const value = withoutUnits(curve.value);
+  const question = questionOf(context);
+  const stops = [
+    evaluate(limits[0]),
+    ...rootsOf(value, variable).filter((x) => x > evaluate(limits[0]) && x < evaluate(limits[1])),
+  ];
+  const body = /arc length|length of the (?:curve|arc)/i.test(question)
+    ? node('root', plus(num(1), node('pow', differentiate(value, variable), num(2))), num(2))
+    : curve.name === 'v' &&
+        (/displacement/i.test(question) || (/distance|how far/i.test(question) && stops.length === 1))
+      ? value
+      : undefined;
+  return (
+    body &&
+    modelOf(
+      context,
+      node('integral', body, symbol(variable), ...limits),
+      variable,
+      called('L s', '(?:arc )?length|distance|displacement'),
+      [],
+    )
+  );
+}
+
 export const INTEGRATION_RULES: Rule[] = [
+  {
+    name: 'length or displacement',
+    example: ['v = 3t^2 + 4t. Find the displacement from t = 1 to t = 3.', '$42$'],
+    read: length,
+  },
+  {
+    name: 'estimate',
+    example: ['Estimate ∫_0^2 x^2 dx by the trapezium rule with 2 strips', '$3$'],
+    read: estimate,
+  },
   {
     name: 'area, volume or mean value',
     example: ['Find the area under y = 3x^2 from x = 0 to x = 2', '$8$'],

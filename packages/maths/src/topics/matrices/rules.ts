@@ -1,7 +1,7 @@
 import type { Context } from '../../context/context';
 import type { Formulas } from '../../context/formulas';
 import { exact } from '../../expr/build';
-import { evaluate } from '../../expr/evaluate';
+import { evaluate, near } from '../../expr/evaluate';
 import {
   entryOf,
   hasMatrix,
@@ -25,7 +25,7 @@ import {
 } from '../../expr/tree';
 import { equation, lastSide, sidesOf } from '../../read/statement';
 import { equationModel } from '../core/equations';
-import { expressionsOf, givensOf } from '../core/givens';
+import { expressionsOf, givensOf, numberAfter } from '../core/givens';
 import type { Assessment, Model, Rule, Said, Scene } from '../core/model';
 import { called, quantityModel, questionOf } from '../core/quantities';
 import { solutionsTarget } from '../core/solutions';
@@ -53,7 +53,11 @@ function eigenvalues(context: Context): Model | undefined {
   const { matrix, formulas } = (/eigen|characteristic/i.test(context.ask) && squareOf(context)) || {};
   if (!matrix || !formulas || !isConstant(matrix)) return undefined;
   const shifted = (by: Expr): Expr => node('sub', matrix, node('mul', by, identity(matrix.columns)));
-  const roots = rootsOf(workOutMatrices(node('det', shifted(LAMBDA))), '\\lambda');
+  const all = rootsOf(workOutMatrices(node('det', shifted(LAMBDA))), '\\lambda');
+  const chosen = /eigenvector\b/i.test(context.ask)
+    ? numberAfter('eigenvalue|corresponding to|for', context)
+    : undefined;
+  const roots = all.filter((root) => chosen === undefined || near(root, chosen) || root === chosen);
   const cases = roots.map((root) => new Map([['\\lambda', exact(root)]]));
   const directions = roots.flatMap((root) => {
     const adjugate = workOutMatrices(node('adj', shifted(exact(root))));
@@ -99,7 +103,7 @@ function eigenvalues(context: Context): Model | undefined {
       : OPEN;
   };
   const isComplete = roots.length === matrix.columns;
-  const wantsVectors = /eigenvectors/i.test(context.ask);
+  const wantsVectors = /eigenvector/i.test(context.ask);
   return {
     scenes: [
       { formulas, cases, firm: roots.length > 0, fixes: formulas.has },
@@ -111,9 +115,13 @@ function eigenvalues(context: Context): Model | undefined {
       ].map(along),
     ],
     targets:
-      /eigenvector\b|polynomial/i.test(context.ask) || roots.length === 0 || (wantsVectors && !isComplete)
-        ? []
-        : [solutionsTarget(['\\lambda'], cases, { certain: true }), ...(wantsVectors ? [{ assess }] : [])],
+      chosen !== undefined && directions.length === 1
+        ? [{ assess }]
+        : /eigenvector (?:for|corresponding to) the (?:larg|small)|polynomial/i.test(context.ask) ||
+            roots.length === 0 ||
+            (wantsVectors && !isComplete)
+          ? []
+          : [solutionsTarget(['\\lambda'], cases, { certain: true }), ...(wantsVectors ? [{ assess }] : [])],
   };
 }
 

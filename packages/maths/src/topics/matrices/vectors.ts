@@ -3,7 +3,17 @@ import type { Formulas } from '../../context/formulas';
 import { differentiate } from '../../expr/differentiate';
 import { evaluate } from '../../expr/evaluate';
 import { vectorOf, workOutMatrices } from '../../expr/matrices';
-import { constant, isConstant, node, num, substitute, symbol, variablesOf, type Expr } from '../../expr/tree';
+import {
+  constant,
+  contains,
+  isConstant,
+  node,
+  num,
+  substitute,
+  symbol,
+  variablesOf,
+  type Expr,
+} from '../../expr/tree';
 import { solveAll } from '../../numeric/solveAll';
 import { equation, residualOf } from '../../read/statement';
 import { equationModel } from '../core/equations';
@@ -103,7 +113,11 @@ export function vectors(context: Context): Model | undefined {
   const isPlain =
     askedExpressions(context).every(
       (expr) =>
-        expr.op === 'matrix' || expr.op === 'symbol' || (expr.op === 'abs' && expr.args[0].op === 'symbol'),
+        (isConstant(expr) &&
+          !contains(expr, (part) => part.op === 'mul' && part.sign !== undefined) &&
+          expr.op !== 'abs') ||
+        expr.op === 'symbol' ||
+        (expr.op === 'abs' && expr.args[0].op === 'symbol'),
     ) && !/resultant|sum|line|plane/i.test(context.ask);
   const ifPlain = (pattern: RegExp, count: number): RegExp | undefined =>
     isPlain && (sides.length === count || (count === 2 && axis >= 0)) ? pattern : undefined;
@@ -159,6 +173,18 @@ export function vectors(context: Context): Model | undefined {
         or: acute ? [] : undefined,
       },
       {
+        asked: ifPlain(/(?<!scalar )projection/i, 2),
+        names: called('', 'proj(?:ection)?'),
+        value: work('mul', node('div', dot, product('dot', b, b)), b),
+        or: /vector proj/i.test(context.ask) ? undefined : [node('div', dot, work('abs', b))],
+        form: () => true,
+      },
+      {
+        asked: ifPlain(/scalar projection|component of/i, 2),
+        names: called('', 'component'),
+        value: node('div', dot, work('abs', b)),
+      },
+      {
         asked: ifPlain(/\barea/i, 2),
         names: called('', 'area'),
         value: /triangle/i.test(context.prose) ? node('div', area, num(2)) : area,
@@ -172,12 +198,17 @@ export function vectors(context: Context): Model | undefined {
       substitute(plane, new Map(first.args.map((entry, at) => [AXES[at] ?? '', entry]))),
     );
     quantities.push({
-      asked: /distance/i,
+      asked: /distance|how far/i,
       names: called('d D', 'distance'),
       value: node('div', height, work('abs', normal)),
     });
   }
   const model = quantityModel(context, formulas, quantities);
+  const [combined, more] = askedExpressions(context)
+    .filter((expr) => expr.op !== 'matrix')
+    .map((expr) => formulas.expand(expr));
+  if (combined?.op === 'matrix' && !more && /its (?:length|magnitude)/i.test(context.ask))
+    return { ...model, targets: [valueTarget(combined), valueTarget(work('abs', combined))] };
   if (!/equation of the plane/i.test(context.ask) || plane) return model;
   const normalFirst =
     context.stated.find(({ before }) => /normal|perpendicular/.test(before)) === context.stated[0];

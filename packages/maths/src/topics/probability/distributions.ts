@@ -3,12 +3,14 @@ import type { Context } from '../../context/context';
 import { Formulas, type Lookup } from '../../context/formulas';
 import { exact } from '../../expr/build';
 import { evaluate } from '../../expr/evaluate';
-import { node, num, variablesOf, type Expr } from '../../expr/tree';
+import { keyOf, node, num, variablesOf, within, type Expr } from '../../expr/tree';
 import { truthOf } from '../../numeric/inequalities';
 import { readLine, write } from '../../read/line';
-import { sidesOf, unknownsOf } from '../../read/statement';
+import { lastSide, sidesOf, unknownsOf } from '../../read/statement';
+import { definitionsOf, equationsOf } from '../core/givens';
 import type { Model } from '../core/model';
 import { called, quantityModel, type Quantity } from '../core/quantities';
+import { anyOf } from '../core/targets';
 
 const VALUE = String.raw`-?\d+(?:\.\d+)?(?:/\d+)?`;
 const LIST = new RegExp(String.raw`${VALUE}(?:(?:,? and |, ?)${VALUE}){2,}`, 'g');
@@ -61,7 +63,15 @@ function eventIn(
 function discrete(context: Context, outcomes: Outcomes): Model {
   const mean = meanOf(outcomes);
   const variance = meanOf(outcomes, (x) => (x - mean) ** 2);
-  const lookup: Lookup = (name, argument) => {
+  const derived = new Formulas().with(
+    Object.fromEntries(
+      definitionsOf(context)
+        .filter(({ name }) => /^[YW]$/.test(name))
+        .map(({ name, value }) => [name, value]),
+    ),
+  );
+  const lookup: Lookup = (name, written) => {
+    const argument = written && derived.expand(written);
     const [letter, other] = argument ? variablesOf(argument) : [];
     if (argument && letter === 'X' && !other && /^(?:E|Var)$/.test(name)) {
       const of = (x: number): number => evaluate(argument, { X: x });
@@ -112,7 +122,13 @@ function normal(context: Context, mean: number, deviation: number): Model {
   const [exactly, byTable] = [false, true].map((rounded) =>
     quantityModel(context, new Formulas(undefined, [lookupWith(rounded)]), []),
   );
-  return { scenes: [...(exactly?.scenes ?? []), ...(byTable?.scenes ?? [])], targets: [] };
+  return {
+    scenes: [...(exactly?.scenes ?? []), ...(byTable?.scenes ?? [])],
+    targets: (exactly?.targets ?? []).map((target, at) => ({
+      ...anyOf(target, byTable?.targets[at] ?? target),
+      start: undefined,
+    })),
+  };
 }
 
 export function distribution(context: Context): Model | undefined {
@@ -132,8 +148,32 @@ export function distribution(context: Context): Model | undefined {
       upTo(120, (k) => a ** k / factorial(k)),
     );
   if (kind === 'N') return normal(context, a, squared ? b : Math.sqrt(b));
+  const [mean, variance] = ['E', 'Var']
+    .map((name) =>
+      equationsOf(context).find(
+        ({ sides: [left] }) => left.op === 'call' && left.name === name && keyOf(left.args[0]) === 'symbol X',
+      ),
+    )
+    .map((part) => part && evaluate(lastSide(part)));
+  // Two equally likely values with this mean and variance stand for any others, in all that a linear change asks.
+  if (
+    mean !== undefined &&
+    variance &&
+    !/P\(|\^\{?[3-9]|Var\}?\(X\^/.test(context.source) &&
+    context.stated.every(({ statement }) => within(unknownsOf(statement), ['X', 'Y', 'W'])) &&
+    /Y ?=/.test(context.source) === /\(Y\)/.test(context.source)
+  )
+    return discrete(
+      context,
+      [-1, 1].map((side) => [mean + side * Math.sqrt(variance), 1]),
+    );
   const [values, chances, more] = listsIn(context);
-  const isTable = values && chances?.length === values.length && !more && Math.abs(total(chances) - 1) < 1e-9;
+  const isTable =
+    /probabilit|distribution|P\(/i.test(context.source) &&
+    values &&
+    chances?.length === values.length &&
+    !more &&
+    Math.abs(total(chances) - 1) < 1e-9;
   return isTable
     ? discrete(
         context,

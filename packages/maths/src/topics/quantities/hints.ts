@@ -50,6 +50,12 @@ export const quantityHints: Hints = ({ context, rule }) => {
       'Multiply by a fraction that equals one, with the old unit placed so that it cancels.',
       'Write that fraction down, with both units',
     );
+  if (rule === 'formula with a value')
+    return move(
+      'Which letter of the formula do the words give you, and which is wanted?',
+      'Put the known value in. If the wanted letter is inside the formula, undo the operations round it, using logarithms for an exponent.',
+      'Write the formula with that value in it',
+    );
   const has = (name: string): boolean =>
     context.quantities.some((quantity) =>
       sameDimensions(dimensionsOf(quantity) ?? [NaN], readUnit(name)?.dimensions ?? []),

@@ -1,6 +1,5 @@
 import type { Context } from '../../context/context';
 import { evaluate, near } from '../../expr/evaluate';
-import { dimensionsOf, sameDimensions } from '../../expr/units';
 import {
   constant,
   hasOp,
@@ -13,15 +12,18 @@ import {
   type Expr,
   type NumberNode,
 } from '../../expr/tree';
+import { dimensionsOf, sameDimensions } from '../../expr/units';
 import { wrong, type Outcome } from '../../numeric/outcome';
+import { significantFigures } from '../../numeric/rounding';
 import type { Claim } from '../../read/line';
 import { sidesOf } from '../../read/statement';
+import { formulaWithValue } from '../algebra/inWords';
 import { equationModel } from '../core/equations';
 import { definitionIn, equationsOf, expressionsOf, givensOf } from '../core/givens';
-import type { Model, Rule } from '../core/model';
+import type { Judge, Model, Rule } from '../core/model';
 import { isWorkedOut, valueTarget } from '../core/targets';
+import { formulaJudge } from './formulas';
 
-const figuresOf = (value: number): string => value.toExponential(9).replace(/\.|0*e.*/g, '');
 const sorted = (digits: string): string => [...digits].sort().join('');
 const isPowerOf = (base: number, ratio: number): boolean =>
   near(ratio, base ** Math.round(Math.log(ratio) / Math.log(base)), 1e-9);
@@ -29,7 +31,7 @@ const isPowerOf = (base: number, ratio: number): boolean =>
 /** 520 for 250, where the working never uses the 250. */
 function isTransposed(written: NumberNode, given: number, { used }: Context): boolean {
   const [own, theirs] = [written.digits ?? '', String(given)];
-  const isUsed = [...used].some((value) => figuresOf(value) === figuresOf(given));
+  const isUsed = [...used].some((value) => significantFigures(value) === significantFigures(given));
   const changes = [...own].filter((digit, at) => digit !== theirs[at]).length;
   const isDerived =
     [2, 0.5, given].some((factor) => near(written.value, given * factor)) ||
@@ -39,7 +41,7 @@ function isTransposed(written: NumberNode, given: number, { used }: Context): bo
     own.length > 2 &&
     changes === 2 &&
     sorted(own) === sorted(theirs) &&
-    figuresOf(written.value) !== figuresOf(given) &&
+    significantFigures(written.value) !== significantFigures(given) &&
     !isUsed &&
     !isDerived
   );
@@ -51,7 +53,7 @@ function isMisconverted(written: NumberNode, quantity: Expr, { used }: Context):
   const base = evaluate(quantity);
   if (
     !given ||
-    figuresOf(given.value) !== figuresOf(written.value) ||
+    significantFigures(given.value) !== significantFigures(written.value) ||
     !isPowerOf(1000, base / given.value) ||
     near(base, given.value)
   )
@@ -65,7 +67,7 @@ function isMisconverted(written: NumberNode, quantity: Expr, { used }: Context):
     isSmallPrefix ||
     (!hasCentimetres &&
       !isPowerOf(1000, written.value / base) &&
-      (figuresOf(given.value).length > 1 || exponent !== undefined) &&
+      (significantFigures(given.value).length > 1 || exponent !== undefined) &&
       others.some(Boolean))
   );
 }
@@ -81,7 +83,7 @@ function isMislabelled(written: Expr, quantity: Expr): boolean {
 }
 
 /** Looks at each number as it first enters the working, which is where a slip in copying shows. */
-export function miscopyJudge(context: Context): Model['judge'] {
+export function miscopyJudge(context: Context): Judge {
   const seen = new Set(context.numbers);
   const miscopied = (written: Expr, given: Expr | undefined): Outcome | undefined =>
     given && wrong({ rule: 'miscopied value', written, given });
@@ -135,11 +137,17 @@ function quantities(context: Context): Model | undefined {
       { formulas: givensOf(context).formulas },
     ],
     targets: [],
+    judge: formulaJudge(context),
   };
 }
 
 function conversion(context: Context): Model | undefined {
-  if (!/convert|express|change|write/i.test(context.ask) || context.numbers.size > 3) return undefined;
+  if (
+    !/convert|express|change|write/i.test(context.ask) ||
+    context.numbers.size > 3 ||
+    /\bfind|calculate/i.test(context.ask)
+  )
+    return undefined;
   const degrees = /(\d+(?:\.\d+)?) ?(?:°|\^\{?\\circ|degrees).*radians/.exec(context.source)?.[1];
   const [quantity, other] = context.quantities;
   const [radians] = /(?:to|in) degrees/.test(context.ask) ? expressionsOf(context) : [];
@@ -156,6 +164,11 @@ function conversion(context: Context): Model | undefined {
 }
 
 export const QUANTITY_RULES: Rule[] = [
+  {
+    name: 'formula with a value',
+    example: ['P = 500e^(0.04t). How long until P reaches 2000?'],
+    read: formulaWithValue,
+  },
   { name: 'conversion', example: ['Convert 225° to radians'], read: conversion },
   {
     name: 'quantities with units',

@@ -72,6 +72,18 @@ export const seriesHints: Hints = ({ model, rule, tail }) => {
         tex`The terms of $(a + b)^n$ are $\binom{n}{k}a^{n-k}b^k$.`,
         'Write the general term, keeping each sign and coefficient inside its power, and find $k$',
       );
+    case 'recurrence':
+      return series(
+        'What does the rule do to one term to make the next?',
+        'Each term comes from the one before, so take them in order.',
+        'Put the latest term into the rule',
+      );
+    case "Newton's method":
+      return series(
+        'Where does the tangent at your estimate meet the axis?',
+        tex`The next estimate is $x - \frac{f(x)}{f'(x)}$.`,
+        'Differentiate, then work out the function and its derivative at your estimate',
+      );
     case 'sum':
       return series(
         'What do the first few terms look like?',

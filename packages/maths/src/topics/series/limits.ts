@@ -34,7 +34,7 @@ function limitIn(context: Context): Operation | undefined {
     (expr) => variablesOf(expr).includes(variable) && expr.op !== 'symbol' && !hasOp(expr, 'call'),
   );
   const at = readLine(write(point), context.notation)?.[0]?.readings[0].parts[0].sides[0];
-  if (!body || !at || !/limit|happens|behav/i.test(context.prose)) return undefined;
+  if (!body || !at || !/limit|happens|behav|tend|approach|converge/i.test(context.prose)) return undefined;
   const direction =
     side?.includes('+') || /from (?:above|the right)/.test(context.prose)
       ? 1

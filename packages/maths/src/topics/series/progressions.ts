@@ -10,6 +10,7 @@ import { toKeyboardForm } from '../../syntax/unicode';
 import { equationsOf, NUMBER, valueOfWord } from '../core/givens';
 import type { Model } from '../core/model';
 import { called, quantityModel, questionOf, type Quantity } from '../core/quantities';
+import { valueTarget } from '../core/targets';
 
 const ORDINALS = 'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth'.split(
   ' ',
@@ -21,6 +22,8 @@ const TERM = String.raw`-?\d+(?:\.\d+)?(?:/\d+)?`;
 const LISTED = new RegExp(
   String.raw`${TERM}(?:(?:, ?| ?[+-] ?)${TERM}){2,}(?=,? ?[+-]? ?(?:\.\.\.|…|\\[lc]?dots))`,
 );
+
+const MOST_TERMS = 600;
 
 const countOf = (word = ''): number =>
   word === 'twentieth' ? 20 : ORDINALS.indexOf(word) + 1 || COUNTS.indexOf(word) + 1 || parseInt(word);
@@ -152,7 +155,22 @@ export function progression(context: Context): Model | undefined {
           },
   ];
   const model = quantityModel(context, new Formulas(undefined, [indexed]), quantities);
-  return /how many|least|smallest|exceed|which term|number of terms/i.test(question)
-    ? { ...model, targets: [] }
-    : model;
+  if (!/how many|least|smallest|exceed|which term|number of terms/i.test(context.ask)) return model;
+  const last = [...context.source.replace(/,(?=\d{3})/g, '').matchAll(new RegExp(TERM, 'g'))].at(-1)?.[0];
+  const goal = evaluate(valueOfWord(last, context) ?? a);
+  const measure = /sum|total|add/i.test(context.ask) ? sum : term;
+  const passes = /exceed|greater|more than|above/i.test(context.ask)
+    ? 1
+    : /less than|below/i.test(context.ask)
+      ? -1
+      : 0;
+  const count = Array.from({ length: MOST_TERMS }, (_, at) => at + 1).find((n) => {
+    const value = evaluate(known(measure(num(n))));
+    return passes ? Math.sign(value - goal) === passes : near(value, goal);
+  });
+  const counted = count ? [new Map([['n', num(count)]])] : [];
+  return {
+    scenes: [...model.scenes, { formulas: model.scenes[0]?.formulas ?? new Formulas(), cases: counted }],
+    targets: count ? [valueTarget(num(count))] : [],
+  };
 }

@@ -1,7 +1,9 @@
 import type { Rule } from '../core/model';
-import { coefficient, convergence, powerSeries } from './expansions';
+import { convergence } from './convergence';
+import { coefficient, powerSeries } from './expansions';
 import { limit } from './limits';
 import { progression } from './progressions';
+import { newtonsMethod, recurrence, writtenSum } from './recurrences';
 
 export const SERIES_RULES: Rule[] = [
   { name: 'limit', example: ['Evaluate $\\lim_{x \\to 3} \\frac{x^2 - 9}{x - 3}$', '$6$'], read: limit },
@@ -10,6 +12,13 @@ export const SERIES_RULES: Rule[] = [
     example: ['Does $\\sum_{n=1}^{\\infty} \\frac{n}{2^n}$ converge?'],
     read: convergence,
   },
+  { name: 'recurrence', example: ['u_1 = 4 and u_(n+1) = 3u_n - 5. Find u_4.', '$43$'], read: recurrence },
+  {
+    name: "Newton's method",
+    example: ['Apply one Newton-Raphson step to f(x) = x^3 - 2x - 7, with x_0 = 2', '$\\frac{23}{10}$'],
+    read: newtonsMethod,
+  },
+  { name: 'sum', example: ['Evaluate $\\sum_{k=1}^{12} (3k + 2)$', '$258$'], read: writtenSum },
   { name: 'progression', example: ['Find the 20th term of 3, 7, 11, ...', '$79$'], read: progression },
   {
     name: 'binomial coefficient',

@@ -8,7 +8,19 @@ import { movesOf, type Hints } from '../core/move';
 
 const move = movesOf('elimination');
 
-export const systemHints: Hints = ({ context, reached }) => {
+export const systemHints: Hints = ({ context, rule, reached }) => {
+  if (rule === 'no single solution')
+    return move(
+      'How must two lines lie if they do not meet in just one point?',
+      'They are parallel when their coefficients are in the same ratio.',
+      'Write an equation that says so',
+    );
+  if (rule === 'in terms of other letters')
+    return move(
+      'How is the expression built from the pieces that have letters?',
+      'Rewrite it until each of those pieces appears by itself, and only then put the letters in.',
+      'Split it into products, quotients and powers of what you are given',
+    );
   const { equations } = givensOf(context);
   if (reached && unknownsOf(reached).length === 1)
     return move(

@@ -8,6 +8,12 @@ const move = movesOf('trigonometry');
 const PYTHAGORAS = tex`$\sin^2 t + \cos^2 t = 1$`;
 
 export const trigonometryHints: Hints = ({ context, rule, reached }) => {
+  if (rule === 'sector')
+    return move(
+      'What fraction of a whole turn is the angle?',
+      tex`In radians, an arc is $r\theta$ and a sector's area is $\frac{1}{2}r^2\theta$.`,
+      'Put the angle into radians first',
+    );
   if (rule === 'triangle')
     return move(
       'Which sides and angles do you know, and which face each other?',

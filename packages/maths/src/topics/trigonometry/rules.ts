@@ -6,6 +6,8 @@ import { equationModel, lettersOf } from '../core/equations';
 import { expressionModel } from '../core/expressions';
 import { askedExpressions, equationsOf } from '../core/givens';
 import type { Model, Rule } from '../core/model';
+import { generalSolutionTarget } from './generalSolution';
+import { sector, triangle } from './triangles';
 
 const anglesOf = (context: Context): string[] => {
   const equations = equationsOf(context);
@@ -22,7 +24,31 @@ function fromKnownRatios(context: Context): Model | undefined {
   return equationModel({ ...context, domains, task: 'simplify', direct: true });
 }
 
+function trigonometricEquation(context: Context): Model | undefined {
+  const [part] = equationsOf(context);
+  const [angle] = anglesOf(context);
+  const model =
+    part && angle && lettersOf(equationsOf(context)).length === 1 ? equationModel(context) : undefined;
+  const isUnbounded =
+    model?.targets.length === 0 && context.conditions.length === 0 && askedExpressions(context).length === 0;
+  return model && part && angle && isUnbounded
+    ? { ...model, targets: [generalSolutionTarget(residualOf(part), angle)] }
+    : model;
+}
+
 export const TRIGONOMETRY_RULES: Rule[] = [
+  {
+    name: 'triangle',
+    example: ['In triangle ABC, b = 8, c = 5 and A = 60°. Find side a.', '$7$'],
+    read: triangle,
+    early: true,
+  },
+  {
+    name: 'sector',
+    example: ['A sector has radius 9 cm and angle 140°. Find the arc length.'],
+    read: sector,
+    early: true,
+  },
   {
     name: 'ratios from known ratios',
     example: ['Given sin A = 3/5 and A is acute, find sin 2A', '$\\frac{24}{25}$'],
@@ -31,10 +57,7 @@ export const TRIGONOMETRY_RULES: Rule[] = [
   {
     name: 'trigonometric equation',
     example: ['Solve 2 sin x = 1 for 0° ≤ x ≤ 360°', '$x = 30^{\\circ}$ or $x = 150^{\\circ}$'],
-    read: (context) =>
-      anglesOf(context).length > 0 && lettersOf(equationsOf(context)).length === 1
-        ? equationModel(context)
-        : undefined,
+    read: trigonometricEquation,
   },
   {
     name: 'trigonometric expression',
