@@ -38,7 +38,7 @@ for (const [name, viewport] of [...SIZES, ['small phone', { width: 360, height: 
       expect(await confirmLines(page)).toBeLessThanOrEqual(2);
 
       await expectRingAround(page, slip);
-      await expect(requests(page)).toContainText('Does not follow');
+      await expect(requests(page)).toContainText('Your answer is not right yet.');
       await expect(requests(page)).toContainText('Built-in tutor');
       await expect(panel(page)).toContainText('19 checks left');
       await picture(page, 'ringed');

@@ -29,8 +29,8 @@ function whenSaved({ store }: Notebook): Promise<void> {
 /** The notebooks that are in memory: those in use, and those with work that is not yet stored. */
 export class OpenNotebooks {
   readonly pen = new PenWatch();
-  /** Called after each save of any notebook. */
-  onSaved: (() => void) | undefined;
+  /** Called after each save of a notebook, and when one is closed. */
+  onSettled: (() => void) | undefined;
   private readonly entries = new Map<string, Entry>();
 
   constructor(private readonly tasks: Tasks) {}
@@ -41,7 +41,10 @@ export class OpenNotebooks {
    */
   hold(sessionId: string): NotebookHold {
     const entry = this.entries.get(sessionId) ?? { opening: this.load(sessionId), holders: 0 };
-    const forget = () => this.entries.get(sessionId) === entry && this.entries.delete(sessionId);
+    const forget = () => {
+      if (this.entries.get(sessionId) === entry) this.entries.delete(sessionId);
+      this.onSettled?.();
+    };
     this.entries.set(sessionId, entry);
     entry.holders++;
     entry.opening.then((notebook) => (entry.notebook = notebook), forget);
@@ -75,6 +78,10 @@ export class OpenNotebooks {
     }
   }
 
+  isOpen(sessionId: string): boolean {
+    return this.entries.has(sessionId);
+  }
+
   /** A page's ink as it is now, from memory if its notebook is open. */
   async strokesOf(sessionId: string, pageId: string): Promise<readonly Stroke[]> {
     const page = this.entries.get(sessionId)?.notebook?.findPage(pageId);
@@ -92,7 +99,7 @@ export class OpenNotebooks {
       const notebook = new Notebook(sessionId, pages, this.tasks);
       this.pen.watch(notebook.board);
       notebook.store.subscribe(
-        (now, before) => now.saveStatus === 'saved' && before.saveStatus !== 'saved' && this.onSaved?.(),
+        (now, before) => now.saveStatus === 'saved' && before.saveStatus !== 'saved' && this.onSettled?.(),
       );
       void notebook.goToPage(pages[0]!.id);
       return notebook;

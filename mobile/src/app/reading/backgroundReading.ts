@@ -10,6 +10,8 @@ import { inkKey, MOST_STROKES_READ, writingOf, type WorkingLine } from './workin
 
 /** A misread line is still found by what it says, if that is among its first readings. */
 const READINGS_SEARCHED = 3;
+/** One stage of grouping more would be felt if the pen came down in it, so a fuller page waits for its notebook to close. */
+const MOST_STROKES_WHILE_OPEN = 1500;
 
 /** Each in both spellings, so that "θ" and "theta" find the same line. */
 function wordsOf({ text, reading }: WorkingLine): string[] {
@@ -37,10 +39,10 @@ export class BackgroundReading {
   start(): () => void {
     const stopping = new AbortController();
     const catchUp = (): void => void this.catchUp(stopping.signal);
-    this.notebooks.onSaved = this.handwriting.onAnswered = catchUp;
+    this.notebooks.onSettled = this.handwriting.onAnswered = catchUp;
     catchUp();
     return () => {
-      this.notebooks.onSaved = this.handwriting.onAnswered = undefined;
+      this.notebooks.onSettled = this.handwriting.onAnswered = undefined;
       stopping.abort();
     };
   }
@@ -74,7 +76,9 @@ export class BackgroundReading {
   /** False when the page has to be read again. */
   private async read(page: UnreadPage, pace: Pace): Promise<boolean> {
     const { id, sessionId, strokeCount } = page;
-    const strokes = strokeCount > MOST_STROKES_READ ? [] : await this.notebooks.strokesOf(sessionId, id);
+    const isTooFull = strokeCount > MOST_STROKES_READ;
+    if (!isTooFull && strokeCount > MOST_STROKES_WHILE_OPEN && this.notebooks.isOpen(sessionId)) return false;
+    const strokes = isTooFull ? [] : await this.notebooks.strokesOf(sessionId, id);
     const lines = await this.handwriting.readPage({ id, sessionId, strokes }, pace);
     const isWhole = strokes.length === 0 || !this.handwriting.status.getState().failed;
     const written = lines.map(writingOf).filter((writing) => writing.length > 0);

@@ -3,7 +3,7 @@ import { fnv1a, type Box, type Stroke } from '@whiteboard/ink';
 import { findingLines, type LineKind } from '@whiteboard/ink/lines';
 import type { TypedLine } from '../../storage/typedLines';
 
-/** Far more than a page full of small writing. Even one stage of grouping more would hold up the pen. */
+/** Far more than a page full of small writing. */
 export const MOST_STROKES_READ = 5000;
 
 /** A line of a page's working. One that was only typed has no strokes and no box. */
