@@ -10,6 +10,8 @@ import { inkKey, MOST_STROKES_READ, writingOf, type WorkingLine } from './workin
 
 /** A misread line is still found by what it says, if that is among its first readings. */
 const READINGS_SEARCHED = 3;
+/** The first page is drawn before the weights are loaded. */
+const AFTER_START_MS = 2000;
 /** One stage of grouping more would be felt if the pen came down in it, so a fuller page waits for its notebook to close. */
 const MOST_STROKES_WHILE_OPEN = 1500;
 
@@ -35,13 +37,14 @@ export class BackgroundReading {
     private readonly handwriting: Handwriting,
   ) {}
 
-  /** Reads what is unread now, and after every later change. Returns a way to stop. */
+  /** Reads what is unread soon, and after every later change. Returns a way to stop. */
   start(): () => void {
     const stopping = new AbortController();
     const catchUp = (): void => void this.catchUp(stopping.signal);
     this.notebooks.onSettled = this.handwriting.onAnswered = catchUp;
-    catchUp();
+    const first = setTimeout(catchUp, AFTER_START_MS);
     return () => {
+      clearTimeout(first);
       this.notebooks.onSettled = this.handwriting.onAnswered = undefined;
       stopping.abort();
     };
