@@ -78,15 +78,15 @@ export class Handwriting {
     return this.whileAwaited((pace) => this.readPage(page, pace));
   }
 
-  /** Reads one line, even if it was taken for a diagram or as crossed out. */
+  /** Reads one line as maths, whatever it was taken for. */
   readLineNow(page: Omit<PageInk, 'strokes'>, line: LineInk): Promise<LineReading | undefined> {
     return this.whileAwaited(async (pace) => {
       const whole = writingOf(line);
       if (whole.length === 0) return undefined;
       const cached = (await readCachedReadings(page.id)).get(inkKey(whole));
-      if (cached) return cached.reading;
+      if (cached?.reading.kind === 'maths') return cached.reading;
       const [reader, context] = await Promise.all([this.loadReader(), this.contextOf(page.sessionId)]);
-      return reader && inSlices(reader.read(whole, context), pace);
+      return reader && inSlices(reader.read(whole, { ...context, asMaths: true }), pace);
     });
   }
 

@@ -1,22 +1,16 @@
-import { withSymbol, type LineReading, type Reading } from '@whiteboard/handwriting';
+import type { LineReading, Reading } from '@whiteboard/handwriting';
 import type { FeedbackLine } from './feedbackLines';
 
 const MOST_OTHERS = 3;
 
 const unspaced = (latex: string): string => latex.replace(/\s/g, '');
 
-/** Prose and code come as plain text. Changing a symbol to itself lays the same symbols out as a formula. */
-const asMaths = ({ kind, readings }: LineReading): Reading[] =>
-  kind === 'maths'
-    ? readings
-    : readings.flatMap((each) => (each.symbols[0] ? withSymbol(each, 0, each.symbols[0].label) : []));
-
 /**
  * What a line may say: the text that was judged, then a model's, then the device's. Only the device's own
  * readings have symbols to tap. Empty when nobody could read the line.
  */
 export function choicesFor({ text, reading }: FeedbackLine, onDevice?: LineReading): Reading[] {
-  const own = onDevice ? asMaths(onDevice) : [];
+  const own = onDevice?.readings ?? [];
   const choices = new Map<string, Reading>();
   for (const latex of [text, reading?.otherReading ?? '', ...own.map((each) => each.latex)]) {
     const key = unspaced(latex);
