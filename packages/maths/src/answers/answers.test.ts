@@ -107,11 +107,12 @@ describe('keys', () => {
     }
   });
 
-  it.each(['Find the sum of the roots of x^2 - 5x + 6 = 0', 'Why is 2x + 3 = 11 linear?', 'Define entropy.'])(
-    'does not guess at: %s',
-    (prompt) => {
-      expect(solveProblem(prompt)).toBeUndefined();
-      expect(verifyAnswerKey(prompt, '5')).toBe('undecided');
-    },
-  );
+  it.each([
+    'Find the distance between the roots of x^2 - 5x + 6 = 0',
+    'Why is 2x + 3 = 11 linear?',
+    'Define entropy.',
+  ])('does not guess at: %s', (prompt) => {
+    expect(solveProblem(prompt)).toBeUndefined();
+    expect(verifyAnswerKey(prompt, '5')).toBe('undecided');
+  });
 });

@@ -3,7 +3,7 @@ import { isConstant, variablesOf } from '../../expr/tree';
 import { isIdentity } from '../../numeric/values';
 import { equation } from '../../read/statement';
 import { definitionsOf, givensOf } from '../core/givens';
-import type { Assessment, Model, Rule, Said, Target } from '../core/model';
+import type { Model, Rule } from '../core/model';
 import { goalPart, goalTarget } from './goal';
 import { inequalityProof } from './inequalityProof';
 import { induction, property } from './proofs';
