@@ -251,3 +251,11 @@ describe("with a model's context", () => {
     expect(marksOf(await advised(['y = 2k', 'y = 6'], { facts: ['k = 5'] })).join()).not.toContain('error');
   });
 });
+
+it('asks about a middling reading where the checker loses the thread, and not about a clear one', async () => {
+  const asked = async (confidence) =>
+    askedOf(
+      await check([read('2x+3=q', confidence), read('2y=14'), read('y=7')], { text: 'Ann has some sweets.' }),
+    );
+  expect([await asked(0.7), await asked(0.99)]).toEqual([[1], []]);
+});

@@ -22,6 +22,9 @@ export interface Judgement extends Omit<Calculation, 'steps' | 'abandoned'> {
   earlierSlip?: WorkLine;
 }
 
+/** From this confidence up, a line that the checker cannot use is taken to be beyond it, and not misread. */
+const CLEAR_CONFIDENCE = 0.9;
+
 const isUnsure = ({ line, step }: Finding): boolean =>
   isUnread(line) || isDoubtful(line) || (!isConfirmed(line) && step.verdict === 'wrong');
 
@@ -45,9 +48,21 @@ function linesBehindAccusations(findings: Finding[], { answer, parts }: Calculat
     .map(({ line }) => line);
 }
 
+/** A misread symbol can make the next step undecidable, which would hide its slip. So look where the checker first loses the thread. */
+function linesAtBreak(findings: Finding[], { answer }: Calculation): WorkLine[] {
+  const working = findings.filter(({ line }) => isReadable(line) && isMaths(line));
+  const at = working.findIndex(({ step }, index) => index > 0 && step.verdict === 'unchecked');
+  if (at < 0 || answer === 'right' || findings.some(({ restsOn }) => restsOn)) return [];
+  return working
+    .slice(at - 1, at + 1)
+    .flatMap(({ line, traced }) => (!traced && (line.confidence ?? 1) < CLEAR_CONFIDENCE ? line : []));
+}
+
 function questionsOf(work: Work, findings: Finding[], calculation: Calculation): WorkLine[] {
   const behind = new Set(
-    linesBehindAccusations(findings, calculation).filter((line) => !line.earlier && !isConfirmed(line)),
+    [...linesBehindAccusations(findings, calculation), ...linesAtBreak(findings, calculation)].filter(
+      (line) => !line.earlier && !isConfirmed(line),
+    ),
   );
   // Once the ring is certain, a doubtful line below it is not worth a question.
   const ring = work.mode === 'review' || behind.size > 0 ? -1 : findings.findIndex(({ ringed }) => ringed);
