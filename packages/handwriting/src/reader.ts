@@ -19,7 +19,7 @@ export interface ReadingContext {
   problem?: string;
   /** Lines that the student confirmed or typed. */
   confirmed?: readonly string[];
-  /** Pass the same objects each time: what is learnt from each is kept with it. */
+  /** The student's own confirmed symbols. */
   samples?: readonly SymbolSample[];
   /** The student says that it is maths, whatever it looks like. */
   asMaths?: boolean;
@@ -83,7 +83,7 @@ export class Reader {
     const leanings: number[][] = [];
     for (const { shape } of candidates) {
       const { scores, likeness } = yield* this.shapes.run(shape);
-      const leaning = known.length > 0 ? addTo(resemblance(likeness, known), expected) : expected;
+      const leaning = known.length > 0 ? addTo(yield* resemblance(likeness, known), expected) : expected;
       leanings.push(leaning);
       shapes.push(logSoftmax(addTo(scores, leaning, CONTEXT_SHOWN)));
       yield;

@@ -137,7 +137,6 @@ export class Handwriting {
   }
 
   private async contextOf(sessionId: string): Promise<ReadingContext> {
-    // The same objects each time, on which the reader keeps what it has worked out.
     this.samples ??= await listSamples();
     const { samples } = this;
     return {
