@@ -5,6 +5,8 @@ export const LIMITS = {
   titleLength: 80,
   problemLength: 5000,
   askLength: 500,
+  threadTurns: 12,
+  threadTurnLength: 4000,
   reportCommentLength: 1000,
   pagesPerSession: 50,
   pagesPerReview: 10,

@@ -61,6 +61,12 @@ export const earlierLineSchema = z.object({
 });
 export type EarlierLine = z.infer<typeof earlierLineSchema>;
 
+export const threadTurnSchema = z.object({
+  from: z.enum(['student', 'tutor']),
+  text: z.string().max(LIMITS.threadTurnLength),
+});
+export type ThreadTurn = z.infer<typeof threadTurnSchema>;
+
 export const tutorRequestSchema = z.object({
   id: idSchema,
   mode: tutorModeSchema,
@@ -72,6 +78,11 @@ export const tutorRequestSchema = z.object({
     .describe('The ink: one picture, or for a review one for each of pageRefs'),
   photo: imageSchema.optional().describe('The problem image with whatever is written on it'),
   ask: z.string().max(LIMITS.askLength).optional(),
+  thread: z
+    .array(threadTurnSchema)
+    .max(LIMITS.threadTurns)
+    .optional()
+    .describe('What was said before `ask`, oldest first'),
   hintLevel: hintLevelSchema.optional(),
   questionId: idSchema.optional(),
   answerKey: z

@@ -83,6 +83,7 @@ function inputOf(task: ModelTask, findings: Finding[], rejected?: string): (stri
     problem_in_photo: task.pictures?.photo ? undefined : work.photoText,
     earlier_pages: described(true),
     working: described(),
+    conversation: work.thread,
     student_question: work.ask,
     last_hint: work.lastHint,
     answer_key: answerKey,

@@ -36,6 +36,11 @@ const REFUSALS = {
     refusal:
       'I could not read what you have added since the last check. Type it, or write it a little larger.',
   },
+  sameLesson: {
+    reason: 'needs_model',
+    refusal:
+      'The built-in tutor has nothing to add to its lesson above, so this is free. Going further needs an AI model.',
+  },
   sameHint: {
     reason: 'nothing_to_check',
     refusal: 'I have nothing to add to the last hint, so this is free. Try that step, then ask again.',

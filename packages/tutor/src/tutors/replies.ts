@@ -78,6 +78,9 @@ async function guidanceReply(
   const advice = currentAdvice(work);
   if (advice) return saying('model', advice);
   const guidance = await builtInGuidance(task, calculation);
+  const isRepeat =
+    work.mode === 'explain' && !!guidance && work.thread?.some(({ text }) => text.includes(guidance));
+  if (isRepeat && !work.advice) return refusalOf('sameLesson', 'built-in');
   if (guidance) return saying('built-in', guidance);
   if (work.advice)
     return work.advice.text

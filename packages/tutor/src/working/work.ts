@@ -3,6 +3,7 @@ import {
   type HintLevel,
   type LineRole,
   type Subject,
+  type ThreadTurn,
   type TutorMode,
 } from '@whiteboard/contract';
 
@@ -67,6 +68,7 @@ export interface Work {
   /** The model's copy of a photographed problem. Nobody has confirmed it, so only the model sees it. */
   photoText?: string;
   ask?: string;
+  thread?: ThreadTurn[];
   questionId?: string;
   /** The book's answer, as the student entered it. */
   answerKey?: string;

@@ -51,6 +51,7 @@ export function workOf(request: TutorRequest): Work {
     subject: request.subject,
     problem: request.text?.trim() || undefined,
     ask: request.ask?.trim() || undefined,
+    thread: request.thread,
     questionId: request.questionId,
     answerKey: request.answerKey?.trim() || undefined,
     pages: pageRefs.map(({ pageId, lines }, index) => ({
