@@ -1,7 +1,7 @@
 import { RECIPIENT_HEADER } from '@whiteboard/contract';
 import { hasConsent, learnRecipient, useConsent } from '../storage/consent';
 import { refreshEntitlement } from './entitlement';
-import { ApiFailure } from './failure';
+import { ApiFailure, mayHaveBeenAnswered } from './failure';
 import type { Call } from './http';
 import { settlePurge } from './purge';
 import { callApi } from './session';
@@ -29,6 +29,7 @@ export async function callAi<Reply>(call: AiCall<Reply>): Promise<Reply> {
   } catch (error) {
     if (error instanceof ApiFailure) {
       if (error.code === 'limit_reached') await refreshEntitlement();
+      if (call.charged && mayHaveBeenAnswered(error.code) && hasConsent()) void refreshEntitlement();
       if (error.code === 'recipient_changed' && error.reply?.recipient) learnRecipient(error.reply.recipient);
     }
     throw error;

@@ -20,6 +20,10 @@ export function failureCodeOf(error: unknown): FailureCode {
   return error instanceof ApiFailure ? error.code : 'internal';
 }
 
+/** The server may have finished, and charged, although its reply never arrived. */
+export const mayHaveBeenAnswered = (code: FailureCode): boolean =>
+  ['cancelled', 'timeout', 'unreachable'].includes(code);
+
 function hasOwnWords(code: FailureCode): code is keyof typeof common.failures {
   return code in common.failures;
 }

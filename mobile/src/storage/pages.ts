@@ -8,6 +8,7 @@ import {
 import { newId } from '../lib/ids';
 import { database, type Queries } from './database';
 import { files } from './files';
+import { bundleStrokes } from './strokeBundle';
 import { deleteStrokes, writeStrokes } from './strokes';
 
 export interface StoredPage extends RevisionState {
@@ -71,6 +72,13 @@ export async function removePage(
       [sessionId, id],
     );
     await tx.run('DELETE FROM pages WHERE id = ?', [id]);
+    // Its feedback stays, without the ink and the pictures that were sent.
+    await tx.run("UPDATE tutorSnapshots SET picture = NULL, lines = '[]', ink = ? WHERE pageId = ?", [
+      bundleStrokes([]),
+      id,
+    ]);
+    if (backgroundImagePath)
+      await tx.run('UPDATE tutorRequests SET photo = NULL WHERE sessionId = ?', [sessionId]);
     await touchSession(tx, sessionId);
   });
   // The page is gone either way, and a file left behind goes with its session.

@@ -115,8 +115,13 @@ export class Notebook {
     return content;
   }
 
-  async markProblemEdited(): Promise<void> {
-    for (const { id, ink } of this.pages) {
+  markProblemEdited(): Promise<void> {
+    return this.markEdited(this.pages.map(({ id }) => id));
+  }
+
+  /** For a change of what a page says that is no change of its ink. */
+  async markEdited(pageIds: readonly string[]): Promise<void> {
+    for (const { id, ink } of this.pages.filter((page) => pageIds.includes(page.id))) {
       if (ink.revisionState.referenced) this.autosave.notePage(id);
       ink.markChanged();
     }

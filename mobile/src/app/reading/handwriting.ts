@@ -17,7 +17,14 @@ import { listSamples, saveSamples } from '../../storage/symbolSamples';
 import { listTypedTexts, readTypedLines, saveTypedLine, type TypedLine } from '../../storage/typedLines';
 import type { PenWatch } from '../notebook/penWatch';
 import { inSlices, type Pace } from './pace';
-import { inkKey, workingLinesOf, writingOf, type LineInk, type WorkingLine } from './workingLines';
+import {
+  inkKey,
+  withoutRewritten,
+  workingLinesOf,
+  writingOf,
+  type LineInk,
+  type WorkingLine,
+} from './workingLines';
 
 /** Longer than the gap between two symbols, and shorter than the wait before an autosave. */
 const PAUSE_MS = 700;
@@ -75,7 +82,7 @@ export class Handwriting {
 
   /** A page's lines with their readings, for a student who is waiting. */
   readNow(page: PageInk): Promise<WorkingLine[]> {
-    return this.whileAwaited((pace) => this.readPage(page, pace));
+    return this.whileAwaited((pace) => this.readPage(page, pace).then(withoutRewritten));
   }
 
   /** Reads one line as maths, whatever it was taken for. */

@@ -1,7 +1,8 @@
 import { toLatex, toReadable } from '@whiteboard/maths/typed';
 
 const SPELLING = /\s|\\(?:left|right|[,;!])|(?<=\\[lgn]e)q/g;
-const spelt = (text: string): string => toLatex(text).replace(SPELLING, '');
+/** The same for the same symbols, whether they were typed plainly or in LaTeX. */
+export const spelt = (text: string): string => toLatex(text).replace(SPELLING, '');
 
 /** A reading as a student would type it, for a field to start from. It stays LaTeX where plain text would say something else. */
 export function toTyped(latex: string): string {

@@ -2,6 +2,7 @@ import type { LineReading } from '@whiteboard/handwriting';
 import { fnv1a, type Box, type Stroke } from '@whiteboard/ink';
 import { findingLines, type LineKind } from '@whiteboard/ink/lines';
 import type { TypedLine } from '../../storage/typedLines';
+import { spelt } from './toTyped';
 
 /** Far more than a page full of small writing. */
 export const MOST_STROKES_READ = 5000;
@@ -44,6 +45,18 @@ export function inkKey(strokes: readonly Stroke[], origin = startOf(strokes[0]!)
 
 function startOf({ points }: Stroke) {
   return { x: points[0]!, y: points[1]! };
+}
+
+/** A line that was only typed gives way once the same line is on the page in ink. */
+export function withoutRewritten(lines: WorkingLine[]): WorkingLine[] {
+  if (lines.every(({ box }) => box)) return lines;
+  const inInk = lines
+    .filter(({ box, ignored }) => box && !ignored)
+    .map(({ text, reading }) => text || reading?.readings[0]?.latex || '');
+  const written = new Set(inInk.map(spelt));
+  return lines
+    .filter(({ box, text }) => box || !written.has(spelt(text)))
+    .map((line, index) => ({ ...line, id: index + 1 }));
 }
 
 /**

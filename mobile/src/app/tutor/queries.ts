@@ -59,6 +59,10 @@ export function marksChanged(requestId: string, marks: TutorMark[]): void {
   queryClient.setQueryData(tutorQueries.marks(requestId).queryKey, marks);
 }
 
+export function snapshotsChanged(): Promise<void> {
+  return queryClient.resetQueries({ queryKey: ['tutor', 'snapshots'] });
+}
+
 export function snapshotsStored({ id, snapshots, photo }: NewRequest): void {
   queryClient.setQueryData(tutorQueries.snapshots(id).queryKey, { snapshots, photo });
 }

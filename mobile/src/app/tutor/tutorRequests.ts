@@ -34,7 +34,7 @@ async function keepReply(notebook: Notebook, id: string, reply: TutorReply, snap
 
 /** Sends requests and stores how they end. A request goes on after the student leaves its notebook. */
 export class TutorRequests {
-  private readonly sending = new Map<string, AbortController>();
+  private readonly sending = new Map<string, { sessionId: string; controller: AbortController }>();
 
   constructor(private readonly tasks: Tasks) {}
 
@@ -53,7 +53,11 @@ export class TutorRequests {
   }
 
   cancel(id: string): void {
-    this.sending.get(id)?.abort();
+    this.sending.get(id)?.controller.abort();
+  }
+
+  cancelAllOf(sessionId: string): void {
+    for (const each of this.sending.values()) if (each.sessionId === sessionId) each.controller.abort();
   }
 
   /** The new reply and its marks take the place of the old. */
@@ -82,7 +86,7 @@ export class TutorRequests {
     const { id, sessionId, snapshots } = request;
     if (this.sending.has(id)) return;
     const controller = new AbortController();
-    this.sending.set(id, controller);
+    this.sending.set(id, { sessionId, controller });
     try {
       await this.tasks.run(async (signal) => {
         await storeAsSending();

@@ -22,8 +22,8 @@ export interface TutorState {
   open: boolean;
   mode: TutorMode;
   ask: string;
-  /** Until the student picks, a review takes the pages up to the current one. */
-  reviewPageIds?: readonly string[];
+  /** Until the student picks, a review takes the pages up to the current one. Pages added after a pick are taken too. */
+  reviewPicks?: Record<string, boolean>;
   /** A request is being made ready or sent. */
   busy: boolean;
   /** The request whose feedback is unfolded: by default the newest, and none when null. */

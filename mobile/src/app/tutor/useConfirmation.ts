@@ -1,6 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { Reading } from '@whiteboard/handwriting';
 import { useState } from 'react';
+import { failureCodeOf } from '../../api/failure';
 import type { StoredRequest } from '../../storage/tutorRequests';
 import type { LineInk } from '../reading/workingLines';
 import { isSameLine, sortFeedback, type FeedbackLine, type LineRef } from './feedbackLines';
@@ -32,6 +33,10 @@ export interface Confirmation {
 
 const placeOf = ({ pageId, lineId }: LineRef): string => `${lineId} ${pageId}`;
 
+/** The request can no longer be checked again for free. */
+export const hasExpired = (error: unknown): boolean =>
+  ['not_found', 'recheck_limit'].includes(failureCodeOf(error));
+
 function useDoubtfulLines(request: StoredRequest, picked?: LineRef) {
   const { handwriting } = useTutor();
   const lines = sortFeedback(request).lines.filter(
@@ -56,25 +61,35 @@ function useDoubtfulLines(request: StoredRequest, picked?: LineRef) {
   });
 }
 
-/** Asks the student what some lines say. Each answer is stored at once, so that no later request asks again. */
+/** Asks the student what some lines say. Answers are kept for later requests once they are sent, and not if the student gives up. */
 export function useConfirmation(request: StoredRequest, picked?: LineRef): Confirmation {
-  const { handwriting } = useTutor();
+  const { handwriting, store } = useTutor();
   const { recheck } = useTutorActions();
   const doubts = useDoubtfulLines(request, picked);
   const lines = doubts.data;
   const [answers, setAnswers] = useState<Record<string, Answer | undefined>>({});
 
-  const store = (line: DoubtfulLine, { text, reading }: Answer) =>
-    handwriting.answer(line.pageId, { ...line, key: line.asked.key, text, ignored: !text, reading });
-  const saving = useMutation({
-    async mutationFn({ line, all }: { line: DoubtfulLine; all: typeof answers }) {
-      await store(line, all[placeOf(line)]!);
-      if (!lines?.every((each) => all[placeOf(each)])) return;
-      const corrections = lines.map((each) => {
-        const { text } = all[placeOf(each)]!;
-        return { pageId: each.pageId, id: each.lineId, text: text || undefined, ignore: !text };
-      });
-      await recheck(request, corrections);
+  async function keep(answered: (readonly [DoubtfulLine, Answer])[]) {
+    for (const [line, { text, reading }] of answered) {
+      await handwriting.answer(line.pageId, { ...line, key: line.asked.key, text, ignored: !text, reading });
+      store.setState(({ drafts }) => ({ drafts: { ...drafts, [line.asked.key]: undefined } }));
+    }
+  }
+
+  const sending = useMutation({
+    async mutationFn(answered: (readonly [DoubtfulLine, Answer])[]) {
+      const corrections = answered.map(([{ pageId, lineId }, { text }]) => ({
+        pageId,
+        id: lineId,
+        text: text || undefined,
+        ignore: !text,
+      }));
+      try {
+        await recheck(request, corrections, () => keep(answered));
+      } catch (error) {
+        if (hasExpired(error)) await keep(answered);
+        throw error;
+      }
     },
   });
 
@@ -84,11 +99,12 @@ export function useConfirmation(request: StoredRequest, picked?: LineRef): Confi
     answer(line, answer) {
       const all = { ...answers, [placeOf(line)]: answer };
       setAnswers(all);
-      if (answer) saving.mutate({ line, all });
-      else saving.reset();
+      if (lines?.every((each) => all[placeOf(each)]))
+        sending.mutate(lines.map((each) => [each, all[placeOf(each)]!] as const));
+      else sending.reset();
     },
-    isSending: saving.isPending && Boolean(lines?.every((line) => answers[placeOf(line)])),
-    error: saving.error ?? doubts.error,
-    retry: () => (saving.variables ? saving.mutate(saving.variables) : void doubts.refetch()),
+    isSending: sending.isPending,
+    error: sending.error ?? doubts.error,
+    retry: () => (sending.variables ? sending.mutate(sending.variables) : void doubts.refetch()),
   };
 }

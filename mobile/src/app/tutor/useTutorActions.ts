@@ -22,7 +22,11 @@ export interface TutorActions {
   send(question: Question): Promise<void>;
   retry(request: StoredRequest): Promise<void>;
   /** Sends the student's word on some lines, for free. It rejects if that fails. */
-  recheck(request: StoredRequest, lines: RecheckRequest['lines']): Promise<void>;
+  recheck(
+    request: StoredRequest,
+    lines: RecheckRequest['lines'],
+    onAccepted: () => Promise<void>,
+  ): Promise<void>;
   /** Goes to the line on its page, and picks it out. */
   showLine(line: FeedbackLine): void;
   openRequest(request: StoredRequest): void;
@@ -123,10 +127,11 @@ export function useTutorActions(): TutorActions {
       }),
     retry: (request) =>
       run(async () => ({ id: request.id, deliver: () => requests.retry(notebook, request) })),
-    async recheck(request, lines) {
+    async recheck(request, lines, onAccepted) {
       const { id } = request;
       store.setState({ arrivedId: id });
       await requests.recheck(notebook, request, lines);
+      await onAccepted();
       useMarksLayer.setState({ visible: true });
       const latest = await find(id);
       // A further question comes in the dialog that is open, since iOS cannot swap one for another.

@@ -42,7 +42,8 @@ export function useTyping(pageId: string): Typing {
   });
   const [edited, setEdited] = useState<WorkingLine[]>();
   const saving = useMutation({
-    mutationFn: ({ reading: _reading, ...line }: WorkingLine) => handwriting.answer(pageId, line),
+    mutationFn: ({ reading: _reading, ...line }: WorkingLine) =>
+      Promise.all([handwriting.answer(pageId, line), notebook.markEdited([pageId])]),
   });
   const own = edited ?? (found.data?.length ? found.data : [blankLineAfter([])]);
   const [typedHere, setTypedHere] = useState<ReadonlySet<string>>(new Set());

@@ -5,6 +5,7 @@ import { Creations } from '../practice/creations';
 import { Uploads } from '../practice/uploads';
 import { BackgroundReading } from '../reading/backgroundReading';
 import { Handwriting } from '../reading/handwriting';
+import { discardSession } from '../sessions/changes';
 import { TutorRequests } from '../tutor/tutorRequests';
 
 /** Everything that goes on writing to the student's data after its screen has gone. */
@@ -16,6 +17,12 @@ export class Workspace {
   readonly tutor = new TutorRequests(this.tasks);
   readonly uploads = new Uploads(this.tasks);
   readonly creations = new Creations(this.tasks, this.uploads);
+
+  /** An answer that nobody could see is not worth a check, so its requests are cancelled. */
+  deleteSession(id: string): Promise<void> {
+    this.tutor.cancelAllOf(id);
+    return discardSession(id);
+  }
 
   /** Saves what it can and cancels what is under way. From then on it writes nothing. */
   async close(): Promise<void> {

@@ -55,6 +55,18 @@ export const tutor = {
     field: 'Answer',
     save: 'Save',
   },
+  retry: {
+    free: 'If the answer was ready, Retry fetches it for free.',
+    changed: 'Retry asks about the page as it was then. To ask about your changes, use Send.',
+    hasChecks: 'This was not sent, as you had no checks left then.',
+  },
+  builtInLimits: {
+    code: 'The built-in tutor cannot help with code. That needs an AI model, and this server has none.',
+    photo:
+      'The built-in tutor cannot read the picture. Add the problem as text, so that it can check your working against it.',
+  },
+  renumbered: 'Page {{then, number}} here is now page {{now, number}}.',
+  pageGone: 'Page {{then, number}} here has been deleted.',
   history: 'Feedback',
   historyFailed: 'Past feedback could not be read.',
   empty: 'Write a step or two, then ask. I only look when you send.',
@@ -111,6 +123,7 @@ export const tutor = {
     action: 'Page as seen',
     title: 'The page as the tutor saw it',
     photo: "The problem's image",
+    deleted: 'The picture was deleted with the page.',
     blank: 'There was no writing on this page.',
   },
   lines: {

@@ -18,10 +18,10 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Chip } from '../../components/Chip';
-import { LimitNotice } from '../../components/LimitNotice';
 import { TextField } from '../../components/TextField';
 import { space } from '../../lib/theme';
 import { useFormFactor } from '../../lib/useFormFactor';
+import { BuiltInLimits } from './BuiltInLimits';
 import { ReaderNotice } from './readings/ReaderNotice';
 
 const MODE_WIDTH = 130;
@@ -29,8 +29,12 @@ const MODE_WIDTH = 130;
 function useReviewPageIds(): string[] {
   const ids = useNotebookState((state) => state.pages).map(({ id }) => id);
   const currentId = useNotebookState((state) => state.currentPageId);
-  const picked = useTutorState((state) => state.reviewPageIds);
-  if (picked) return ids.filter((id) => picked.includes(id));
+  const picked = useTutorState((state) => state.reviewPicks);
+  if (picked) {
+    const kept = ids.filter((id) => picked[id]);
+    const added = ids.filter((id) => !(id in picked));
+    return [...kept, ...added].slice(0, LIMITS.pagesPerReview);
+  }
   const start = Math.max(0, ids.indexOf(currentId) + 1 - LIMITS.pagesPerReview);
   return ids.slice(start, start + LIMITS.pagesPerReview);
 }
@@ -52,7 +56,9 @@ function PagePicker({ picked }: { picked: string[] }) {
             disabled={!chosen && picked.length >= LIMITS.pagesPerReview}
             onPress={() =>
               store.setState({
-                reviewPageIds: chosen ? picked.filter((other) => other !== id) : [...picked, id],
+                reviewPicks: Object.fromEntries(
+                  pages.map((page) => [page.id, page.id === id ? !chosen : picked.includes(page.id)]),
+                ),
               })
             }
           />
@@ -97,7 +103,7 @@ export function Composer({ inSheet }: { inSheet: boolean }): ReactElement {
 
   return (
     <>
-      <LimitNotice kind="checks" />
+      <BuiltInLimits />
       <ReaderNotice />
       <View role="radiogroup" aria-label={t('modeChoice')} style={styles.chips}>
         {TUTOR_MODES.map((each) => (

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { asideKindOf, isSameLine, type FeedbackLine } from '../../app/tutor/feedbackLines';
+import { feedbackOf } from '../../app/tutor/requestRules';
 import { useTutorState } from '../../app/tutor/tutorState';
 import { useTutorActions } from '../../app/tutor/useTutorActions';
 import { AppText } from '../../components/AppText';
@@ -50,9 +51,15 @@ export function LineRow({ request, line, strokes }: Props): ReactElement {
   const aside = line.status === 'leftOut' && asideKindOf(line);
   const status = aside ? t(`asides.${aside}`) : t(`status.${line.status}`);
   const isWords = reading?.role === 'prose' || reading?.role === 'code' || request.asked.subject === 'coding';
-  const showsNotes = focused || kinds.includes('error') || kinds.includes('note');
   const basis = reading?.by && reading.verdict !== 'unchecked' && t(`by.${reading.by}`);
-  const notesNameBasis = basis && showsNotes && notes.some((note) => note.startsWith(basis));
+  // The bubble above may say the same, but it is out of view once a line is picked out.
+  const isNew = (note: string) => !feedbackOf(request)?.text.includes(note.replace(`${basis}: `, ''));
+  const shownNotes = focused
+    ? notes
+    : kinds.includes('error') || kinds.includes('note')
+      ? notes.filter(isNew)
+      : [];
+  const notesNameBasis = basis && shownNotes.some((note) => note.startsWith(basis));
   const correct = () => void actions.openAiDialog({ kind: 'confirm', request, line });
   return (
     <View
@@ -77,7 +84,9 @@ export function LineRow({ request, line, strokes }: Props): ReactElement {
           {text !== '' && (isWords ? <AppText variant="small">{text}</AppText> : <MathLine text={text} />)}
         </View>
         {aside && <Button compact kind="secondary" label={t('bringBack')} onPress={correct} />}
-        {showsNotes && notes.map((note, index) => <RichText key={index} variant="small" text={note} />)}
+        {shownNotes.map((note, index) => (
+          <RichText key={index} variant="small" text={note} />
+        ))}
         {reading?.by && basis && !notesNameBasis && (
           <Pill
             tone={reading.by === 'model' ? 'neutral' : 'info'}

@@ -7,10 +7,11 @@ import { useAllowance } from '../../app/allowance/useAllowance';
 import { useNotebookState } from '../../app/notebook/NotebookContext';
 import { isSameLine, sortFeedback, type FeedbackLine } from '../../app/tutor/feedbackLines';
 import { tutorQueries } from '../../app/tutor/queries';
-import { nextHintLevel } from '../../app/tutor/requestRules';
+import { nextHintLevel, standingOf } from '../../app/tutor/requestRules';
 import { useRequests, useTutorState, useTutorStore } from '../../app/tutor/tutorState';
 import { useTutorActions } from '../../app/tutor/useTutorActions';
 import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { RichText } from '../../components/richText';
 import { TutorBubble } from '../../components/TutorBubble';
@@ -87,6 +88,19 @@ function NextHint({ request: { asked } }: { request: StoredRequest }) {
   );
 }
 
+/** A reply's words name the pages by the numbers that they had when it was written. */
+function PageChanges({ request: { asked } }: { request: StoredRequest }) {
+  const { t } = useTranslation('tutor');
+  const pages = useNotebookState((state) => state.pages);
+  const changes = asked.pageRefs.flatMap((ref) => {
+    const { number: then = 0 } = ref;
+    const { number: now = 0 } = standingOf(ref, pages);
+    if (asked.pageRefs.length === 1 || now === then) return [];
+    return t(now ? 'renumbered' : 'pageGone', { then, now });
+  });
+  return changes.length > 0 && <Banner tone="neutral" message={changes.join(' ')} />;
+}
+
 export function Reply({ request, reply }: { request: StoredRequest; reply: TutorReply }): ReactElement {
   const { t } = useTranslation(['tutor', 'common']);
   const store = useTutorStore();
@@ -107,18 +121,15 @@ export function Reply({ request, reply }: { request: StoredRequest; reply: Tutor
         </AppText>
       )}
       {!refused && <AnswerSummary feedback={reply} />}
+      {!refused && !!reply.assumed?.length && (
+        <RichText variant="small" color="secondary" text={t('assumed', { list: reply.assumed.join('; ') })} />
+      )}
+      {!refused && <PageChanges request={request} />}
       <TutorBubble mood={refused ? 'sorry' : asked > 0 ? 'thinking' : 'happy'}>
         <RichText variant="small" text={refused ? reply.refusal : reply.text} />
         {looseNotes.map((note, index) => (
           <RichText key={index} variant="small" text={note} />
         ))}
-        {!refused && !!reply.assumed?.length && (
-          <RichText
-            variant="small"
-            color="secondary"
-            text={t('assumed', { list: reply.assumed.join('; ') })}
-          />
-        )}
         <AppText variant="badge" color="muted">
           {[reply.engine && t(`common:engines.${reply.engine}`), refused && t('notCharged')]
             .filter(Boolean)

@@ -3,19 +3,18 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { ApiFailure } from '../../api/failure';
 import { useNotebookState } from '../../app/notebook/NotebookContext';
 import { isOutdated, isUnderWay, refusalOf, standingOf } from '../../app/tutor/requestRules';
 import { useTutor, useTutorStore } from '../../app/tutor/tutorState';
 import { useTutorActions } from '../../app/tutor/useTutorActions';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { FailureNotice } from '../../components/FailureNotice';
 import { Pill } from '../../components/Pill';
 import { Touchable } from '../../components/Touchable';
 import { TutorBubble } from '../../components/TutorBubble';
 import { colors, radius, space } from '../../lib/theme';
 import type { StoredRequest } from '../../storage/tutorRequests';
+import { FailedRequest } from './FailedRequest';
 import { useScrollTarget } from './panelScroll';
 import { Reply } from './Reply';
 
@@ -45,16 +44,11 @@ function Waiting({ id }: { id: string }) {
 }
 
 function Outcome({ request }: { request: StoredRequest }) {
-  const { retry } = useTutorActions();
-  const { id, reply, errorCode, errorMessage } = request;
-  if (isUnderWay(request)) return <Waiting id={id} />;
-  if (reply) return <Reply request={request} reply={reply} />;
-  const told = errorMessage === null ? undefined : { code: 'internal' as const, message: errorMessage };
-  return (
-    <FailureNotice
-      error={new ApiFailure(errorCode ?? 'internal', told)}
-      onRetry={() => void retry(request)}
-    />
+  if (isUnderWay(request)) return <Waiting id={request.id} />;
+  return request.reply ? (
+    <Reply request={request} reply={request.reply} />
+  ) : (
+    <FailedRequest request={request} />
   );
 }
 

@@ -65,7 +65,7 @@ function SeenDialog({ request, onClose }: Props) {
               {picture ? (
                 <Picture base64={picture} label={label} />
               ) : (
-                <AppText color="secondary">{t('seen.blank')}</AppText>
+                <AppText color="secondary">{t(number ? 'seen.blank' : 'seen.deleted')}</AppText>
               )}
             </Fragment>
           );

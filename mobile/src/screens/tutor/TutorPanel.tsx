@@ -11,6 +11,7 @@ import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
+import { LimitNotice } from '../../components/LimitNotice';
 import { TutorBubble } from '../../components/TutorBubble';
 import { MIN_TARGET, space } from '../../lib/theme';
 import { Composer } from './Composer';
@@ -103,6 +104,7 @@ export function TutorPanel({ inSheet, resize }: Props): ReactElement {
       </View>
       <View style={styles.banner}>
         <Banner tone="warning" message={t('provisional')} />
+        <LimitNotice kind="checks" />
       </View>
       <ScrollView
         ref={scroller}
@@ -126,6 +128,6 @@ const styles = StyleSheet.create({
   panel: { flex: 1 },
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.lg, paddingRight: space.sm },
   title: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
-  banner: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  banner: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
 });

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useNotebook } from '../../app/notebook/NotebookContext';
+import { snapshotsChanged } from '../../app/tutor/queries';
 import {
   createTutorStore,
   TutorContext,
@@ -41,6 +42,13 @@ export function TutorProvider({ children }: PropsWithChildren): ReactElement {
       stop();
     };
   }, [store, notebook]);
+  useEffect(
+    () =>
+      notebook.store.subscribe(
+        (now, before) => now.pages.length < before.pages.length && void snapshotsChanged(),
+      ),
+    [notebook],
+  );
   return (
     <TutorContext value={tutor}>
       {children}

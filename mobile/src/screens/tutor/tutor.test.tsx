@@ -3,6 +3,7 @@ import { LIMITS, type TutorRequest } from '@whiteboard/contract';
 import type { StandIn } from '@whiteboard/contract/stand-in';
 import { finish } from '@whiteboard/handwriting';
 import fc from 'fast-check';
+import { refreshEntitlement } from '../../api/entitlement';
 import { signIn } from '../../api/session';
 import { answerConsent, withdrawConsent } from '../../app/consent/consent';
 import type { Notebook } from '../../app/notebook/notebook';
@@ -12,7 +13,7 @@ import { prepareRequest, type Question } from '../../app/tutor/prepareRequest';
 import { isOutdated } from '../../app/tutor/requestRules';
 import { currentWorkspace } from '../../app/workspace/workspace';
 import { readSession, type Session } from '../../storage/sessions';
-import { listMarks, listRequests } from '../../storage/tutorRequests';
+import { listMarks, listRequests, readSnapshots } from '../../storage/tutorRequests';
 import { saveTypedLine } from '../../storage/typedLines';
 import { connectStandIn, freshWorkspace, renderInApp } from '../../testing/harness';
 import { drag as dragOn, openNewNotebook } from '../../testing/writing';
@@ -199,6 +200,16 @@ describe('a request', () => {
   });
 });
 
+it('cancels the request of a session that is deleted', async () => {
+  standIn.fault = 'timeout';
+  const request = await prepare();
+  const sending = currentWorkspace().tutor.send(notebook, request);
+  await waitFor(() => expect(sent()).toHaveLength(1));
+  await currentWorkspace().deleteSession(session.id);
+  await sending;
+  expect(currentWorkspace().tutor.isSending(request.id)).toBe(false);
+}, 20_000);
+
 describe('the panel', () => {
   const SLOW = { timeout: 30_000 };
   const show = () =>
@@ -273,6 +284,69 @@ describe('the panel', () => {
     await sees(/degrees/);
     await screen.findByLabelText(/^Tick beside line 1/);
     await screen.findByLabelText(/^Arrow beside line 2/);
+  });
+
+  it('refreshes the count after a cancelled request, and says what Retry would do on a changed page', async () => {
+    standIn.fault = 'timeout';
+    show();
+    await sees('20 checks left');
+    await press('Send');
+    await waitFor(() => expect(sent()).toHaveLength(1), SLOW);
+    standIn.entitlement.checksUsed = 1;
+    await press('Cancel');
+    await sees('19 checks left');
+    await sees('If the answer was ready, Retry fetches it for free.');
+    act(() => writeLine(3));
+    await sees(/the page as it was then/);
+  });
+
+  it('stops saying that the allowance is used up once there are checks again', async () => {
+    standIn.entitlement.checksUsed = 20;
+    await ask();
+    show();
+    await sees('Your allowance is used up.');
+    standIn.entitlement.checksLimit = 200;
+    await act(refreshEntitlement);
+    await sees(/no checks left then/);
+    expect(screen.queryByText(/used up|Limit reached/)).toBeNull();
+  });
+
+  it('removes the pictures of a deleted page, and says how the pages of a review have changed', async () => {
+    const firstPage = pageId();
+    await notebook.addPage();
+    writeLine(1);
+    const { id } = await ask({ mode: 'review', pageIds: [firstPage, pageId()] });
+    show();
+    await act(() => notebook.deletePage(firstPage));
+    await sees('Page 1 here has been deleted. Page 2 here is now page 1.');
+    expect((await readSnapshots(id)).snapshots).toMatchObject([
+      { picture: null, ink: [], lines: [] },
+      { picture: expect.any(String) },
+    ]);
+    await press('Page as seen');
+    await sees('The picture was deleted with the page.');
+  });
+
+  it("ticks a page that is added after the review's picker was touched", async () => {
+    await notebook.addPage();
+    show();
+    await fireEventAsync.press(await screen.findByRole('radio', { name: 'Multi-page review' }));
+    await fireEventAsync.press(screen.getByRole('checkbox', { name: 'Page 1' }));
+    await act(() => notebook.addPage());
+    expect(
+      screen.getAllByRole('checkbox', { checked: true }).map(({ props }) => props.accessibilityLabel),
+    ).toEqual(['Page 2', 'Page 3']);
+  });
+
+  it('says a sentence once, and says before Send that the built-in tutor cannot help with code', async () => {
+    const usual = standIn.feedback;
+    standIn.feedback = (request) => ({ ...usual(request), text: 'This line does not follow.' });
+    await ask();
+    session = { ...session, subject: 'coding' };
+    show();
+    await sees('What I read');
+    expect(screen.getAllByText('This line does not follow.')).toHaveLength(1);
+    await sees(/cannot help with code/);
   });
 
   it('fails with Retry after 60 seconds', async () => {

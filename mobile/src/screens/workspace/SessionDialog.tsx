@@ -6,7 +6,8 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { discardSession, editSession } from '../../app/sessions/changes';
+import { editSession } from '../../app/sessions/changes';
+import { currentWorkspace } from '../../app/workspace/workspace';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -38,7 +39,7 @@ export function SessionDialog({ session, step, onStep, onClose }: Props): ReactE
   const { field, fieldState } = useController({ control: form.control, name: 'title' });
   const change = useMutation({ mutationFn: (work: () => Promise<void>) => work(), onSuccess: onClose });
   const rename = form.handleSubmit(({ title }) => change.mutate(() => editSession(session.id, { title })));
-  const remove = (): void => change.mutate(() => discardSession(session.id));
+  const remove = (): void => change.mutate(() => currentWorkspace().deleteSession(session.id));
 
   const actions = (
     <ButtonRow>

@@ -2,9 +2,13 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { failureCodeOf } from '../../../api/failure';
 import type { LineRef } from '../../../app/tutor/feedbackLines';
-import { useConfirmation, type Answer, type DoubtfulLine } from '../../../app/tutor/useConfirmation';
+import {
+  hasExpired,
+  useConfirmation,
+  type Answer,
+  type DoubtfulLine,
+} from '../../../app/tutor/useConfirmation';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
@@ -52,7 +56,7 @@ export function ConfirmLinesDialog({ request, line: picked, onClose }: Props): R
   const { lines, answerOf, answer, isSending, error, retry } = useConfirmation(request, picked);
   const [typing, setTyping] = useState<DoubtfulLine>();
   const [takenBack, setTakenBack] = useState<{ line: DoubtfulLine; answer: Answer }>();
-  const expired = error != null && ['not_found', 'recheck_limit'].includes(failureCodeOf(error));
+  const expired = hasExpired(error);
 
   function give(line: DoubtfulLine, given: Answer, byEnter?: boolean) {
     setTyping(byEnter ? lines?.find((other) => other !== line && !answerOf(other)) : undefined);
@@ -87,7 +91,7 @@ export function ConfirmLinesDialog({ request, line: picked, onClose }: Props): R
                 line={line}
                 earlier={takenBack?.line === line ? takenBack.answer : undefined}
                 typing={typing === line || (line.strokes.length === 0 && !typing && index === 0)}
-                onType={() => setTyping(line)}
+                onTyping={(on) => setTyping(on ? line : undefined)}
                 onAnswer={(each, byEnter) => give(line, each, byEnter)}
               />
             )}

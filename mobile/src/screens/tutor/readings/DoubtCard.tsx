@@ -63,12 +63,12 @@ interface Props {
   /** What the student last answered, if they have come back to change it. */
   earlier?: Answer;
   typing: boolean;
-  onType: () => void;
+  onTyping: (typing: boolean) => void;
   onAnswer: (answer: Answer, byEnter?: boolean) => void;
 }
 
 /** Asks what one line says: the ink beside its reading, with other readings, rival symbols and, last, a field. */
-export function DoubtCard({ name, place, line, earlier, typing, onType, onAnswer }: Props): ReactElement {
+export function DoubtCard({ name, place, line, earlier, typing, onTyping, onAnswer }: Props): ReactElement {
   const { t } = useTranslation('tutor');
   const [reading, setReading] = useState(
     earlier?.text
@@ -85,12 +85,13 @@ export function DoubtCard({ name, place, line, earlier, typing, onType, onAnswer
   const canPick = !hasField && symbols.length > 0;
   const symbol = canPick && picked !== undefined ? symbols[picked] : undefined;
   const others = line.choices.filter((choice) => choice.latex !== latex).slice(0, 3);
-  function answer(given: Answer, byEnter?: boolean) {
-    setTyped(undefined);
-    onAnswer(given, byEnter);
-  }
   const confirm = (byEnter?: boolean) =>
-    text.trim() && answer(typed === undefined ? { text: latex, reading } : { text: typed }, byEnter);
+    text.trim() && onAnswer(typed === undefined ? { text: latex, reading } : { text: typed }, byEnter);
+  function stopTyping() {
+    setTyped(undefined);
+    setReading(line.choices[0]!);
+    onTyping(false);
+  }
   const link = (label: string, onPress: () => void) => (
     <Button compact kind="plain" label={label} style={styles.link} onPress={onPress} />
   );
@@ -147,7 +148,7 @@ export function DoubtCard({ name, place, line, earlier, typing, onType, onAnswer
           text={typed ?? toTyped(latex)}
           active={typing}
           onChange={setTyped}
-          onFocus={onType}
+          onFocus={() => onTyping(true)}
           onEnter={() => confirm(true)}
         />
       )}
@@ -156,7 +157,7 @@ export function DoubtCard({ name, place, line, earlier, typing, onType, onAnswer
         <OtherReadings
           beside={latex}
           others={others}
-          onPick={(other) => answer({ text: other.latex, reading: other })}
+          onPick={(other) => onAnswer({ text: other.latex, reading: other })}
         />
       )}
       <View style={styles.links}>
@@ -164,8 +165,12 @@ export function DoubtCard({ name, place, line, earlier, typing, onType, onAnswer
           (symbol
             ? link(t('confirm.showOthers'), () => setPicked(undefined))
             : link(t('confirm.fixSymbol'), () => setPicked(0)))}
-        {!hasField && link(t('confirm.type'), onType)}
-        {link(t('confirm.leaveOut'), () => answer({ text: '' }))}
+        {!hasField && link(t('confirm.type'), () => onTyping(true))}
+        {hasField &&
+          line.strokes.length > 0 &&
+          line.choices.length > 0 &&
+          link(t('confirm.showOthers'), stopTyping)}
+        {link(t('confirm.leaveOut'), () => onAnswer({ text: '' }))}
       </View>
     </View>
   );

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 import type { RecheckRequest, TutorRequest } from '@whiteboard/contract';
 import type { StandIn } from '@whiteboard/contract/stand-in';
 import { signIn } from '../../../api/session';
@@ -127,6 +127,37 @@ it('keeps the answers when sending them fails, and tries again', async () => {
   standIn.fault = undefined;
   await press('Retry');
   await ring(2);
+});
+
+it('forgets a correction that failed and was then given up', async () => {
+  await check();
+  await press('Yes, I wrote that');
+  await ring(2);
+  await press('Correct line 1');
+  standIn.fault = 'offline';
+  await press(/^I wrote /);
+  await screen.findByRole('button', { name: 'Retry' });
+  await press('Close');
+  standIn.fault = undefined;
+  await press('Send');
+  await screen.findByText('18 checks left');
+  expect(sentLines(1)[0]!.text).toBeUndefined();
+});
+
+it('outdates feedback when a typed line changes, and drops that line once it is handwritten', async () => {
+  await check();
+  await press('Yes, I wrote that');
+  await ring(2);
+  await press('Type working');
+  await press('Add a line');
+  await fireEventAsync.changeText(screen.getByPlaceholderText('Line 3'), 'x = 7');
+  await press('Cancel');
+  await screen.findByText('outdated');
+
+  await act(async () => writeByHand(notebook, 3, 'x = 7'));
+  await press('Send');
+  await screen.findByText('18 checks left');
+  expect(sentLines(1).map(({ box }) => Boolean(box))).toEqual([true, true, true]);
 });
 
 it('can put the question off, and come back to it with nothing lost or charged', async () => {
