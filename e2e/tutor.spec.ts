@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { ProviderMock } from '../server/test/providerMock';
 import { button, expectAccessible, launchApp } from './support/app';
-import { expect, SIZES, test } from './support/fixtures';
+import { expect, PHONE, SIZES, test } from './support/fixtures';
 import { strokeCount, waitForSaved } from './support/pen';
 import { field } from './support/problems';
 import {
@@ -170,4 +170,26 @@ test('a request cut off by closing the app comes back failed, and Retry sends th
   await confirmLines(page);
   await expectRingAround(page, 1);
   expect(sent()[1]).toEqual(sent()[0]);
+});
+
+test('the built-in tutor answers a question about its hint, and refuses for free what it has no lesson on', async ({
+  page,
+}) => {
+  const askBack = async (question: string) => {
+    await button(page, 'Ask about this').click();
+    await field(page, 'Your question').fill(question);
+    await picture(page, 'asking-back');
+    await page.keyboard.press('Enter');
+    await expect(requests(page).first()).toContainText(`You asked: ${question}`);
+  };
+  await page.setViewportSize(PHONE);
+  await launchApp(page);
+  await allowTutor(page);
+  await ask(page, 'Hint');
+  await askBack('What is a derivative?');
+  await expect(requests(page).first()).toContainText(/rate of change|slope|gradient/);
+  await expect(panel(page)).toContainText('18 checks left');
+  await askBack('Who won the cup in 1966?');
+  await expect(requests(page).first()).toContainText('Nothing was charged.');
+  await expect(panel(page)).toContainText('18 checks left');
 });

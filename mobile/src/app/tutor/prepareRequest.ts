@@ -7,7 +7,8 @@ import type { Handwriting } from '../reading/handwriting';
 import { MOST_STROKES_READ, type WorkingLine } from '../reading/workingLines';
 import { earlierWorking } from './earlierWorking';
 import { inkPicture, photoPicture } from './pictures';
-import { nextHintLevel } from './requestRules';
+import { lastHint, nextHintLevel } from './requestRules';
+import { threadThrough } from './thread';
 import { whatWasRead } from './whatWasRead';
 
 export interface Question {
@@ -16,6 +17,8 @@ export interface Question {
   ask?: string;
   /** The strokes that the student lassoed to ask about. */
   focus?: readonly string[];
+  /** The request whose reply the student is asking about. */
+  replyTo?: StoredRequest;
 }
 
 /** The page has more strokes or lines than the tutor can take. Nothing is sent. */
@@ -47,7 +50,7 @@ export async function prepareRequest(
   handwriting: Handwriting,
   session: Session,
   history: readonly StoredRequest[],
-  { mode, pageIds, ask, focus }: Question,
+  { mode, pageIds, ask, focus, replyTo }: Question,
 ): Promise<NewRequest> {
   const { pages } = notebook.store.getState();
   const photoPage = pages.find(({ backgroundImagePath }) => backgroundImagePath);
@@ -73,6 +76,8 @@ export async function prepareRequest(
   const [first] = pageRefs;
   if (!first) throw new Error('The pages have been deleted');
 
+  const firstPage = { id: first.pageId, revision: first.revision };
+  const before = replyTo ?? (mode === 'hint' ? lastHint(history, firstPage) : undefined);
   const earlier = await earlierWorking(notebook, handwriting, first.pageId, history);
   return {
     id: newId(),
@@ -85,10 +90,10 @@ export async function prepareRequest(
       subject: session.subject,
       text: session.problemText ?? undefined,
       questionId: session.questionId ?? undefined,
+      thread: before && threadThrough(before),
       answerKey: session.answerKey?.trim() || undefined,
       ask: ask?.trim() || undefined,
-      hintLevel:
-        mode === 'hint' ? nextHintLevel(history, { id: first.pageId, revision: first.revision }) : undefined,
+      hintLevel: mode === 'hint' ? nextHintLevel(history, firstPage) : undefined,
       earlier: earlier.length > 0 ? earlier : undefined,
     },
   };

@@ -43,15 +43,20 @@ export function isOutdated({ asked }: StoredRequest, pages: readonly LivePage[])
   return asked.pageRefs.some((ref) => standingOf(ref, pages).outdated);
 }
 
-/** Hints climb while the page stays as it is, and start again from a nudge once the work has moved on. */
-export function nextHintLevel(newestFirst: readonly StoredRequest[], page: LivePage): HintLevel {
-  const last = newestFirst.find(
+/** The last hint that was given on the page as it is now. */
+export function lastHint(newestFirst: readonly StoredRequest[], page: LivePage): StoredRequest | undefined {
+  return newestFirst.find(
     (request) =>
       request.asked.mode === 'hint' &&
       feedbackOf(request) &&
       !awaitsAnswers(request) &&
       askedPageOf(request, page.id)?.revision === page.revision,
   );
+}
+
+/** Hints climb while the page stays as it is, and start again from a nudge once the work has moved on. */
+export function nextHintLevel(newestFirst: readonly StoredRequest[], page: LivePage): HintLevel {
+  const last = lastHint(newestFirst, page);
   if (!last) return 1;
   return last.asked.hintLevel === 1 ? 2 : 3;
 }

@@ -35,7 +35,7 @@ export interface TutorState {
   /** The request whose marks have just arrived, and are still to be drawn in. */
   arrivedId?: string;
   dialog?: TutorDialog;
-  /** What has been typed for a line and not yet confirmed, by the line's key. It outlives the dialog. */
+  /** Text that is typed and not yet sent, by the key of its line or the id of its request. It outlives its field. */
   drafts: Record<string, string | undefined>;
 }
 
@@ -64,10 +64,10 @@ export function useTutorState<Slice>(select: (state: TutorState) => Slice): Slic
 
 export const useMarksLayer = persistedStore('tutorMarks', { visible: true });
 
-export function useDraft(lineKey: string): [string | undefined, (text: string | undefined) => void] {
+export function useDraft(key: string): [string | undefined, (text: string | undefined) => void] {
   const store = useTutorStore();
-  const draft = useTutorState(({ drafts }) => drafts[lineKey]);
-  return [draft, (text) => store.setState(({ drafts }) => ({ drafts: { ...drafts, [lineKey]: text } }))];
+  const draft = useTutorState(({ drafts }) => drafts[key]);
+  return [draft, (text) => store.setState(({ drafts }) => ({ drafts: { ...drafts, [key]: text } }))];
 }
 
 const NONE: readonly StoredRequest[] = [];

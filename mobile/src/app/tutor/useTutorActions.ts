@@ -19,8 +19,9 @@ const MARK_ROOM = 40;
 const PIN_ROOM = 70;
 
 export interface TutorActions {
-  send(question: Question): Promise<void>;
-  retry(request: StoredRequest): Promise<void>;
+  /** False when it was not even stored, so that what the student typed for it should stay. */
+  send(question: Question): Promise<boolean>;
+  retry(request: StoredRequest): Promise<boolean>;
   /** Sends the student's word on some lines, for free. It rejects if that fails. */
   recheck(
     request: StoredRequest,
@@ -98,7 +99,7 @@ export function useTutorActions(): TutorActions {
   }
 
   async function run(prepare: () => Promise<{ id: string; deliver: () => Promise<void> }>) {
-    if (!(await requestConsent()) || store.getState().busy) return;
+    if (!(await requestConsent()) || store.getState().busy) return false;
     store.setState({ busy: true });
     try {
       const { id, deliver } = await prepare();
@@ -107,8 +108,10 @@ export function useTutorActions(): TutorActions {
       await deliver();
       const request = await find(id);
       if (request) present(request);
+      return true;
     } catch (error) {
       notify(describeLocalFailure(error), 'danger');
+      return false;
     } finally {
       store.setState({ busy: false });
     }

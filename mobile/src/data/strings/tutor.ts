@@ -22,6 +22,13 @@ export const tutor = {
   send: 'Send',
   askAgain: 'Ask again',
   typeWorking: 'Type working',
+  askBack: {
+    open: 'Ask about this',
+    field: 'Your question',
+    cost: 'An answer uses one check.',
+    send: 'Send question',
+    title: 'Your question',
+  },
   nextHint: 'Next hint',
   waiting: 'Looking at your work…',
   waited: '{{seconds, number}} s so far',

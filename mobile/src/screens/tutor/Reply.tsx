@@ -18,6 +18,7 @@ import { TutorBubble } from '../../components/TutorBubble';
 import { space } from '../../lib/theme';
 import type { StoredRequest } from '../../storage/tutorRequests';
 import { AnswerSummary } from './AnswerSummary';
+import { AskBack } from './AskBack';
 import { LineRow } from './LineRow';
 
 const FIRST_LINES = 20;
@@ -146,6 +147,7 @@ export function Reply({ request, reply }: { request: StoredRequest; reply: Tutor
         />
       )}
       {!refused && <NextHint request={request} />}
+      {!refused && asked === 0 && <AskBack request={request} />}
       {!refused && lines.length > 0 && <WhatIRead request={request} lines={lines} />}
       <View style={styles.actions}>
         {hasMarks &&

@@ -66,7 +66,9 @@ export function RequestCard({
   const pages = useNotebookState((state) => state.pages);
   const card = useScrollTarget('request', unfolded);
   const { asked, state } = request;
-  const title = asked.hintLevel ? t('hintTitle', { level: asked.hintLevel }) : t(`modes.${asked.mode}`);
+  const title = asked.hintLevel
+    ? t('hintTitle', { level: asked.hintLevel })
+    : t(asked.thread ? 'askBack.title' : `modes.${asked.mode}`);
   const places = asked.pageRefs.map((ref) => {
     const { number = 0 } = standingOf(ref, pages);
     return t(number ? 'revision' : 'deletedPage', { number, revision: ref.revision });

@@ -15,7 +15,7 @@ import { LimitNotice } from '../../components/LimitNotice';
 import { TutorBubble } from '../../components/TutorBubble';
 import { MIN_TARGET, space } from '../../lib/theme';
 import { Composer } from './Composer';
-import { PanelScroll } from './panelScroll';
+import { PanelInSheet, PanelScroll } from './panelScroll';
 import { RequestCard } from './RequestCard';
 
 const FIRST_REQUESTS = 15;
@@ -116,7 +116,9 @@ export function TutorPanel({ inSheet, resize }: Props): ReactElement {
         <View ref={content} collapsable={false} style={styles.content}>
           <Composer inSheet={inSheet} />
           <PanelScroll value={scrollTo}>
-            <History />
+            <PanelInSheet value={inSheet}>
+              <History />
+            </PanelInSheet>
           </PanelScroll>
         </View>
       </ScrollView>

@@ -7,6 +7,9 @@ const LAYOUT_MS = 80;
 
 export const PanelScroll = createContext<(view: View) => void>(() => undefined);
 
+/** In a sheet, a field has to be lifted above the keyboard. */
+export const PanelInSheet = createContext(false);
+
 /** A ref for the view that the panel scrolls to when `target` is asked for and `isMine`. */
 export function useScrollTarget(target: TutorState['scrollTarget'], isMine: boolean): RefObject<View | null> {
   const store = useTutorStore();

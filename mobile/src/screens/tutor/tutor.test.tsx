@@ -349,6 +349,28 @@ describe('the panel', () => {
     await sees(/cannot help with code/);
   });
 
+  it('takes a question about a reply, and sends the conversation so far with it', async () => {
+    let turn = 0;
+    standIn.feedback = () => ({ text: `Reply ${++turn}`, engine: 'stand-in', lines: [], annotations: [] });
+    await ask({ mode: 'hint' });
+    await ask({ mode: 'hint' });
+    show();
+    for (const question of ['Why?', 'And then?']) {
+      await press('Ask about this');
+      await fireEventAsync.changeText(screen.getByLabelText('Your question'), question);
+      await press('Send question');
+      await sees(`You asked: ${question}`);
+    }
+    expect(sent()[3]).toMatchObject({ mode: 'explain', ask: 'And then?' });
+    expect(sent().map(({ thread }) => thread?.map(({ from, text }) => `${from}: ${text}`))).toEqual([
+      undefined,
+      ['tutor: Reply 1'],
+      ['tutor: Reply 1', 'tutor: Reply 2'],
+      ['tutor: Reply 1', 'tutor: Reply 2', 'student: Why?', 'tutor: Reply 3'],
+    ]);
+    await sees('16 checks left');
+  });
+
   it('fails with Retry after 60 seconds', async () => {
     const timers = jest.spyOn(globalThis, 'setTimeout');
     standIn.fault = 'timeout';
