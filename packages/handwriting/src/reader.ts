@@ -1,7 +1,7 @@
 import { expectedLetters } from './context/expectedLetters';
 import { OwnHand, resemblance } from './context/ownHand';
 import { pathOf, type Ink, type SymbolSample } from './context/samples';
-import { InkLine } from './geometry/line';
+import { TracedLine } from './geometry/line';
 import { pairFeatures, placeFeatures } from './geometry/placeFeatures';
 import { around, sizeOf } from './geometry/trace';
 import type { StoredNetwork } from './networks/dense';
@@ -13,7 +13,7 @@ import type { Reading } from './notation/reading';
 import { toPlainText } from './notation/toLatex';
 import { toRow } from './notation/tree';
 import { findCandidates } from './search/candidates';
-import { rankReadings, type RankedReading } from './search/readings';
+import { rankReadings, type RankedReading } from './search/rankReadings';
 
 export interface ReadingContext {
   problem?: string;
@@ -72,11 +72,12 @@ export class Reader {
     if (strokes.length === 0 || strokes.length > MAX_LINE_STROKES) return UNREADABLE;
     const paths = strokes.map(pathOf);
     if (!paths.every((path) => path.length > 0 && path.every(Number.isFinite))) return UNREADABLE;
-    const line = new InkLine(paths);
+    const line = new TracedLine(paths);
     if (sizeOf(around(line.traces)) < SMALLEST_SYMBOL) return UNREADABLE;
     yield;
     const candidates = yield* findCandidates(line, this.grouping);
     const expected = expectedLetters([context.problem ?? '', ...(context.confirmed ?? [])]);
+    yield;
     const known = yield* this.ownHand.learn(context.samples ?? []);
 
     const shapes: number[][] = [];

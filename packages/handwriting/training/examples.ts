@@ -1,6 +1,6 @@
 import { groupFeatures } from '../src/geometry/groupFeatures';
 import { groupOf, groupsEndingAt, type Group } from '../src/geometry/groups';
-import { InkLine } from '../src/geometry/line';
+import { TracedLine } from '../src/geometry/line';
 import { pairFeatures, placeFeatures } from '../src/geometry/placeFeatures';
 import { shapeFeatures } from '../src/geometry/shapeFeatures';
 import type { Perceptron } from '../src/networks/perceptron';
@@ -17,7 +17,7 @@ import type { Dice } from './random/dice';
 export type Examples = (dice: Dice, library: Library) => ArrayLike<number>[];
 
 const NOT_A_SYMBOL = LABELS.length;
-const allGroups = (line: InkLine): Group[] => line.traces.flatMap((_, last) => groupsEndingAt(line, last));
+const allGroups = (line: TracedLine): Group[] => line.traces.flatMap((_, last) => groupsEndingAt(line, last));
 const symbolAt = ({ symbols }: ComposedLine, group: Group): number =>
   symbols.findIndex(({ strokes }) => strokes.join() === group.strokes.join());
 
@@ -25,7 +25,7 @@ const symbolAt = ({ symbols }: ComposedLine, group: Group): number =>
 export const groupExamples: Examples = (dice, library) => {
   const { row, kind } = writeLine(dice);
   const composed = compose(dice, library, row, kind);
-  const line = new InkLine(composed.paths);
+  const line = new TracedLine(composed.paths);
   return allGroups(line).flatMap((group) => [
     groupFeatures(line, group),
     [symbolAt(composed, group) < 0 ? 0 : 1],
@@ -36,7 +36,7 @@ export const groupExamples: Examples = (dice, library) => {
 export const shapeExamples: Examples = (dice, library) => {
   const { row, kind } = dice.chance(0.5) ? writeJumble(dice) : writeLine(dice);
   const composed = compose(dice, library, row, kind);
-  const line = new InkLine(composed.paths);
+  const line = new TracedLine(composed.paths);
   const example = (strokes: readonly number[], label: number): ArrayLike<number>[] => [
     shapeFeatures(
       strokes.map((stroke) => line.traces[stroke]!),
@@ -59,7 +59,7 @@ export function layoutExamples(grouping: Perceptron): Examples {
   return (dice, library) => {
     const { row, kind } = writeLine(dice);
     const composed = compose(dice, library, row, kind);
-    const line = new InkLine(composed.paths);
+    const line = new TracedLine(composed.paths);
     const candidates = finish(findCandidates(line, grouping));
     const positions = composed.symbols.map(({ strokes }) => {
       const found = candidates.findIndex((candidate) => candidate.strokes.join() === strokes.join());

@@ -1,6 +1,6 @@
 import { addInk, logSize, squash, toBytes, type Features } from './features';
 import type { Group } from './groups';
-import type { InkLine } from './line';
+import type { TracedLine } from './line';
 import { SHAPE_FEATURES, shapeFeatures } from './shapeFeatures';
 import { gapAcross, gapDown, heightOf, middleX, middleY, sizeOf, widthOf, type Bounds } from './trace';
 
@@ -11,7 +11,7 @@ export const GROUP_FEATURES = SHAPE_FEATURES + NEARBY_SIDE ** 2 + 3 * NEIGHBOUR_
 const scratch = new Float64Array(NEARBY_SIDE ** 2);
 const closeness = (gap: number): number => 2 / (1 + 8 * gap);
 
-function nearbyInk({ traces, unit }: InkLine, group: Group, others: readonly number[]): Float64Array {
+function nearbyInk({ traces, unit }: TracedLine, group: Group, others: readonly number[]): Float64Array {
   const map = scratch.fill(0);
   const margin = 0.45 * unit + 0.15 * Math.min(sizeOf(group), 2 * unit);
   const [width, height] = [widthOf(group) + 2 * margin, heightOf(group) + 2 * margin];
@@ -28,10 +28,10 @@ function nearbyInk({ traces, unit }: InkLine, group: Group, others: readonly num
   return map;
 }
 
-const gapTo = (line: InkLine, strokes: readonly number[], other: number): number =>
+const gapTo = (line: TracedLine, strokes: readonly number[], other: number): number =>
   Math.min(...strokes.map((stroke) => line.gap(stroke, other)));
 
-function neighbour(line: InkLine, group: Group, other: number | undefined): number[] {
+function neighbour(line: TracedLine, group: Group, other: number | undefined): number[] {
   const trace = other === undefined ? undefined : line.traces[other];
   if (!trace) return new Array<number>(NEIGHBOUR_VALUES).fill(0);
   const { path } = trace;
@@ -58,7 +58,7 @@ function neighbour(line: InkLine, group: Group, other: number | undefined): numb
 }
 
 /** How well the group's own strokes hold together. */
-function cohesion(line: InkLine, { strokes }: Group): number[] {
+function cohesion(line: TracedLine, { strokes }: Group): number[] {
   const isLate = strokes.at(-1)! - strokes[0]! >= strokes.length;
   if (strokes.length === 1) return [0, 0, 0, 0, 0, 0];
   const gaps = strokes.map((stroke) =>
@@ -83,7 +83,7 @@ function cohesion(line: InkLine, { strokes }: Group): number[] {
 }
 
 /** A group's shape, and then the ink about it: what tells a whole symbol from a part of one or parts of two. */
-export function groupFeatures(line: InkLine, group: Group): Features {
+export function groupFeatures(line: TracedLine, group: Group): Features {
   const { traces, unit } = line;
   const { strokes } = group;
   const isNear = (trace: Bounds): boolean =>

@@ -1,4 +1,4 @@
-import type { InkLine } from './line';
+import type { TracedLine } from './line';
 import { around, gapAcross, gapDown, middleX, sizeOf, type Bounds } from './trace';
 
 /** Strokes that may be one symbol. */
@@ -10,7 +10,7 @@ export interface Group extends Bounds {
 const LONGEST_RUN = 4;
 const LATE_HOSTS = 2;
 
-export function groupOf({ traces }: InkLine, strokes: number[]): Group {
+export function groupOf({ traces }: TracedLine, strokes: number[]): Group {
   const { left, top, right, bottom } = around(strokes.map((stroke) => traces[stroke]!));
   return { left, top, right, bottom, strokes };
 }
@@ -18,7 +18,7 @@ export function groupOf({ traces }: InkLine, strokes: number[]): Group {
 const runFrom = (first: number, length: number): number[] =>
   new Array<number>(length).fill(first).map((_, at) => first + at);
 
-function holdsTogether({ traces, unit }: InkLine, strokes: readonly number[]): boolean {
+function holdsTogether({ traces, unit }: TracedLine, strokes: readonly number[]): boolean {
   const members = strokes.map((stroke) => traces[stroke]!).sort((a, b) => a.left - b.left);
   let reach = members[0]!.right;
   for (const { left, right } of members) {
@@ -29,7 +29,7 @@ function holdsTogether({ traces, unit }: InkLine, strokes: readonly number[]): b
 }
 
 /** The earlier strokes that this one may finish, as a dot or a bar does when it is added after a word. */
-function hostsOf(line: InkLine, late: number): number[] {
+function hostsOf(line: TracedLine, late: number): number[] {
   const { traces, unit } = line;
   const stroke = traces[late]!;
   const isDot = sizeOf(stroke) < 0.35 * unit;
@@ -45,7 +45,7 @@ function hostsOf(line: InkLine, late: number): number[] {
 }
 
 /** The groups that end with a stroke: runs in the order of writing, and earlier runs that it comes back to. */
-export function groupsEndingAt(line: InkLine, last: number): Group[] {
+export function groupsEndingAt(line: TracedLine, last: number): Group[] {
   const found = new Map<string, number[]>();
   const add = (strokes: number[]): void => {
     if (strokes[0]! >= 0 && holdsTogether(line, strokes)) found.set(strokes.join(), strokes);

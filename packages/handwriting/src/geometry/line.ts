@@ -33,7 +33,7 @@ function nearestApproach(points: Path, path: Path): number {
 }
 
 /** One line's strokes in the order of writing, with the measures that its features share. */
-export class InkLine {
+export class TracedLine {
   readonly traces: readonly Trace[];
   readonly unit: number;
   /** The usual space between one stroke and the next, in units. */

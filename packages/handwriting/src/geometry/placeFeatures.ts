@@ -1,6 +1,6 @@
 import { logSize, squash, toBytes, type Features } from './features';
 import type { Group } from './groups';
-import type { InkLine } from './line';
+import type { TracedLine } from './line';
 import { around, gapAcross, heightOf, middleX, middleY, quantile, widthOf } from './trace';
 
 export const PLACE_FEATURES = 12;
@@ -8,7 +8,7 @@ export const PAIR_FEATURES = 20;
 
 /** Each group's size and place in its line, with the log-odds that it is a whole symbol. */
 export function placeFeatures(
-  line: InkLine,
+  line: TracedLine,
   groups: readonly Group[],
   wholeness: readonly number[],
 ): Features[] {
@@ -34,7 +34,7 @@ export function placeFeatures(
 }
 
 /** Where `other` stands as seen from `group`. */
-export function pairFeatures({ unit }: InkLine, group: Group, other: Group): Features {
+export function pairFeatures({ unit }: TracedLine, group: Group, other: Group): Features {
   const height = (Math.min(heightOf(group), 2 * unit) + Math.min(heightOf(other), 2 * unit) + unit) / 3;
   const overlap = Math.min(Math.max(0, -gapAcross(group, other)), widthOf(group), widthOf(other));
   const order = other.strokes[0]! - group.strokes[0]!;

@@ -8,7 +8,7 @@ export type StoredNetwork = Record<string, StoredLayer>;
 
 /**
  * Phones run this without a JIT, where each operation is dear. So inputs are rounded to whole numbers and zeros are
- * skipped, and two outputs' weights share one double, which holds both sums exactly.
+ * skipped, and two outputs' weights share one double, which holds both sums exactly for up to 1,000 inputs.
  */
 const LANE = 2 ** 26;
 const INPUT_STEPS = 255;

@@ -24,6 +24,7 @@ export interface LayoutOutput {
   link: (child: number, parent: number) => number[];
 }
 
+// The first three are also in scripts/train/fit.py.
 const HEADS = 4;
 const SHAPE_FLOOR = -12;
 const FAINT_SHAPE = 0.03;

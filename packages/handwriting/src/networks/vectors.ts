@@ -11,7 +11,7 @@ export function logSoftmax(scores: number[]): number[] {
   return scores.map((score) => score - total);
 }
 
-export function dot(a: number[], b: number[]): number {
+function dot(a: number[], b: number[]): number {
   let sum = 0;
   for (let i = 0; i < a.length; i++) sum += a[i]! * b[i]!;
   return sum;

@@ -1,7 +1,7 @@
 import type { Features } from '../geometry/features';
 import { groupFeatures } from '../geometry/groupFeatures';
 import { groupsEndingAt, type Group } from '../geometry/groups';
-import type { InkLine } from '../geometry/line';
+import type { TracedLine } from '../geometry/line';
 import { SHAPE_FEATURES } from '../geometry/shapeFeatures';
 import type { Perceptron } from '../networks/perceptron';
 import { bestCovers } from './covers';
@@ -14,9 +14,14 @@ export interface Candidate extends Group {
 
 /** Groupings this far behind the best, in log-odds, are dropped. */
 const OUT_OF_REACH = 11;
+/** Rival groups stop being added at this many for each of the best grouping's, since the layout's time grows with their square. */
 const SPARE_SHARE = 0.6;
 
-export function* scoreGroup(line: InkLine, group: Group, grouping: Perceptron): Generator<void, Candidate> {
+export function* scoreGroup(
+  line: TracedLine,
+  group: Group,
+  grouping: Perceptron,
+): Generator<void, Candidate> {
   const features = groupFeatures(line, group);
   yield;
   const { scores } = yield* grouping.run(features);
@@ -24,7 +29,7 @@ export function* scoreGroup(line: InkLine, group: Group, grouping: Perceptron): 
 }
 
 /** The groups worth a closer look. Some choice of them always takes in each stroke once. */
-export function* findCandidates(line: InkLine, grouping: Perceptron): Generator<void, Candidate[]> {
+export function* findCandidates(line: TracedLine, grouping: Perceptron): Generator<void, Candidate[]> {
   const all: Candidate[] = [];
   for (let last = 0; last < line.traces.length; last++) {
     for (const group of groupsEndingAt(line, last)) all.push(yield* scoreGroup(line, group, grouping));

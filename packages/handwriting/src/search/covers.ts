@@ -1,4 +1,5 @@
 import type { Group } from '../geometry/groups';
+import { byScore } from './byScore';
 
 /** A way to part a line's strokes into symbols. */
 export interface Cover {
@@ -56,10 +57,8 @@ export function* bestCovers(
 /** The best of each state is kept too, since the best overall may have taken a stroke that a later group needs. */
 function fittest(starts: Start[]): Start[] {
   const states = new Set<string>();
-  return starts
-    .sort((a, b) => b.score - a.score)
-    .filter(({ ahead }, rank) => {
-      const isBestOfState = states.size < states.add(ahead.join()).size;
-      return rank < BEAM || (isBestOfState && (ahead.length === 0 || states.size <= 4 * BEAM));
-    });
+  return starts.sort(byScore).filter(({ ahead }, rank) => {
+    const isBestOfState = states.size < states.add(ahead.join()).size;
+    return rank < BEAM || (isBestOfState && (ahead.length === 0 || states.size <= 4 * BEAM));
+  });
 }

@@ -1,6 +1,7 @@
 import { logSoftmax, logSumExp } from '../networks/vectors';
 import type { LayoutOutput } from '../networks/layoutNetwork';
 import { NO_PARENT, PLACES } from '../notation/tree';
+import { byScore } from './byScore';
 
 /** A parent and a place on it, as one number. The line's start is the slot before all others. */
 export type Slot = number;
@@ -14,7 +15,7 @@ export interface Choice {
   score: number;
 }
 
-interface Option {
+export interface Option {
   pick: number;
   score: number;
 }
@@ -22,8 +23,6 @@ interface Option {
 const BEAM = 16;
 const BRANCHES = 4;
 const TOO_UNLIKELY = 11;
-
-const byScore = (a: { score: number }, b: { score: number }): number => b.score - a.score;
 
 /** Settles the surest symbols first, so that a doubtful one takes what they leave. */
 function* choose(
@@ -88,7 +87,7 @@ export function* bestTrees(
   return yield* choose(options, keepsATree);
 }
 
-export const RIVALS = 7;
+const RIVALS = 7;
 
 export function rankLabels(scores: number[]): Option[] {
   const ranked: Option[] = [];

@@ -6,8 +6,9 @@ import { oddness } from '../notation/oddness';
 import type { Reading } from '../notation/reading';
 import { toLatex } from '../notation/toLatex';
 import { PLACES, toRow } from '../notation/tree';
+import { byScore } from './byScore';
 import { bestCovers } from './covers';
-import { bestLabellings, bestTrees, parentOf, placeOf, rankLabels } from './trees';
+import { bestLabellings, bestTrees, parentOf, placeOf, rankLabels, type Option } from './trees';
 
 export interface RankedReading extends Reading {
   /** The log of its probability. */
@@ -22,15 +23,13 @@ const MOST_COVERS = 4;
 const MOST_WEIGHED = 48;
 const OUT_OF_REACH = 9;
 
-const byScore = (a: { score: number }, b: { score: number }): number => b.score - a.score;
-
 /** Whole readings, best first: a grouping of the strokes, a label for each group, and a tree over them. */
 export function* rankReadings(
   groups: readonly Group[],
   strokes: number,
   layout: LayoutOutput,
 ): Generator<void, RankedReading[]> {
-  const labels: ReturnType<typeof rankLabels>[] = [];
+  const labels: Option[][] = [];
   for (const group of layout.groups) {
     labels.push(rankLabels(group.labels));
     yield;
