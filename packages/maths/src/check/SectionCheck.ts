@@ -9,6 +9,7 @@ import { Chain, type Entry, type Judgement, type Standing } from '../steps/chain
 import { judgeClaim } from '../steps/judgeClaim';
 import { startChain } from '../steps/startChain';
 import type { Said } from '../topics/core/model';
+import { isExcused } from './excuses';
 import { judgeAgainstProblem, reconcile, type Reconciled } from './reconcile';
 import type { Section, SectionLine } from './sections';
 import type { SetUp } from './setUp';
@@ -48,6 +49,7 @@ export class SectionCheck {
     this.chain = startChain(
       setUp.context,
       setUp.model.targets.flatMap(({ start }) => start ?? []),
+      !setUp.model.unsure,
     );
   }
 
@@ -94,14 +96,7 @@ export class SectionCheck {
       : inLineBudget(() => judgeClaim(claim, chain));
     if (!judged) chain.loosen();
     const { outcome = UNCHECKED, against, keep } = judged ?? {};
-    const isOwnArithmetic =
-      outcome.verdict === 'wrong' &&
-      outcome.within?.left &&
-      isConstant(outcome.within.left) &&
-      claim.unsure === 'lead';
-    const unproven =
-      (claim.unsure && !isOwnArithmetic) || chain.problem.otherAlgebra || against?.binding === false;
-    return outcome.verdict === 'wrong' && unproven
+    return outcome.verdict === 'wrong' && isExcused(outcome, claim, against, chain.problem)
       ? { outcome: UNCHECKED, opens: true, keep }
       : { ...judged, outcome };
   }

@@ -42,7 +42,7 @@ export function settleAnswer(check: SectionCheck): AnswerState {
   const hasRing = findings.some(({ outcome, claim }) => outcome.verdict === 'wrong' && claim);
   if (found?.state === 'missed') {
     const line = found.by as Finding;
-    const rings = found.evidence && !check.afterRing && !setUp.context.doubtful;
+    const rings = found.evidence && !check.afterRing && !setUp.model.unsure;
     if (found.evidence && rings) {
       Object.assign(line, {
         outcome: wrong(found.evidence),
@@ -53,7 +53,7 @@ export function settleAnswer(check: SectionCheck): AnswerState {
       check.afterRing = true;
     }
     for (const later of findings) if (later.line >= line.line) later.standing = undefined;
-    return setUp.context.doubtful && !hasRing ? 'unconfirmed' : 'wrong';
+    return setUp.model.unsure && !hasRing ? 'unconfirmed' : 'wrong';
   }
   if (!last) return found?.state === 'met' ? 'right' : 'unconfirmed';
   if (hasRing)
@@ -69,7 +69,7 @@ export function settleAnswer(check: SectionCheck): AnswerState {
         one.line > end &&
         one.claim &&
         !one.traced &&
-        !one.sound &&
+        (!one.sound || Boolean(one.against && !one.against.standing)) &&
         !one.claim.checking &&
         !one.claim.assumed &&
         !one.claim.rejecting &&

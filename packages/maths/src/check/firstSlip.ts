@@ -19,11 +19,18 @@ const hasDeadEnds = ({ stated }: Context): boolean =>
 export function moveRingToFirstSlip(findings: readonly Finding[], context: Context): void {
   const ring = findings.findIndex(({ outcome, claim }) => outcome.verdict === 'wrong' && claim);
   const ringed = findings[ring];
-  if (!ringed || hasDeadEnds(context) || context.doubtful) return;
+  if (ringed?.outcome.verdict !== 'wrong') return;
+  const { blames, evidence } = ringed.outcome;
+  const blamed = findings.find(({ claim }) => blames && claim === blames);
+  if (!blamed && (hasDeadEnds(context) || context.doubtful)) return;
   const from = findings.slice(0, ring).findLastIndex(({ isTrue }) => isTrue) + 1;
-  const slip = findings.slice(from, ring).find(({ refutation }) => refutation);
-  if (!slip?.refutation || slip.line === ringed.line) return;
-  Object.assign(slip, { outcome: wrong(slip.refutation), against: undefined, opens: false });
+  const slip = blamed ?? findings.slice(from, ring).find(({ refutation }) => refutation);
+  if (!slip || slip.line === ringed.line) return;
+  Object.assign(slip, {
+    outcome: wrong((!blamed && slip.refutation) || evidence),
+    against: undefined,
+    opens: false,
+  });
   if (ringed.refutation || ringed.sound) ringed.outcome = ringed.sound ? FOLLOWS : UNCHECKED;
   for (const later of findings.slice(findings.indexOf(slip), ring + 1)) later.tainted = true;
 }

@@ -104,6 +104,7 @@ export function reconcile(
   const takesACase =
     isCleared(step.outcome) &&
     !step.opens &&
+    !truth.blames &&
     (truth.evidence.rule === 'does not fit' || step.outcome.verdict !== 'follows');
   if (step.outcome.verdict === 'wrong' || afterRing || isTrial || takesACase || truth.unlessRedeemed)
     return { ...step, truth: 'false', refutation };

@@ -91,7 +91,7 @@ function setUpFor(section: Section, sections: readonly Section[], { context: ass
 
 export function setUp(section: Section, sections: readonly Section[], working: Working): SetUp {
   const own = setUpFor(section, sections, working);
-  const doubt = own.context.doubtful
+  const doubt = own.model.unsure
     ? { scenes: own.model.scenes.map((scene) => ({ ...scene, firm: false, fixes: undefined })) }
     : undefined;
   const fromKey =
@@ -104,7 +104,10 @@ export function setUp(section: Section, sections: readonly Section[], working: W
     model: {
       ...own.model,
       ...doubt,
-      ...(fromKey && { targets: fromKey.map((target, at) => ({ ...target, start: starts[at] })) }),
+      ...(fromKey && {
+        unsure: false,
+        targets: fromKey.map((target, at) => ({ ...target, start: starts[at] })),
+      }),
     },
   };
 }

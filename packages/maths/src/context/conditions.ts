@@ -66,7 +66,7 @@ export function conditionsInWords(
     const name =
       before ?? after ?? (letters.length === 1 && /root|solution|value/.test(whole) ? letters[0] : '');
     const relation = (one ?? other) === 'positive' ? '>' : '<';
-    return name && letters.includes(name)
+    return name && (letters.includes(name) || name !== 'a')
       ? [statementOf({ sides: [symbol(name), num(0)], relations: [relation] })]
       : [];
   });

@@ -96,7 +96,7 @@ function statedIn(text: ProblemText, first: number, own: boolean, notation: Nota
 
 /** "θ in [0, 2π)" and "on [0, 4]" are conditions on the problem's variable. */
 function asCondition(
-  { statement, before, place }: Stated,
+  { statement, before, place, supplied }: Stated,
   all: readonly Stated[],
   maths: readonly Written[],
 ): Statement | undefined {
@@ -124,7 +124,7 @@ function asCondition(
   const named = mapSides(statement, (side) =>
     side.op === 'symbol' && side.name === UNNAMED ? variable : side,
   );
-  return isCondition(named) && !others.every(isCondition) ? named : undefined;
+  return isCondition(named) && (supplied || !others.every(isCondition)) ? named : undefined;
 }
 
 const asksForDerivative = ({ statement: { parts } }: Stated): boolean => {

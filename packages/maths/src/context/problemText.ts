@@ -1,6 +1,7 @@
 import { MATHS_LIMITS, spend } from '../limits';
 import { write, type Written } from '../read/line';
 import { toKeyboardForm } from '../syntax/unicode';
+import { unitAt } from '../syntax/units';
 import { splitText } from '../typed';
 
 /** A problem, or one part of it, with its maths set apart from its words. */
@@ -13,17 +14,27 @@ export interface ProblemText {
 }
 
 const QUESTION_NUMBER =
-  /^\s*(?:(?:Q|Question|Problem|Exercise|Ex|No)\.? ?\d[\d.]*[a-h]?[.:)]?|\d{1,3}[.)](?=\s))\s*/i;
+  /^\s*(?:[A-Z][\w ,.#]{0,28}\d[a-h]?:|(?:Q|Question|Problem|Exercise|Ex|No)\.? ?\d[\d.]*[a-h]?[.:)]?|\d{1,3}[.)](?=\s))\s*/i;
 const MARKS = /[([]\d+ (?:marks?|points?|pts)[)\]]/gi;
 const DELIMITERS = /^(?:\$\$?|\\[([])|(?:\$\$?|\\[)\]])$/g;
 const LONE_LETTER = /^\s*(?:[A-Za-z]|\\(?!pi|infty|int|sum)[a-z]+)[.,:]?\s*$/;
+
+/** The unit in "$y = 60$ mm" belongs to the value. */
+const withUnitsInside = (text: string): string =>
+  text.replace(
+    /(= ?-?[\d.]+(?: ?\\times ?10\^\{?-?\d+\}?)?)\$ (?!in\b|as\b|at\b)([^$]{1,12})/g,
+    (whole, value: string, rest: string) => {
+      const length = unitAt(rest, 0)?.length;
+      return length ? `${value} ${rest.slice(0, length)}$${rest.slice(length)}` : whole;
+    },
+  );
 
 /** `first` is the number of the first piece of maths. */
 export function readProblemText(problem = '', first = 0): ProblemText {
   const source =
     problem.length > MATHS_LIMITS.textLength
       ? ''
-      : problem
+      : withUnitsInside(problem)
           .replace(/\$\$(?=\d[\d,.]*\$(?!\$))/g, () => '$')
           .replace(QUESTION_NUMBER, '')
           .replace(MARKS, '');

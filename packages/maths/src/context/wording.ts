@@ -9,10 +9,10 @@ const LETTER = String.raw`(?:[A-Za-z]\d?|[α-ω]|\\[a-z]+)(?![\w'(-])`;
 
 const TASKS: [Task, RegExp][] = [
   ['prove', /\b(?:prove|show that|verify (?:that|the identity)|establish)/i],
-  ['differentiate', /differentiat(?:e\b|ion)|derivative|gradient function/i],
+  ['differentiate', /differentiat(?:e\b|ion)|(?<!anti-?)derivative|gradient function/i],
   ['rearrange', /rearrange|the subject|transpose(?! of)|(?:express|write|find|give) \S+ in terms of/i],
   ['solve', /\bsolv(?:e|ing)\b|\b(?:roots?|zeroe?s) of|solutions?\b|satisf/i],
-  ['integrate', /integrate|antiderivative|integral|primitive/i],
+  ['integrate', /integrate|anti-?derivative|integral|primitive/i],
   [
     'solve',
     new RegExp(
@@ -65,7 +65,7 @@ const OTHER_ALGEBRA =
   /boolean|binary|hexadecimal|octal|\bbase[ -](?:2|8|16|two)\b(?! log)|modulo|\bmod\b|congruen|logic (?:gate|circuit|expression)|propositional|truth table|karnaugh|de morgan|two's complement|big[- ]o\b/i;
 /** Things that are worked out from the problem's maths, so that the working need not be a rearrangement of it. */
 const DERIVED =
-  /\b(?:lines?|curves?|circles?|graphs?|tangents?|normal|gradient|slope|parallel|perpendicular|intercepts?|ax[ie]s|vertex|points?|inverse|domain|range of(?! values)|sum of(?! log)|product of(?! (?:two |three )?(?:linear|factors))|discriminant|coefficients?|remainder|term|series|sequence|limit|maxim|minim|greatest|least|stationary|turning|critical|modulus|argument|determinant|eigen|(?<!(?:compound|double|half|multiple|all|the|acute|obtuse)[- ])angle(?!s)|angle between|number of|nature|sketch|transform|approximat|iterat|newton|rate|asymptote|whose|equal roots|real roots|probability)/i;
+  /\b(?:lines?|curves?|circles?|graphs?|tangents?|normal|gradient|slope|parallel|perpendicular|intercepts?|ax[ie]s|vertex|points?|inverse|domain|range of(?! values)|sum of(?! log)|product of(?! (?:two |three )?(?:linear|factors))|discriminant|coefficients?|remainder|term|series|sequence|limit|maxim|minim|greate|least|larger|largest|smaller|smallest|(?:one|a) (?:root|solution)\b(?! (?:is|of the))|stationary|turning|critical|modulus|argument|determinant|eigen|(?<!(?:compound|double|half|multiple|all|the|acute|obtuse)[- ])angle(?!s)|angle between|number of|nature|sketch|transform|approximat|iterat|newton|rate|asymptote|whose|equal roots|real roots|probability)/i;
 
 export const asksToRound = (prose: string): boolean => prose.search(PRECISION) >= 0;
 export const isPhysical = (prose: string): boolean => PHYSICAL.test(prose);
@@ -74,13 +74,13 @@ export const isOtherAlgebra = (prose: string): boolean => OTHER_ALGEBRA.test(pro
 /** The prose without its maths, and without the numbers that only say how to round. */
 export const wordsOnly = (prose: string): string =>
   prose
-    .replace(/between -?\d+°? and \d+°/, '')
+    .replace(/between -?\d+°? and \d+°|base \d+|\d ?[x×] ?\d matrix/, '')
     .replace(/⟨\d*⟩/g, '⟨⟩')
     .replace(PRECISION, '');
 
 /** Only an instruction and its maths: no numbers in the words, and nothing to derive first. */
 export function isInstruction(prose: string): boolean {
-  const words = wordsOnly(prose).replace(/each line/, '');
+  const words = wordsOnly(prose).replace(/each line|like terms|lowest terms/, '');
   const asksForWords =
     !taskOf(prose) &&
     /\b(?:why|how|explain|describe|define|classify|which|kind|type)\b|^(?:is|are|does|do|can)\b/i.test(words);
@@ -102,7 +102,7 @@ function writesImaginary(source: string): boolean {
   );
   return (
     uses.length === 1 &&
-    !/vector|interest|current|\b[ij] ?=|\b[jk]\b.*\bi\b|\bi\b.*\b[jk]\b|\d[jk]\b.*i\b|i\b.*\d[jk]\b/i.test(
+    !/vector|interest|current|di\}?[/{]|\b[ij] ?=|\b[jk]\b.*\bi\b|\bi\b.*\b[jk]\b|\d[jk]\b.*i\b|i\b.*\d[jk]\b/i.test(
       source,
     )
   );
@@ -115,7 +115,7 @@ export function settingOf(source: string, prose: string, hasQuantities: boolean)
     physical: hasQuantities,
     vectors: /vector|matri(?:x|ces)|\bpoints?\b|coordinates|\\vec|\\mathbf/i.test(source),
     counts:
-      /\bways\b|choose|chosen|select|arrange(?:ment|d)|combination|permutation|binomial|probabilit|coefficient|expan|committee|~|\\sim/i.test(
+      /\bn ?[CP]_?\{?\d|\bways\b|choose|chosen|select|arrange(?:ment|d)|combination|permutation|binomial|probabilit|coefficient|expan|committee|~|\\sim/i.test(
         source,
       ),
     complex:

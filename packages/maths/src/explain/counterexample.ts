@@ -118,6 +118,8 @@ function sentenceFor(evidence: Evidence, names: Names): string {
       return `worked out from the problem, ${evidence.subject} is not what ${here} says.`;
     case 'excluded value':
       return `${shownPoint({ [evidence.variable]: evidence.value })} does not fit the problem. Try it in the original equation and against its conditions.`;
+    case 'unconverted unit':
+      return `${here} uses a number in the unit that it was given in, and that does not go with the unit of the result. Convert it first.`;
     case 'incomplete answer':
       return `the problem has more solutions than ${here} gives. Look for another sign, factor, case or turn.`;
     case 'fails on substitution':

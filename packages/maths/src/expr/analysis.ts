@@ -4,10 +4,11 @@ type Curve = (x: number) => number;
 
 /** Of the results here, relative to their size. */
 export const ANALYSIS_ERROR = 1e-6;
+const MOST_SPLITS = 9;
 const MOST_TERMS = 5000;
 
 /** Tanh-sinh quadrature, which bears a singular end. */
-function quadrature(f: Curve, from: number, to: number): number {
+function quadrature(f: Curve, from: number, to: number, whole?: number, splits = MOST_SPLITS): number {
   const half = (to - from) / 2;
   let [fine, coarse, size] = [0, 0, 0];
   for (let step = -96; step <= 96; step++) {
@@ -22,7 +23,12 @@ function quadrature(f: Curve, from: number, to: number): number {
     if (step % 2 === 0) coarse += 2 * area;
   }
   if (Math.abs(fine) < 1e-12 * size && Math.abs(coarse) < 1e-12 * size) return 0;
-  return Math.abs(fine - coarse) <= (ANALYSIS_ERROR / 10) * size ? fine : NaN;
+  const scale = whole ?? size;
+  if (Math.abs(fine - coarse) <= (ANALYSIS_ERROR / 20) * scale) return fine;
+  // Halving closes in on a corner, as of |x|. At a pole the two estimates never come close.
+  if (splits === 0 || !(Math.abs(fine - coarse) < 0.02 * size)) return NaN;
+  const left = quadrature(f, from, from + half, scale, splits - 1);
+  return Number.isNaN(left) ? NaN : left + quadrature(f, from + half, to, scale, splits - 1);
 }
 
 export function integralOf(f: Curve, from: number, to: number): number {

@@ -75,7 +75,10 @@ export function readUnit(latex: string): UnitNode | undefined {
   }
   return {
     op: 'unit',
-    name: latex.replace(/\\mathrm\{°(.)\}|°(.)/g, '{}^{\\circ}$1$2').trim(),
+    name: latex
+      .replace(/^\\,\\mathrm\{(.*)\}$/, '$1')
+      .replace(/\\mathrm\{°(.)\}|°(.)/g, '{}^{\\circ}$1$2')
+      .trim(),
     value,
     dimensions,
   };

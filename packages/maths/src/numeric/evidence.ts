@@ -28,7 +28,7 @@ export type Evidence =
   | { rule: 'does not fit'; subject: string }
   | { rule: 'differs from the problem'; subject: string }
   | { rule: 'excluded value'; variable: string; value: number }
-  | { rule: 'incomplete answer' }
+  | { rule: 'incomplete answer' | 'unconverted unit' }
   | { rule: 'fails on substitution'; condition?: boolean };
 
 /** A remark on a line that is not wrong. */

@@ -1,7 +1,7 @@
 import { agree, measure, near, type Point } from '../expr/evaluate';
 import { quotientOf } from '../expr/polynomial';
 import { criticalValues, distinct, isPeriodic } from '../expr/roots';
-import { isConstant, node, type Expr } from '../expr/tree';
+import { contains, isConstant, node, operands, type Expr } from '../expr/tree';
 import {
   equation,
   linksOf,
@@ -87,7 +87,14 @@ function compareSets(before: Statement, after: Statement, unknown: Unknown, leew
   const differs = (value: number): boolean => {
     if (value <= from || value >= to) return false;
     const [earlier, later] = [truthOf(before, at(unknown, value)), truthOf(after, at(unknown, value))];
-    if (earlier === undefined && later && includesPoles) return true;
+    // Far out, a power has no value only because it overflows.
+    if (earlier === undefined && later && includesPoles)
+      return (
+        Math.abs(value) < 100 ||
+        !sidesOf(before).some((side) =>
+          contains(side, (part) => part.op === 'pow' && !isConstant(operands(part)[1])),
+        )
+      );
     return earlier !== undefined && earlier !== (later ?? false);
   };
   const value = testValues(distinct([...was, ...is, from, to].filter(Number.isFinite))).find((x) =>

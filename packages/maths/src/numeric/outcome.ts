@@ -16,6 +16,8 @@ export type Outcome =
       within?: { left?: Expr };
       /** A later line could still show it to be right, as a result's unit can. */
       unlessRedeemed?: boolean;
+      /** The earlier claim that is at fault, where this one only shows it. */
+      blames?: object;
     }
   | {
       verdict: 'unchecked';

@@ -11,6 +11,7 @@ import {
   mentions,
   node,
   num,
+  operands,
   replace,
   variablesOf,
   type Expr,
@@ -47,6 +48,15 @@ function scalarEquations(part: Part, complex: boolean): Part[] {
   return splits ? (['re', 'im'] as const).map((op) => equation(node(op, left), node(op, right))) : [part];
 }
 
+/** The residual of a/b = c as a - bc. */
+function withoutDenominator(part: Part): Expr {
+  const [left, right] = [part.sides[0], lastSide(part)];
+  if (left.op !== 'div' || !isConstant(right)) return residualOf(part);
+  const [above, below] = operands(left);
+  const isLinear = variablesOf(left).every((name) => isConstant(differentiate(above, name)));
+  return isLinear ? node('sub', above, node('mul', below, right)) : residualOf(part);
+}
+
 function rootsIn(
   part: Part,
   name: string,
@@ -55,7 +65,7 @@ function rootsIn(
   const subject = subjectOf(part);
   if (subject) return { values: [subject.value], complete: true };
   const residual = residualOf(part);
-  const everyRoot = complex ? complexRoots(residual, name) : [];
+  const everyRoot = complex ? complexRoots(withoutDenominator(part), name) : [];
   if (everyRoot.length > 0) return { values: everyRoot.map(fromComplex), complete: true };
   const range = domains?.[name];
   const { from = -Infinity, to = Infinity } = range ?? {};

@@ -44,7 +44,8 @@ const ASSUMING = /\b(?:let|when|if|at|for|where|with|given|try|put|set|case|supp
 const CHECKING = /check|verif|test|[LR]HS/i;
 const REJECTS =
   /reject|extraneous|invalid|discard|impossible|\bno[nt]?\b|n't|cannot|n\/a|false|spurious|fails|ignore|outside|✗/i;
-const EXPLAINS_CHOICE = /only|must|positive|negative|since|because|\bbut\b|\bneed/i;
+const EXPLAINS_CHOICE =
+  /only|must|positive|negative|larger|smaller|greater|bigger|since|because|\bbut\b|\bneed/i;
 const CONCLUDING = /\b(?:answers?|ans|solutions?|roots?|finally)\b/i;
 /** Words that announce a step or a result without changing what it says. */
 const HARMLESS =
@@ -70,7 +71,11 @@ const indexOrEnd = (tokens: readonly Token[], test: (token: Token, at: number) =
 
 /** Words before `=` or "is" name a quantity: "area of base = 3 × 4", "the minimum is -4". */
 function withName(tokens: Token[]): Token[] {
-  const start = indexOrEnd(tokens, (token) => !isWords(token) || !HARMLESS.test(token.text));
+  const first = indexOrEnd(tokens, (token) => !isWords(token) || !HARMLESS.test(token.text));
+  const isName =
+    tokens[first]?.text === '=' &&
+    /^(?:both|sides|roots?|values?|factor|square|final)$/i.test(tokens[first - 1]?.text ?? '');
+  const start = isName ? first - 1 : first;
   const verb = tokens.some(isRelation)
     ? -1
     : tokens.findIndex(

@@ -1,5 +1,5 @@
 import { vectorOf } from '../expr/matrices';
-import { constant, node, num, symbol, type Expr } from '../expr/tree';
+import { constant, isConstant, node, num, symbol, type Expr } from '../expr/tree';
 import { takeIf, type Atom, type Reader, type Rest } from './reader';
 import { contentOf, holds, isComma, isLetter, spell, splitAt, Unreadable, type Token } from './tokens';
 
@@ -7,6 +7,15 @@ const SPELLED_FUNCTIONS = { Re: 're', Im: 'im', adj: 'adj', cis: 'cis', Arg: 'ar
 const BASIS = ['i', 'j', 'k'];
 
 export function binomial(n: Expr, k: Expr, ordered = false): Expr {
+  const count = k.op === 'number' && !isConstant(n) && k.value < 6 ? k.value : 0;
+  const falling = Array.from({ length: count }, (_, at) => node('sub', n, num(at)));
+  // As a polynomial, an equation in it can be solved.
+  if (count > 0)
+    return node(
+      'div',
+      falling.reduce((a, b) => node('mul', a, b)),
+      ordered ? num(1) : node('factorial', k),
+    );
   const others = node('factorial', node('sub', n, k));
   return node('div', node('factorial', n), ordered ? others : node('mul', node('factorial', k), others));
 }
@@ -83,6 +92,10 @@ export function takeLetter(first: string, rest: Rest, reader: Reader): Atom {
   const base = takeName(first, rest, reader);
   if (base in SPELLED_FUNCTIONS) return { prefix: SPELLED_FUNCTIONS[base as keyof typeof SPELLED_FUNCTIONS] };
   let name = base;
+  if (name === 'n' && notation.counts && /^[CP]_/.test(spell(rest.slice(0, 2)))) {
+    const [kind, , k] = rest.splice(0, 3);
+    return { expr: binomial(symbol(name), reader.read(contentOf(k)), kind?.text === 'P') };
+  }
   if (takeIf(rest, '_')) {
     const subscript = spell(contentOf(rest.shift())).replace(/[^\w+-]/g, '');
     const isRoot = name === notation.numberedRoots && /^[1-4]+$/.test(subscript);

@@ -65,7 +65,8 @@ export function write(line: string): Written {
   ).replace(RECURRING, (_, start: string, cycle: string) => start + cycle.repeat(18));
   const texts = /\d,\d/.test(text) ? [text, text.replace(/(?<=\d),(?=\d)/g, '.')] : [text];
   const isList = /^[a-zθ] ?= ?-?\d,\d$|\d\.\d/.test(text);
-  if (DECIMAL_COMMA.test(text) && !isList) texts.reverse().splice(/\d ?[+*×÷:·-] ?\d/.test(text) ? 1 : 2);
+  if (DECIMAL_COMMA.test(text) && !isList)
+    texts.reverse().splice(/[\w)] ?[+*×÷:·-] ?\d|\d\(/.test(text) ? 1 : 2);
   const trees = NOT_ALGEBRA.test(text) ? [] : texts.flatMap(parse);
   return { ...unlabelled, trees, tokens: tokensOrNone(trees[0]) };
 }

@@ -88,7 +88,7 @@ function namesIn(page: string, hasCalculus: boolean): string[] {
   const runs = [...new Set(given)].filter((run) => !(hasCalculus && run.startsWith('d')));
   const others = runs.reduce((text, run) => text.replaceAll(run, '#'), bare.replace(/^[^=\n]*:/gm, ''));
   return runs.filter(
-    (run) => [...run].some((one) => !others.includes(one)) && !/^(?:[xyz]+|m?gh)$/.test(run),
+    (run) => [...run].some((one) => !others.includes(one)) && !/^(?:[xyz]+|m?gh|n[CP])$/.test(run),
   );
 }
 
@@ -119,6 +119,9 @@ export function notationOf(lines: readonly (readonly Token[])[], setting: Settin
   const functions = [
     ...found(/([fghFO])'{0,3}(?:\^\{-1\})?\(/g).filter((name) => !alone.has(name) && name !== 'F'),
     ...found(/([fgh])'{1,3}\(/g),
+    ...found(/(?<=^|[,§:])([A-Za-z])'*\(-?[\d.]+\)=/gm).filter((name) =>
+      found(/^([A-Za-z])=[^=\n]*[xt]/gm).includes(name),
+    ),
     ...found(/(?<=^|[,§:])([A-Za-z])\((?:-?[\d.]+|n[+-]1)\)=/gm).filter(
       (name) => !found(/([A-Za-z])(?![(_])/g).includes(name),
     ),
@@ -129,6 +132,7 @@ export function notationOf(lines: readonly (readonly Token[])[], setting: Settin
   const hasCalculus = setting.hasCalculus || hasIntegrals || dependents.size > 0 || page.includes('#{d}');
   const uses = (name: string): boolean =>
     unsubscripted.includes(name) &&
+    !dependents.has(name) &&
     !new RegExp(`(?:^|[,§])${name}(?:\\(t\\))?[=<>]`, 'm').test(unsubscripted);
   const hasBasis = uses('i') && uses('j') && !setting.complex;
   const words = lines.flat().filter(isWords);

@@ -1,16 +1,17 @@
-import { UNCHECKED, worstOf, type Outcome } from '../numeric/outcome';
-import { isIdentity } from '../numeric/values';
 import { differentiate } from '../expr/differentiate';
 import {
   hasOp,
   isConstant,
   isPlainValue,
+  keyOf,
   partsOf,
   sameNames,
   termsOf,
   variablesOf,
   type Expr,
 } from '../expr/tree';
+import { UNCHECKED, worstOf, type Outcome } from '../numeric/outcome';
+import { isIdentity } from '../numeric/values';
 import type { Claim } from '../read/line';
 import { lastSide, subjectOf, unknownsOf, type Part, type Statement } from '../read/statement';
 import { acrossReadings, againstEntries, type Chain, type Entry, type Judgement } from './chain';
@@ -66,8 +67,22 @@ export function startsFrom({ sides: [first] }: Part, chain: Chain): Entry | unde
 
 /** A line that starts with = or ≈. */
 export function judgeContinuation(claim: Claim, chain: Chain): Judgement {
+  const judgement = againstEntries(carriedFrom(chain), (entry) => carryOn(entry, claim, chain));
+  const [latest] = chain.recent('expression', 'equation');
+  const goesOnFromLatest =
+    latest && latest !== judgement?.against && latest.source !== 'problem' && !isSetUp(latest);
+  return judgement?.outcome.verdict === 'wrong' && judgement.against?.source === 'problem' && goesOnFromLatest
+    ? { outcome: carryOn(latest, claim, chain) ?? UNCHECKED, against: latest }
+    : (judgement ?? { outcome: UNCHECKED });
+}
+
+/** Side working, or a substitution that is being prepared. */
+function isSetUp({ aside, assumed, written }: Entry): boolean {
+  const subject = subjectOf(written.parts[0])?.name ?? '';
   return (
-    againstEntries(carriedFrom(chain), (entry) => carryOn(entry, claim, chain)) ?? { outcome: UNCHECKED }
+    Boolean((aside && unknownsOf(written).length === 0) || assumed) ||
+    /^[uvw]'?$|frac\{d[uv]/.test(subject) ||
+    unknownsOf(written).some((name) => name.startsWith('d '))
   );
 }
 
@@ -95,7 +110,7 @@ function restatesProblem(expr: Expr, against: Entry, chain: Chain): boolean {
     chain.upcoming.every(({ readings, checking, unsure }) => readings[0].lead ?? (checking || unsure));
   const size = Math.min(sizeOf(written), chain.problem.numbers.size + 2 * variablesOf(written).length + 2);
   const isAlike = hasOp(asked, 'integral', 'limit')
-    ? expr.op === asked.op
+    ? hasOp(expr, asked.op, 'between')
     : sizeOf(expr) >= 0.8 * Math.min(sizeOf(written), size + 2);
   return (
     against.source === 'problem' &&
@@ -135,7 +150,11 @@ export function judgeBareExpression(claim: Claim, chain: Chain): Judgement {
   if (
     ((stepsWithoutEquals && isWholeStep && !isPlainValue(before)) || restatesProblem(expr, against, chain)) &&
     isLatest &&
-    !isAside(expr, whole.op === 'derivative' || whole.op === 'integral' ? before : whole)
+    ((isConstant(expr) &&
+      !isPlainValue(expr) &&
+      !partsOf(whole).some((part) => keyOf(part) === keyOf(expr)) &&
+      restatesProblem(expr, against, chain)) ||
+      !isAside(expr, whole.op === 'derivative' || whole.op === 'integral' ? before : whole))
   ) {
     return judgement;
   }

@@ -33,7 +33,12 @@ function excuseFor(
   const edgesOf = (statement: Statement): number[] => boundariesOf(statement, { variable });
   const among = (edge: number, edges: number[]): boolean => edges.some((other) => near(edge, other));
   const [was, is] = [edgesOf(before), edgesOf(after)];
-  const neighbours = [...chain.upcoming, ...chain.recent('inequality').filter((other) => other !== entry)]
+  const neighbours = [
+    ...chain.upcoming,
+    ...chain
+      .recent('inequality')
+      .filter((other) => other !== entry && !(other.assumed && other.source === 'problem')),
+  ]
     .map(({ readings }) => readings[0])
     .filter((other) => isInequality(other) && sameNames(unknownsOf(other), [variable]));
   const isOtherCase = (other: Statement): boolean => {

@@ -166,6 +166,10 @@ function convertsUnits(before: Statement, after: Statement): boolean {
   );
 }
 
+/** The sin of `sin A = 3/5`. */
+const ratioGiven = ({ parts: [part] }: Statement): string | undefined =>
+  /^(?:sin|cos|tan)$/.test(part.sides[0].op) && isConstant(lastSide(part)) ? part.sides[0].op : undefined;
+
 /** Judges a line that states an equation. */
 export function judgeEquation(claim: Claim, chain: Chain): Judgement {
   const [after] = claim.readings;
@@ -220,6 +224,8 @@ export function judgeEquation(claim: Claim, chain: Chain): Judgement {
   if (!earlier || !entry) return dropsTerm(after, chain) ?? OPENS;
   if (earlier.outcome.verdict !== 'wrong') return dropsTerm(after, chain) ?? earlier;
 
+  const [was, is] = [entry.readings[0], after].map(ratioGiven);
+  if (!direct && was && is && was !== is) return OPENS;
   const startsAfresh = isFinished(entry.readings[0]) && !listsValues(after);
   const renames = chain.notation.hasIntegrals && /^(?:d )?[uvw]$/.test(subjectOf(after.parts[0])?.name ?? '');
   const inOpenSystem =

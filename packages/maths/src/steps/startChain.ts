@@ -1,5 +1,5 @@
 import type { Context } from '../context/context';
-import { keyOf, type Expr } from '../expr/tree';
+import { isConstant, keyOf, literalOf, type Expr } from '../expr/tree';
 import {
   equation,
   isEquation,
@@ -28,7 +28,7 @@ const twoSided = (reading: Statement): Statement =>
   mapParts(reading, (part) => equation(part.sides[0], lastSide(part)));
 
 /** A chain that holds the maths of the problem, and then the expressions that it asks to have worked out. */
-export function startChain(problem: Context, starts: readonly Expr[] = []): Chain {
+export function startChain(problem: Context, starts: readonly Expr[] = [], isSure = true): Chain {
   const chain = new Chain(problem, problem.notation);
   const add = (readings: Entry['readings'], binding: boolean, more?: Partial<Entry>): Entry | undefined => {
     const resolved = readings.map((reading) => chain.definitions.resolve(reading)) as Entry['readings'];
@@ -48,20 +48,25 @@ export function startChain(problem: Context, starts: readonly Expr[] = []): Chai
     chain.add(entry);
     return entry;
   };
+  // "Given log 2 = 0.3010" hands out a rounded value to work with.
+  for (const { statement } of problem.stated) {
+    const [left, right] = statement.parts[0].sides;
+    if (right && isConstant(left) && literalOf(right)?.digits?.includes('.')) chain.noteRounding(right);
+  }
   for (const condition of problem.conditions) add([condition], false, { assumed: true });
   const isStart = ({ parts: [{ sides }] }: Statement): boolean =>
     sides.length === 1 && starts.some((start) => keyOf(start) === keyOf(sides[0]));
+  const expressions = problem.stated.filter(({ statement }) => statement.parts[0].sides.length === 1).length;
   for (const { readings, statement, before } of problem.stated) {
     // What is to be shown, and a form to put the answer in, are no premises.
     const isPremise =
       !/\b(?:form|that|prove|as|identity) $/i.test(before) || /given that $|such that $/i.test(before);
-    const entry =
-      isPremise || isStart(statement)
-        ? add(
-            readings,
-            ((problem.direct || isStart(statement)) && problem.task !== 'prove') || isStart(statement),
-          )
-        : undefined;
+    // One of several expressions may be a mere ingredient, as in "multiply ... by ...".
+    const isWhole = statement.parts[0].sides.length > 1 || expressions === 1;
+    const binding = isStart(statement)
+      ? starts.length === 1
+      : problem.direct && problem.task !== 'prove' && isWhole;
+    const entry = isPremise || isStart(statement) ? add(readings, binding) : undefined;
     if (
       entry?.kind === 'expression' &&
       problem.task === 'differentiate' &&
@@ -77,7 +82,7 @@ export function startChain(problem: Context, starts: readonly Expr[] = []): Chai
         (one) => isStart(one.statement) && keyOf(one.statement.parts[0].sides[0]) === keyOf(start),
       )
     )
-      add([statement], starts.length === 1 && !problem.doubtful);
+      add([statement], starts.length === 1 && isSure);
   }
   return chain;
 }

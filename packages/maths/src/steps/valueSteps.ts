@@ -81,7 +81,8 @@ function compareAsWritten(before: Expr, after: Expr, chain: Chain, step: ValueSt
       .recent('equation')
       .some(
         ({ readings, source }) =>
-          source !== 'problem' && unknownsOf(readings[0]).length > 1 && within(unknownsOf(readings[0]), was),
+          (source === 'problem' ? !subjectOf(readings[0].parts[0]) : unknownsOf(readings[0]).length > 1) &&
+          within(unknownsOf(readings[0]), was),
       );
   return step.fromFormula || valuesInProse || isTied || fillsIn(before, after) ? UNCHECKED : outcome;
 }

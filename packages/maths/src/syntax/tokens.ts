@@ -113,7 +113,11 @@ class Scanner {
     if (!unit) return false;
     // Handwriting has no spaces, but nobody multiplies 6.63 × 10^{-34} or 12.0 by the letters J/C.
     const isMeasured = /(?:\.\d+|10\^\{-?\d+\})$/.test(this.text.slice(Math.max(0, this.at - 12), this.at));
-    if (!unit.certain && !(isMeasured && /\/|\\cdot/.test(unit.latex))) {
+    const endsStandardForm =
+      /\.\d+ ?\\times ?10\^\{-?\d+\}$/.test(this.text.slice(Math.max(0, this.at - 24), this.at)) &&
+      /^[)}]?$/.test(this.text.charAt(this.at + unit.length)) &&
+      this.tokens.some(({ kind }) => kind === 'unit');
+    if (!unit.certain && !(isMeasured && /\/|\\cdot/.test(unit.latex)) && !endsStandardForm) {
       const inProduct = this.match(/ [A-Za-z](?![A-Za-z])(?! \d)/y, this.at + unit.length);
       if (inProduct || !(this.spaced || this.hasCertainUnit)) return false;
       this.lettersAreUnits ??= this.hasCertainUnit || !this.doubt();

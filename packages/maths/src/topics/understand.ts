@@ -1,8 +1,10 @@
 import type { Context } from '../context/context';
+import { isStory } from '../context/story';
 import { MATHS_LIMITS, withinBudget } from '../limits';
 import { firstOf } from './core/constants';
 import type { Model } from './core/model';
 import { goalPart, goalTarget } from './identities/goal';
+import { conversionJudge } from './quantities/conversions';
 import { miscopyJudge } from './quantities/rules';
 import { TOPICS, type TopicName } from './topics';
 
@@ -10,6 +12,8 @@ export interface Understanding extends Model {
   topic?: TopicName;
   /** The name of the rule that read the problem. */
   rule?: string;
+  /** The problem may have been misunderstood, so the model confirms and never refutes. */
+  unsure?: boolean;
 }
 
 const ALL_RULES = Object.entries(TOPICS).flatMap(([topic, { rules }]) =>
@@ -18,9 +22,15 @@ const ALL_RULES = Object.entries(TOPICS).flatMap(([topic, { rules }]) =>
 const RULES = [...ALL_RULES.filter(({ early }) => early), ...ALL_RULES.filter(({ early }) => !early)];
 
 function firstReading(context: Context): Understanding | undefined {
-  for (const { topic, name, read } of RULES) {
+  for (const { topic, name, read, byKeyword } of RULES) {
     const model = read(context);
-    if (model) return { ...model, topic, rule: name };
+    if (model)
+      return {
+        ...model,
+        topic,
+        rule: name,
+        unsure: context.doubtful || (byKeyword && isStory(context.prose)),
+      };
   }
   return undefined;
 }
@@ -35,12 +45,16 @@ export function understand(context: Context): Understanding {
     context.task === 'prove' &&
     model.topic !== 'identities' &&
     model.rule !== 'verify a solution' &&
-    !/\b(?:find|solve|determine|calculate|factori[sz]e)\b/i.test(context.ask);
+    !/\b(?:find|solve|state|determine|calculate|factori[sz]e)\b/i.test(context.ask);
   const shown = goal ? goalPart(context) : undefined;
   const miscopies = context.direct ? undefined : miscopyJudge(context);
   return {
     ...model,
     targets: shown ? [goalTarget(shown)] : goal ? [] : model.targets,
-    judge: firstOf(model.judge, miscopies),
+    judge: firstOf(
+      model.judge,
+      miscopies,
+      context.quantities.length > 0 ? conversionJudge(context) : undefined,
+    ),
   };
 }

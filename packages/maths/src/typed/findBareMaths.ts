@@ -30,7 +30,7 @@ const OPERATOR =
   /^(?:[-+*/^=<>×÷·⋅±≤≥≠≈≡→⇒∝∈∩∪∘]|[<>!~=]=|\+\/?-|[-=]>|\*\*|\\(?:times|cdot|div|pm|[lgn]eq?))$/;
 const MATHS_CHARACTERS = /^[\w\\.,'!%|°()[\]{}+\-*/^=<>~×÷·⋅±∓≤≥≠≈≡→⇒∝∈√∛∫∑∏∞∂∇∩∪∠∘;Α-ω]+$/;
 const SURELY_MATHS =
-  /[\w)}\]|Α-ω'][_^=<>≤≥≠≈]|[=≤≥≠≈][-\w(]|[×÷±√∛∫∑∏∂]|\\[a-zA-Z]{2}|[\w)Α-ω][+*·⋅]+[-\w(Α-ω]|\)\(|\d\(|\d!$|\)\/|\/\(/;
+  /[\w)}\]|Α-ω'][_^=<>≤≥≠≈]|[=≤≥≠≈][-\w(]|[×÷±√∛∫∑∏∂]|\d∠|\\[a-zA-Z]{2}|[\w)Α-ω][+*·⋅]+[-\w(Α-ω]|\)\(|\d\(|\d!$|\)\/|\/\(/;
 const LIKELY_MATHS = [
   /^[-(]*[\dΑ-ω.]*[a-zΑ-ω]?\/[\dΑ-ω.]*[a-zΑ-ω]?\)?$/,
   /^d[a-z]?\/d[a-z]/,
@@ -145,7 +145,9 @@ function continues(
     return (
       depth > 0 ||
       (before.role === 'function' && chunk.text.length === 2) ||
-      (/^[A-Za-z]{2}$/.test(before.text) && chunk.role === 'function' && before.inFormula) ||
+      (/^[A-Za-z]{2}$/.test(before.text) &&
+        (chunk.role === 'function' || chunk.text.startsWith('e^')) &&
+        before.inFormula) ||
       (/^[A-Z]{2,3}$/.test(before.text) && chunk.role === 'function')
     );
   if (before.role === 'function' || RAISED_FUNCTION.test(before.text) || depth > 0) return true;

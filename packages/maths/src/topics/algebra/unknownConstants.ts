@@ -23,6 +23,7 @@ import {
 import { solveAll, type Case } from '../../numeric/solveAll';
 import { isIdentity } from '../../numeric/values';
 import { equation, lastSide, residualOf, subjectOf, type Part } from '../../read/statement';
+import { differentialEquationOf } from '../differentialEquations/problem';
 import { matchingConstants } from '../core/constants';
 import { equationModel, lettersOf } from '../core/equations';
 import {
@@ -56,7 +57,7 @@ export function matchedForm(context: Context): Model | undefined {
   );
   const variable =
     left && right && ['x', '\\theta', 't'].find((name) => mentions(left, name) && mentions(right, name));
-  if (!left || !right || !variable || context.task === 'prove') return undefined;
+  if (!left || !right || !variable || context.task === 'prove' || isComplex(right)) return undefined;
   const letters = variablesOf(left, right).filter((name) => name !== variable);
   const hasAngle = isPeriodic(right, variable);
   const inDegrees = hasAngle && context.notation.angleUnit === 'degrees';
@@ -104,6 +105,7 @@ export function matchedForm(context: Context): Model | undefined {
 
 /** "y = ax² + bx passes through (2, 2) and (-1, 8)", with any stationary point or gradient that is given. */
 export function curveThroughPoints(context: Context): Model | undefined {
+  if (differentialEquationOf(context)) return undefined;
   const { formulas, equations } = givensOf(context);
   const [curve, other] =
     formulas.names().length === 1 && equations.length === 0

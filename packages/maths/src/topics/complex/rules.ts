@@ -246,7 +246,12 @@ export const COMPLEX_RULES: Rule[] = [
     example: ['Find real x and y with (x + iy)(2 + i) = 7 + 11i', '$x = 5$, $y = 3$'],
     read: complexEquation,
   },
-  { name: 'modulus and argument', example: ['Find the modulus of z = -7 + 24i', '$25$'], read: polarForm },
+  {
+    name: 'modulus and argument',
+    example: ['Find the modulus of z = -7 + 24i', '$25$'],
+    read: polarForm,
+    byKeyword: true,
+  },
   {
     name: 'complex arithmetic',
     example: ['Simplify (5 + 2i)(3 - 4i)', '$23 - 14i$'],

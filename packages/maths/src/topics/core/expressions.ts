@@ -10,6 +10,7 @@ import {
   isComplex,
   isConstant,
   keyOf,
+  node,
   operands,
   partsOf,
   termsOf,
@@ -81,11 +82,37 @@ const FORMS: [RegExp, (answer: Expr) => boolean][] = [
   ],
 ];
 
+const OPERATIONS: [RegExp, (a: Expr, b: Expr) => Expr][] = [
+  [/multiply ⟨\d+⟩ (?:by|and) ⟨|product of ⟨\d+⟩ and ⟨/i, (a, b) => node('mul', a, b)],
+  [/divide ⟨\d+⟩ by ⟨/i, (a, b) => node('div', a, b)],
+  [/add (?:\w+ ){0,2}⟨\d+⟩ (?:and|to) ⟨|sum of ⟨\d+⟩ and ⟨/i, (a, b) => node('add', a, b)],
+  [/subtract ⟨\d+⟩ from ⟨/i, (a, b) => node('sub', b, a)],
+];
+
+/** "Multiply ... by ...". */
+function combinedInWords({ ask }: Context, [first, second, more]: readonly Expr[]): Expr | undefined {
+  return first && second && !more
+    ? OPERATIONS.find(([pattern]) => pattern.test(ask))?.[1](first, second)
+    : undefined;
+}
+
 /** An expression to work out, or to put in another form. */
 export function expressionModel(context: Context): Model | undefined {
   const { formulas, equations } = givensOf(context);
   const named = definitionsOf(context).filter(({ value }) => !isConstant(value) || isComplex(value));
   const asked = askedExpressions(context);
+  const combined = combinedInWords(context, asked);
+  if (combined)
+    return {
+      scenes: [],
+      targets: [
+        valueTarget(combined, {
+          start: combined,
+          alone: true,
+          form: (answer) => isWorkedOut(answer) && isTidy(answer),
+        }),
+      ],
+    };
   const starts = asked.length > 0 ? asked : named.length === 1 ? named.map(({ value }) => value) : [];
   const scenes: Scene[] = [{ formulas, fixes: formulas.has }];
   const form = FORMS.find(([pattern]) => pattern.test(context.ask))?.[1];

@@ -22,6 +22,8 @@ import { equation, isEquation, lastSide, linksOf, subjectOf, type Part } from '.
 
 const TEMPLATE = /\b(?:form|formula for|written as|expressed as) $/i;
 const GOAL = /\b(?:show|prove|verify|deduce|establish)\b(?! (?:all |your |each |the )?(?:work|step))[^.]*$/i;
+/** The t = 0 of "when it next stops after t = 0". */
+const LEFT_BEHIND = /\b(?:next|again|first)\b.* after $/i;
 const HINTED_ROOT = /^,? (?:is|being) (?:an?|one) (?:root|solution|zero)/i;
 
 const isBare = ({ statement: { parts } }: Stated): boolean =>
@@ -45,6 +47,7 @@ export function statedEquations(context: Context): Stated[] {
       one.statement.parts.length === 1 &&
       one !== goal &&
       !isTemplate(one) &&
+      !LEFT_BEHIND.test(one.before) &&
       !HINTED_ROOT.test(one.after) &&
       !(
         /\b(?:root|solution) (?:is |at )?$/.test(one.before) &&
@@ -137,7 +140,12 @@ export function givensOf(context: Context, variable?: string): { formulas: Formu
   const formulas = new Formulas(variable);
   const equations = equationsOf(context).filter((part) => {
     const { name, value, parameter } = definitionIn(part) ?? {};
-    const isObject = value && (parameter || hasMatrix(value) || (isComplex(value) && isConstant(value)));
+    const isObject =
+      value &&
+      (parameter ||
+        hasMatrix(value) ||
+        (isComplex(value) &&
+          (isConstant(value) || (/^[zw]$/.test(name ?? '') && variablesOf(value).length === 2))));
     if (!name || !isObject || formulas.names().includes(name) || derivativeNamed(name)) return true;
     formulas.define(name, value, parameter);
     return false;

@@ -15,6 +15,8 @@ export interface Scene {
   cases?: readonly Case[];
   /** The cases are only a sample of a curve or surface, so a line must hold at all of them. */
   sampled?: boolean;
+  /** Its values are bare numbers of the problem's units, so it says nothing of a line that has units. */
+  unitless?: boolean;
   /** A line about these unknowns that fits no case is wrong. Otherwise the scene can only confirm. */
   firm?: boolean;
   /** Names that can only mean one thing here, so that a line which gives one another value is wrong. */
@@ -76,5 +78,7 @@ export interface Rule {
   example: [problem: string, key?: string];
   /** It is tried before the others, since an earlier topic would take its problems for its own. */
   early?: true;
+  /** It knows its problems by a word, which in a story may mean something else. */
+  byKeyword?: true;
   read(context: Context): Model | undefined;
 }

@@ -56,6 +56,8 @@ interface Truth {
   cases?: number[];
   /** How many cases its scene has. */
   of?: number;
+  /** It fails as a formula, so holding at some point is a coincidence. */
+  everywhere?: boolean;
 }
 
 /** The names in a side that the scene gives a meaning to. */
@@ -101,6 +103,7 @@ function judgeInCases(
 
 function judgeLink(left: Expr, right: Expr, scene: Scene, leeway: Leeway): Truth | undefined {
   const { formulas, firm, fixes, sampled } = scene;
+  if (scene.unitless && (hasOp(left, 'unit') || hasOp(right, 'unit'))) return undefined;
   const [a, b] = [formulas.expand(left), formulas.expand(right)];
   const letters = variablesOf(a, b).filter((name) => !isIntegrationConstant(name) || !hasOp(a, 'integral'));
   if (letters.includes(MORE_TERMS)) return undefined;
@@ -125,7 +128,8 @@ function judgeLink(left: Expr, right: Expr, scene: Scene, leeway: Leeway): Truth
               : { ...differs(left), unlessRedeemed: names.some((name) => scene.reuses?.test(name)) },
         }
       : undefined;
-  if (refutation && (letters.length === 0 || names.some(derivativeNamed))) return refutation;
+  if (refutation && (letters.length === 0 || names.some(derivativeNamed)))
+    return { ...refutation, everywhere: letters.length > 0 };
   const truth = judgeInCases(a, b, scene, leeway);
   if (truth?.outcome.verdict === 'follows') return truth;
   // On a curve, only a line about its slope as a whole must hold everywhere.
@@ -145,7 +149,13 @@ function judgePart({ sides }: Part, scenes: readonly Scene[], leeway: Leeway): T
     const found = lefts.flatMap((left) =>
       scenes.flatMap((scene) => judgeLink(left, side, scene, leeway) ?? []),
     );
-    return found.find(({ outcome }) => outcome.verdict === 'follows') ?? found[0];
+    const holding = found.filter(({ outcome }) => outcome.verdict === 'follows');
+    return (
+      holding.find(({ cases }) => !cases) ??
+      (at === 0 ? found.find(({ everywhere }) => everywhere) : undefined) ??
+      holding[0] ??
+      found[0]
+    );
   });
   const decided = truths.filter((truth) => truth !== undefined);
   const failed = decided.find(({ outcome }) => outcome.verdict === 'wrong');

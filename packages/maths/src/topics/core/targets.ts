@@ -75,6 +75,8 @@ export interface ValueOptions {
   scene?: Scene;
   /** The letters that it is to be given in, where they are not its own. */
   letters?: string[];
+  /** One antiderivative will do, with no constant. */
+  anyOne?: boolean;
   /** It may be given as this entry of a point. */
   coordinate?: number;
 }
@@ -147,6 +149,7 @@ export function valueTarget(value: Expr, options: ValueOptions = {}): Target {
       if (values.some((readings) => readings.some((written) => follows(compare(said, written))))) {
         const lacksConstant =
           isAntiderivative &&
+          !options.anyOne &&
           !values.flat().some((written) => variablesOf(written).some((name) => !letters.includes(name)));
         return lacksConstant
           ? { state: 'open', note: 'constant of integration' }

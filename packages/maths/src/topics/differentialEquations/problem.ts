@@ -14,7 +14,8 @@ import {
 } from '../../expr/tree';
 import { derivativeNamed } from '../../read/notation';
 import { lastSide, residualOf, type Part } from '../../read/statement';
-import { definitionIn, equationsOf, pointsOf } from '../core/givens';
+import { definitionIn, equationsOf, goalOf, pointsOf, valueOfWord } from '../core/givens';
+import { withSlope } from './differentials';
 
 export interface Condition {
   order: number;
@@ -87,11 +88,18 @@ function conditionsOf(context: Context, parts: readonly Part[], name: string, va
       },
     }) => ({ order: 0, at, value }),
   );
-  return [...stated, ...through];
+  const inWords = [
+    ...context.prose.matchAll(/(?<![\w.])(\d+(?:\.\d+)?)\D{0,12}? (?:at|when) (⟨\d+⟩)/g),
+  ].flatMap(([, value, place]): Condition[] => {
+    const at = valueOfWord(place, context);
+    return at && stated.length === 0 ? [{ order: 0, at, value: num(Number(value)) }] : [];
+  });
+  return [...stated, ...through, ...inWords];
 }
 
 export function differentialEquationOf(context: Context): DifferentialEquation | undefined {
-  const parts = equationsOf(context);
+  const shown = /solve/i.test(context.ask) ? (goalOf(context)?.statement.parts ?? []) : [];
+  const parts = [...equationsOf(context), ...shown].map(withSlope);
   const rates = (part: Part): string[] => part.sides.flatMap(namesIn).filter(derivativeNamed);
   const [main] = parts.filter((part) => rates(part).length > 0);
   const derivatives = (main ? rates(main) : []).map(

@@ -1,5 +1,5 @@
 import { differentiate } from '../../expr/differentiate';
-import { measure, type Point } from '../../expr/evaluate';
+import { evaluate, measure, type Point } from '../../expr/evaluate';
 import { rootsOf } from '../../expr/roots';
 import {
   hasOp,
@@ -16,7 +16,7 @@ import { slackAfter } from '../../numeric/rounding';
 import { genericPoints } from '../../numeric/samples';
 import { solveAll, type Solved } from '../../numeric/solveAll';
 import { equation } from '../../read/statement';
-import { primed, type DifferentialEquation } from './problem';
+import { primed, type Condition, type DifferentialEquation } from './problem';
 
 // A solution is checked by putting it back into the equation, so no method of solving has to be known.
 
@@ -58,6 +58,14 @@ export const constantsIn = ({ name, variable, parameters }: DifferentialEquation
 /** The constants of an explicit solution, as the conditions fix them. */
 export function fitConditions(ode: DifferentialEquation, value: Expr, from = 0): Solved {
   const all = derivativesOf(ode, value, from);
+  const blowsUp = ({ order, at }: Condition): boolean => {
+    const side = all.get(primed(ode.name, order));
+    const [close = 0, closer = 0] = [1e-4, 1e-9].map((gap) =>
+      side ? evaluate(side, { [ode.variable]: evaluate(at) + gap }) : 0,
+    );
+    return Math.abs(closer) > 2 * Math.abs(close) + 1;
+  };
+  if (ode.conditions.some(blowsUp)) return { cases: [], complete: true };
   return solveAll(
     ode.conditions.flatMap(({ order, at, value: wanted }) => {
       const side = all.get(primed(ode.name, order));

@@ -8,7 +8,7 @@ import { genericPoints } from '../../numeric/samples';
 import type { Case } from '../../numeric/solveAll';
 import { derivativeNamed } from '../../read/notation';
 import { residualOf, sidesOf, type Part } from '../../read/statement';
-import { definitionIn, equationsOf, expressionsOf } from '../core/givens';
+import { definitionIn, definitionsOf, equationsOf, expressionsOf } from '../core/givens';
 import type { Scene } from '../core/model';
 
 /** What is to be differentiated. */
@@ -57,6 +57,7 @@ function explicit(
   const all = formulas.with(Object.fromEntries(aliases.map((alias) => [alias, body])), partials, variable);
   const fixes = (other: string): boolean =>
     isRate(other) ||
+    definitionsOf(context).some((one) => one.name === other && variablesOf(one.value).some(isRate)) ||
     (other !== 'y' && formulas.names().includes(other) && context.notation.functions.has(other)) ||
     partials(other) !== undefined;
   return {

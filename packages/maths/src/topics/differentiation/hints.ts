@@ -7,9 +7,9 @@ import { derivativeMove } from './derivativeMoves';
 
 const move = movesOf('slopes');
 
-export const differentiationHints: Hints = ({ context, rule, reached, tail }) => {
+export const differentiationHints: Hints = ({ context, model, rule, reached, tail }) => {
   const curve = curveOf(context);
-  if (!curve) return undefined;
+  if (!curve || (rule === 'derivative' && model.targets.length === 0)) return undefined;
   const pending = tail && partsOf(tail).find(({ op }) => op === 'derivative');
   if (pending?.op === 'derivative')
     return derivativeMove(pending.args[0], variablesOf(pending.args[1] ?? pending)[0] ?? curve.variable);
@@ -17,7 +17,7 @@ export const differentiationHints: Hints = ({ context, rule, reached, tail }) =>
     reached !== undefined &&
     (unknownsOf(reached).some((name) => derivativeNamed(name)?.of === curve.name || /^[yf]'/.test(name)) ||
       reached.parts[0].sides.some((side) => hasOp(side, 'call')));
-  if (rule === 'tangent or normal')
+  if (rule === 'tangent or normal' || rule === 'linear approximation')
     return hasSlope
       ? move(
           'What do you need to know to write down a line?',

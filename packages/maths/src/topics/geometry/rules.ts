@@ -168,16 +168,24 @@ export const GEOMETRY_RULES: Rule[] = [
     name: 'equation of a circle',
     example: ['Find the equation of the circle with centre (2, -4) and radius 3'],
     read: circleEquation,
+    byKeyword: true,
   },
   {
     name: 'two points',
     example: ['Find the gradient of the line through (2, 3) and (6, 11)', '$2$'],
     read: twoPoints,
+    byKeyword: true,
   },
   {
     name: 'line through a point',
     example: ['Find the line parallel to y = 2x + 7 through (3, 10)', '$y = 2x + 4$'],
     read: lineThroughPoint,
+    byKeyword: true,
   },
-  { name: 'circle', example: ['Find the radius of x^2 + y^2 - 6x + 8y = 0', '$5$'], read: circle },
+  {
+    name: 'circle',
+    example: ['Find the radius of x^2 + y^2 - 6x + 8y = 0', '$5$'],
+    read: circle,
+    byKeyword: true,
+  },
 ];

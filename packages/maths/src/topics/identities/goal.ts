@@ -1,5 +1,5 @@
 import type { Context } from '../../context/context';
-import { keyOf, partsOf, variablesOf, type Expr } from '../../expr/tree';
+import { keyOf, partsOf, termsOf, variablesOf, type Expr } from '../../expr/tree';
 import { isIdentity } from '../../numeric/values';
 import { equation, isEquation, lastSide, type Part } from '../../read/statement';
 import { expressionsOf, goalOf } from '../core/givens';
@@ -8,6 +8,7 @@ import { assertionsIn, OPEN } from '../core/targets';
 
 /** Written alike, but for the order of terms and factors and the placing of brackets. */
 function isWrittenAs(a: Expr, b: Expr): boolean {
+  if (termsOf(a).length !== termsOf(b).length) return false;
   const leaves = (expr: Expr): string =>
     partsOf(expr)
       .filter((part) => !('args' in part))

@@ -25,10 +25,33 @@ import { goalPart } from './goal';
 const isSound = (working: readonly Said[]): boolean =>
   assertionsIn(working).every(({ traced, sound }) => traced || sound);
 
+const hasBaseCase = (working: readonly Said[]): boolean =>
+  working.some(({ text }) => /n ?= ?[012]\b|base|[SPf]_?\(?\{?1\b/i.test(text));
+
+/** The next case is rewritten, by sound steps, until the divisor stands outside a bracket. */
+function showsMultiple(working: readonly Said[], divisor: number): Assessment {
+  const steps = assertionsIn(working).filter(
+    ({ claim, head }) =>
+      unknownsOf(claim.readings[0]).length > 0 &&
+      variablesOf(head ?? claim.readings[0].parts[0].sides[0]).includes('k'),
+  );
+  const last = steps.at(-1);
+  const isMultiple = (term: Expr): boolean =>
+    factorsOf(term).some((factor) => evaluate(factor) % divisor === 0);
+  return last &&
+    hasBaseCase(working) &&
+    isSound(steps) &&
+    termsOf(lastSide(last.claim.readings[0].parts[0])).every(isMultiple)
+    ? { state: 'met', by: working.filter(({ line }) => line >= last.line) }
+    : OPEN;
+}
+
 /** A formula for a sum, or any other identity in n. */
 export function induction(context: Context): Model | undefined {
   if (!/induction/i.test(context.prose)) return undefined;
   const [left, right] = goalPart(context)?.sides ?? [];
+  const divisor = numberAfter('multiple of|divisible by', context);
+  if (divisor) return { scenes: [], targets: [{ assess: (working) => showsMultiple(working, divisor) }] };
   if (!left || !right || !sameNames(variablesOf(left, right), ['n']) || !isIdentity(left, right))
     return { scenes: [], targets: [] };
   const next = node('add', symbol('k'), num(1));
@@ -44,14 +67,15 @@ export function induction(context: Context): Model | undefined {
     formulas: formulas.with({ LHS: value, RHS: value }),
   }));
   const assess = (working: readonly Said[]): Assessment => {
-    const hasBase = working.some(({ text }) => /n ?= ?[012]\b|base|[SP]_?\(?\{?1\b/i.test(text));
     const steps = assertionsIn(working).filter(({ claim }) => unknownsOf(claim.readings[0]).includes('k'));
     const last = steps.at(-1);
     const end = last?.claim.readings[0].parts[0].sides.findLast((side) => side.op !== 'symbol');
     const reaches =
       end && isIdentity(end, aim) && !hasOp(end, 'sum') && termsOf(end).length <= termsOf(right).length;
     const takesSteps = steps.flatMap(({ claim }) => sidesOf(claim.readings[0])).length > 2;
-    return last && hasBase && reaches && takesSteps && isSound(steps) ? { state: 'met', by: [last] } : OPEN;
+    return last && hasBaseCase(working) && reaches && takesSteps && isSound(steps)
+      ? { state: 'met', by: [last] }
+      : OPEN;
   };
   return { scenes: [{ formulas, fixes: formulas.has }, ...sides], targets: [{ assess }] };
 }

@@ -114,10 +114,9 @@ function inequality(context: Context): Model | undefined {
   return {
     scenes,
     judge,
-    targets:
-      context.physical && !/\bsolve/i.test(context.ask)
-        ? []
-        : [rangeTarget(wanted, variable, !context.physical)],
+    targets: /how many|greatest|least|maximum|minimum|largest|smallest/i.test(questionOf(context))
+      ? []
+      : [rangeTarget(wanted, variable, !context.physical)],
   };
 }
 

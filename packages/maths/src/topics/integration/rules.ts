@@ -91,7 +91,17 @@ function modelOf(context: Context, start: Expr, variable: string, names: RegExp,
   const scenes: Scene[] = [{ formulas, fixes }];
   return {
     scenes,
-    targets: isKnown ? [valueTarget(value, { start: or ? undefined : start, names, alone: true, or })] : [],
+    targets: isKnown
+      ? [
+          valueTarget(value, {
+            start: or ? undefined : start,
+            names,
+            alone: true,
+            or,
+            anyOne: /\ban anti/i.test(context.ask),
+          }),
+        ]
+      : [],
     judge: firstOf(judgeParts(), constantsJudge(scenes, variable)),
     subject: start,
   };
@@ -111,7 +121,8 @@ function integral(context: Context): Model | undefined {
     )[0];
     return written.length > 1 ? undefined : modelOf(context, start, variable ?? 'x', names);
   }
-  const [body, other] = context.task === 'integrate' ? curvesOf(context) : [];
+  const [body, other] =
+    context.task === 'integrate' || /integral of/i.test(context.ask) ? curvesOf(context) : [];
   const letters = body ? variablesOf(body) : [];
   const variable = [/respect to (\w)\b/.exec(context.prose)?.[1], 'x', letters[0]].find(
     (name) => name && letters.includes(name),
@@ -126,13 +137,15 @@ function integral(context: Context): Model | undefined {
 }
 
 function region(context: Context): Model | undefined {
-  const kind = /volume/i.test(context.ask)
-    ? 'volume'
-    : /(?:mean|average) value/i.test(context.ask)
-      ? 'mean'
-      : /\barea\b/i.test(context.ask)
-        ? 'area'
-        : undefined;
+  const kind =
+    /volume/i.test(context.ask) && /rotat|revol/i.test(context.prose)
+      ? 'volume'
+      : /(?:mean|average) value/i.test(context.ask)
+        ? 'mean'
+        : /\barea\b/i.test(context.ask) &&
+            /under|between|enclosed|bounded|region|beneath/i.test(context.prose)
+          ? 'area'
+          : undefined;
   const [upper, lower = num(0), more] = kind ? curvesOf(context) : [];
   if (
     !upper ||
@@ -218,6 +231,7 @@ export const INTEGRATION_RULES: Rule[] = [
     name: 'length or displacement',
     example: ['v = 3t^2 + 4t. Find the displacement from t = 1 to t = 3.', '$42$'],
     read: length,
+    byKeyword: true,
   },
   {
     name: 'estimate',
@@ -228,6 +242,7 @@ export const INTEGRATION_RULES: Rule[] = [
     name: 'area, volume or mean value',
     example: ['Find the area under y = 3x^2 from x = 0 to x = 2', '$8$'],
     read: region,
+    byKeyword: true,
   },
   { name: 'integral', example: ['Integrate 3x^2 + 4', '$x^{3} + 4x + C$'], read: integral },
 ];

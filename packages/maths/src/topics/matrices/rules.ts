@@ -243,7 +243,7 @@ export const MATRIX_RULES: Rule[] = [
   },
   {
     name: 'matrix equation',
-    example: ['A = [[4, 1], [-1, 3]]. Solve Ax = (13, 26)', '$(1, 9)$'],
+    example: ['Solve [[4, 1], [-1, 3]]x = (13, 26)', '$(1, 9)$'],
     read: matrixEquation,
   },
   {
@@ -255,5 +255,6 @@ export const MATRIX_RULES: Rule[] = [
     name: 'vectors',
     example: ['Find the dot product of u = (3, 5, 2) and v = (-4, 3, 6)', '$15$'],
     read: vectors,
+    byKeyword: true,
   },
 ];

@@ -17,7 +17,7 @@ import {
 import { solveAll } from '../../numeric/solveAll';
 import { equation, residualOf } from '../../read/statement';
 import { equationModel } from '../core/equations';
-import { askedExpressions, givensOf, pointsOf } from '../core/givens';
+import { askedExpressions, definitionIn, givensOf, pointsOf } from '../core/givens';
 import type { Model } from '../core/model';
 import { called, quantityModel, type Quantity } from '../core/quantities';
 import { equationTarget, valueTarget } from '../core/targets';
@@ -31,8 +31,9 @@ const work = (...args: Parameters<typeof node>): Expr => workOutMatrices(node(..
 function withJourneys(formulas: Formulas): Formulas {
   const place = (name: string): Expr | undefined =>
     formulas.names().includes(name) ? formulas.expand(symbol(name)) : undefined;
+  const position = (name: string): Expr | undefined => place(name) ?? place(`O${name}`);
   return formulas.with({}, (name) => {
-    const [from, to] = /^[A-Z]{2}$/.test(name) ? [...name].map(place) : [];
+    const [from, to] = /^[A-Z]{2}$/.test(name) ? [...name].map(position) : [];
     return to && name.startsWith('O') && !from ? to : from && to && work('sub', to, from);
   });
 }
@@ -88,6 +89,8 @@ export function vectors(context: Context): Model | undefined {
       second && /intersect|meet/i.test(context.prose) && variablesOf(first, second).length === 2
         ? [equation(first, second)]
         : [];
+    if (square.length + meeting.length === 0 && given.equations.every(definitionIn))
+      return { scenes: [{ formulas: formulas.with({}, undefined, 't') }], targets: [] };
     const model = equationModel(context, {
       formulas,
       equations: [...given.equations, ...square, ...meeting],

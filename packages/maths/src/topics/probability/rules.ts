@@ -9,5 +9,10 @@ export const PROBABILITY_RULES: Rule[] = [
     read: twoEvents,
   },
   { name: 'distribution', example: ['X ~ B(8, 0.25). Find E(X).', '$2$'], read: distribution },
-  { name: 'summary statistics', example: ['Find the mean of 4, 7, 9, 12', '$8$'], read: summary },
+  {
+    name: 'summary statistics',
+    example: ['Find the mean of 4, 7, 9, 12', '$8$'],
+    read: summary,
+    byKeyword: true,
+  },
 ];

@@ -1,7 +1,7 @@
 import type { Context } from '../../context/context';
 import { Formulas } from '../../context/formulas';
 import { exact } from '../../expr/build';
-import { evaluate } from '../../expr/evaluate';
+import { evaluate, near } from '../../expr/evaluate';
 import { polynomialOf, quotientOf } from '../../expr/polynomial';
 import { isSimplified } from '../../expr/simplified';
 import {
@@ -29,7 +29,7 @@ import { assertionsIn, OPEN } from '../core/targets';
 /** The largest expression in one letter: the function, and not the x³ of "up to x³". */
 function functionOf(context: Context): { body: Expr; variable: string } | undefined {
   const all = [...definitionsOf(context).map(({ value }) => value), ...expressionsOf(context)];
-  const body = all.find(
+  const [body, other] = all.filter(
     (expr) =>
       variablesOf(expr).length === 1 &&
       !hasOp(expr, 'call') &&
@@ -41,7 +41,10 @@ function functionOf(context: Context): { body: Expr; variable: string } | undefi
         Number.isInteger(evaluate(expr.args[1] ?? expr))
       ),
   );
-  return body && { body, variable: variablesOf(body)[0] ?? 'x' };
+  // Of two functions, one is a tool and one is asked for, and the words do not always tell which.
+  return body && (!other || isIdentity(body, other))
+    ? { body, variable: variablesOf(body)[0] ?? 'x' }
+    : undefined;
 }
 
 export function coefficient(context: Context): Model | undefined {
@@ -87,6 +90,13 @@ export function powerSeries(context: Context): Model | undefined {
       ? wrong({ rule: 'differs from the problem', subject: 'the series' })
       : undefined;
   };
+  const startsAlike = (side: Expr): boolean =>
+    near(
+      ...([body, replace(side, MORE_TERMS, num(0))].map((expr) =>
+        evaluate(expr, { [variable]: centre + 1e-3 }),
+      ) as [number, number]),
+      1e-4,
+    );
   const isOfIt = (side: Expr): boolean =>
     isIdentity(side, body) ||
     ((side.op === 'symbol' || side.op === 'call') &&
@@ -108,8 +118,9 @@ export function powerSeries(context: Context): Model | undefined {
     const outcomes = part.sides.filter((side) => !isOfIt(side)).map((side) => judgeSide(side));
     if (isOwn && outcomes.length > 0 && !outcomes.includes(undefined))
       return (
-        outcomes.find((one) => one?.verdict === 'wrong' && (lead || part.sides.length > 1)) ??
-        (outcomes.every((one) => one === FOLLOWS) ? FOLLOWS : undefined)
+        outcomes.find(
+          (one) => one?.verdict === 'wrong' && (lead || part.sides.length > 1 || startsAlike(part.sides[0])),
+        ) ?? (outcomes.every((one) => one === FOLLOWS) ? FOLLOWS : undefined)
       );
     const [piece = body, ...sums] = head ? [head, ...part.sides] : part.sides;
     const isPiece =

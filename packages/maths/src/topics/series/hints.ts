@@ -72,6 +72,18 @@ export const seriesHints: Hints = ({ model, rule, tail }) => {
         tex`The terms of $(a + b)^n$ are $\binom{n}{k}a^{n-k}b^k$.`,
         'Write the general term, keeping each sign and coefficient inside its power, and find $k$',
       );
+    case 'continuity':
+      return limits(
+        'What must the two pieces do where they meet?',
+        'A function is continuous at a join if both pieces have the same value there.',
+        'Put the point of the join into each piece',
+      );
+    case 'consecutive terms':
+      return series(
+        'What is the same between each term and the next?',
+        'The differences are equal in an arithmetic sequence, and the ratios in a geometric one.',
+        'Write an equation that says so',
+      );
     case 'recurrence':
       return series(
         'What does the rule do to one term to make the next?',

@@ -1,19 +1,26 @@
 import type { Context } from '../../context/context';
+import { Formulas } from '../../context/formulas';
+import { exact } from '../../expr/build';
 import { boundOf } from '../../expr/evaluate';
+import { distinct } from '../../expr/roots';
 import {
   hasConstant,
   hasOp,
   isConstant,
+  mentions,
   node,
   num,
+  replace,
   symbol,
   variablesOf,
   type Expr,
   type Operation,
 } from '../../expr/tree';
+import { boundariesOf } from '../../numeric/inequalities';
 import { FOLLOWS } from '../../numeric/outcome';
 import { readLine, write } from '../../read/line';
-import { lastSide } from '../../read/statement';
+import { equation, lastSide } from '../../read/statement';
+import { equationModel } from '../core/equations';
 import { definitionsOf, expressionsOf, givensOf } from '../core/givens';
 import type { Assessment, Model, Said } from '../core/model';
 import { called } from '../core/quantities';
@@ -87,4 +94,35 @@ export function limit(context: Context): Model | undefined {
     },
     subject: start,
   };
+}
+
+/** Two pieces of a function must meet where one gives way to the other. */
+export function continuity(context: Context): Model | undefined {
+  const pieces = /continuous/i.test(context.ask)
+    ? [...definitionsOf(context).map(({ value }) => value), ...expressionsOf(context)].filter(
+        (expr) => !hasOp(expr, 'call') && expr.op !== 'symbol',
+      )
+    : [];
+  const [first, second, more] = pieces;
+  const [join, other] = distinct(
+    context.conditions.flatMap((condition) => boundariesOf(condition, { variable: 'x' })),
+  );
+  if (
+    !first ||
+    !second ||
+    more ||
+    join === undefined ||
+    other !== undefined ||
+    /differentiable/i.test(context.ask)
+  )
+    return undefined;
+  const atJoin = (piece: Expr): Expr =>
+    variablesOf(piece).length === 1 && mentions(piece, 'x')
+      ? num(Number(boundOf(node('limit', piece, symbol('x'), exact(join), num(0))).toPrecision(7)))
+      : replace(piece, 'x', exact(join));
+  const equations = [equation(atJoin(first), atJoin(second))];
+  return equationModel(
+    { ...context, stated: [], conditions: [], domains: {} },
+    { formulas: new Formulas(), equations, understood: true },
+  );
 }

@@ -3,11 +3,12 @@ import { Formulas } from '../../context/formulas';
 import { wordsOnly } from '../../context/wording';
 import { exact, minus, over, plus, times } from '../../expr/build';
 import { evaluate, near } from '../../expr/evaluate';
-import { node, num, substitute, symbol, type Expr } from '../../expr/tree';
+import { node, num, substitute, symbol, variablesOf, type Expr } from '../../expr/tree';
 import { solveAll } from '../../numeric/solveAll';
 import { equation, type Part } from '../../read/statement';
 import { toKeyboardForm } from '../../syntax/unicode';
-import { equationsOf, NUMBER, valueOfWord } from '../core/givens';
+import { equationModel } from '../core/equations';
+import { equationsOf, expressionsOf, NUMBER, valueOfWord } from '../core/givens';
 import type { Model } from '../core/model';
 import { called, quantityModel, questionOf, type Quantity } from '../core/quantities';
 import { valueTarget } from '../core/targets';
@@ -173,4 +174,38 @@ export function progression(context: Context): Model | undefined {
     scenes: [...model.scenes, { formulas: model.scenes[0]?.formulas ?? new Formulas(), cases: counted }],
     targets: count ? [valueTarget(num(count))] : [],
   };
+}
+
+/** Three terms in a row, given by a letter. */
+export function consecutiveTerms(context: Context): Model | undefined {
+  const [first, second, third, more] = /terms/i.test(context.prose) ? expressionsOf(context) : [];
+  const isGeometric = /geometric/i.test(context.prose);
+  if (
+    !first ||
+    !second ||
+    !third ||
+    more ||
+    variablesOf(first, second, third).length !== 1 ||
+    isGeometric === /arithmetic/i.test(context.prose)
+  )
+    return undefined;
+  const op = isGeometric ? 'div' : 'sub';
+  const equations = [equation(node(op, second, first), node(op, third, second))];
+  const model = equationModel(
+    { ...context, stated: [] },
+    {
+      formulas: new Formulas(),
+      equations,
+      understood: !/ratio|difference|sum|\bterm\b/i.test(questionOf(context)),
+    },
+  );
+  return (
+    model && {
+      ...model,
+      scenes: model.scenes.map((scene) => ({
+        ...scene,
+        firm: scene.firm && /consecutive|first three|successive/i.test(context.prose),
+      })),
+    }
+  );
 }

@@ -1,8 +1,9 @@
 import type { Context } from '../../context/context';
 import { Formulas, type Lookup } from '../../context/formulas';
 import { FINDS } from '../../context/wording';
+import { exact } from '../../expr/build';
 import { differentiate } from '../../expr/differentiate';
-import { evaluate } from '../../expr/evaluate';
+import { evaluate, near } from '../../expr/evaluate';
 import { print } from '../../expr/print';
 import {
   isConstant,
@@ -126,9 +127,16 @@ export function writtenSum(context: Context): Model | undefined {
   };
   const names = called('S S_infty', 'sum');
   const formulas = new Formulas(undefined, [upTo, (name) => (names.test(name) ? start : undefined)]);
+  const at = (step: number): number =>
+    evaluate(term, { [variablesOf(counter)[0] ?? '']: evaluate(from) + step });
+  const isGeometric = near(at(1) / at(0), at(2) / at(1)) && !variablesOf(start).length;
+  const parameters = isGeometric ? { a: exact(at(0)), r: exact(at(1) / at(0)) } : {};
   const isKnown = hasValue(start) || !isConstant(start);
   return {
-    scenes: [{ formulas, fixes: formulas.has }],
+    scenes: [
+      { formulas, fixes: formulas.has },
+      { formulas: new Formulas().with(parameters), fixes: () => true, reuses: /./ },
+    ],
     targets: isKnown ? [valueTarget(start, { start, names, alone: true })] : [],
   };
 }

@@ -1,11 +1,27 @@
 import type { Rule } from '../core/model';
 import { convergence } from './convergence';
 import { coefficient, powerSeries } from './expansions';
-import { limit } from './limits';
-import { progression } from './progressions';
+import { continuity, limit } from './limits';
+import { consecutiveTerms, progression } from './progressions';
 import { newtonsMethod, recurrence, writtenSum } from './recurrences';
 
 export const SERIES_RULES: Rule[] = [
+  {
+    name: 'continuity',
+    example: [
+      'f(x) = kx + 1 for x ≤ 3, and f(x) = x^2 - k for x > 3. Find k so that f is continuous.',
+      '$k = 2$',
+    ],
+    read: continuity,
+  },
+  {
+    name: 'consecutive terms',
+    example: [
+      '$k + 2$, $3k$ and $4k + 3$ are consecutive terms of an arithmetic sequence. Find k.',
+      '$k = 5$',
+    ],
+    read: consecutiveTerms,
+  },
   { name: 'limit', example: ['Evaluate $\\lim_{x \\to 3} \\frac{x^2 - 9}{x - 3}$', '$6$'], read: limit },
   {
     name: 'convergence',
@@ -19,7 +35,12 @@ export const SERIES_RULES: Rule[] = [
     read: newtonsMethod,
   },
   { name: 'sum', example: ['Evaluate $\\sum_{k=1}^{12} (3k + 2)$', '$258$'], read: writtenSum },
-  { name: 'progression', example: ['Find the 20th term of 3, 7, 11, ...', '$79$'], read: progression },
+  {
+    name: 'progression',
+    example: ['Find the 20th term of 3, 7, 11, ...', '$79$'],
+    read: progression,
+    byKeyword: true,
+  },
   {
     name: 'binomial coefficient',
     example: ['Find the coefficient of x^2 in (3 + 2x)^4', '$216$'],

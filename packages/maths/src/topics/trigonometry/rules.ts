@@ -47,6 +47,7 @@ export const TRIGONOMETRY_RULES: Rule[] = [
     name: 'sector',
     example: ['A sector has radius 9 cm and angle 140°. Find the arc length.'],
     read: sector,
+    byKeyword: true,
     early: true,
   },
   {

@@ -60,7 +60,7 @@ export function triangle(context: Context): Model | undefined {
     }),
   );
   const [, ...sides] =
-    /sides(?: of)?(?: lengths?)? (\d+(?:\.\d+)?)(?: [cm]?m)?, (\d+(?:\.\d+)?)(?: [cm]?m)?,? and (\d+(?:\.\d+)?)/.exec(
+    /sides\D{0,25}(\d+(?:\.\d+)?)(?: [cm]?m)?, (\d+(?:\.\d+)?)(?: [cm]?m)?,? and (\d+(?:\.\d+)?)/.exec(
       text,
     ) ?? [];
   const [, one, other, between] =
