@@ -143,6 +143,16 @@ export class Handwriting {
     });
   }
 
+  /** Holds back reading in the pauses, for work that the student is waiting for. */
+  async aheadOfBackground<Result>(work: () => Promise<Result>): Promise<Result> {
+    this.awaited++;
+    try {
+      return await work();
+    } finally {
+      if (--this.awaited === 0) this.status.setState({ progress: undefined });
+    }
+  }
+
   private async contextOf(sessionId: string): Promise<ReadingContext> {
     this.samples ??= await listSamples();
     const { samples } = this;
@@ -153,14 +163,10 @@ export class Handwriting {
     };
   }
 
-  private async whileAwaited<Result>(work: (pace: Pace) => Promise<Result>): Promise<Result> {
-    this.awaited++;
-    try {
-      return await this.tasks.run((signal) =>
-        work({ signal, isAwaited: true, mayWork: () => this.pen.hasRestedFor(0) }),
-      );
-    } finally {
-      if (--this.awaited === 0) this.status.setState({ progress: undefined });
-    }
+  private whileAwaited<Result>(work: (pace: Pace) => Promise<Result>): Promise<Result> {
+    const mayWork = () => this.pen.hasRestedFor(0);
+    return this.aheadOfBackground(() =>
+      this.tasks.run((signal) => work({ signal, isAwaited: true, mayWork })),
+    );
   }
 }

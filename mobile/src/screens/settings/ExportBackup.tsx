@@ -14,8 +14,9 @@ export function ExportBackup(): ReactElement {
   const backup = useMutation({
     async mutationFn() {
       setShare(0);
-      await currentWorkspace().notebooks.saveAll();
-      await exportBackup(setShare);
+      const { notebooks, handwriting } = currentWorkspace();
+      await notebooks.saveAll();
+      await handwriting.aheadOfBackground(() => exportBackup(setShare));
     },
   });
   return (
