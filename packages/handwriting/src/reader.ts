@@ -84,7 +84,8 @@ export class Reader {
     const leanings: number[][] = [];
     for (const { shape } of candidates) {
       const { scores, likeness } = yield* this.shapes.run(shape);
-      const leaning = known.length > 0 ? addTo(yield* resemblance(likeness, known), expected) : expected;
+      const leaning =
+        known.length > 0 ? addTo(yield* resemblance(likeness, known), expected.labels) : expected.labels;
       leanings.push(leaning);
       shapes.push(logSoftmax(addTo(scores, leaning, CONTEXT_SHOWN)));
       yield;
@@ -99,7 +100,7 @@ export class Reader {
       pair: (group, other) => pairFeatures(line, candidates[group]!, candidates[other]!),
     });
     layout.groups.forEach(({ labels }, at) => addTo(labels, leanings[at]!));
-    const ranked = yield* rankReadings(candidates, strokes.length, layout);
+    const ranked = yield* rankReadings(candidates, strokes.length, layout, expected.ofReading);
 
     const best = ranked[0]!;
     if (best.latex === SCRAWL) return UNREADABLE;

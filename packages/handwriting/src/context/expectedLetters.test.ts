@@ -10,6 +10,17 @@ it.each([
   ['What is the area when A = πr²?', String.raw`r A \pi`],
   ['She ran 8 miles in an hour.', ''],
 ])('expects the letters of "%s"', (problem, letters) => {
-  const bias = expectedLetters([problem]);
+  const bias = expectedLetters([problem]).labels;
   expect(LABELS.filter((_, label) => bias[label] > 0).join(' ')).toBe(letters);
+});
+
+it("holds the other case of a problem's letter less likely than a new letter", () => {
+  const { labels } = expectedLetters(['Solve 2x = 6']);
+  expect(labels[LABELS.indexOf('X')]).toBeLessThan(labels[LABELS.indexOf('Y')]);
+});
+
+it("expects a function's letters inside it, and not on their own", () => {
+  const { ofReading } = expectedLetters([String.raw`Find $\sin x$`]);
+  expect(ofReading(String.raw`1+\sin x`)).toBeCloseTo(0);
+  expect(ofReading(String.raw`i+\sin x`)).toBeLessThan(-1);
 });

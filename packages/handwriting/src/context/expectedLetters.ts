@@ -1,4 +1,4 @@
-import { FUNCTIONS, GREEK, JOINED, LABEL_INDEX, LABELS, LATIN } from '../notation/labels';
+import { CASE_TWINS, FUNCTIONS, GREEK, JOINED, LABELS, LATIN } from '../notation/labels';
 
 const GREEK_SIGNS = 'αβγδεηθλμπρστφωΔΩ';
 const LETTERS = new Set([...LATIN, ...GREEK]);
@@ -10,6 +10,9 @@ const SIGN_NEXT = /^ ?[=<>+−] /;
 /** Nine in ten of a line's letters are the problem's, against a third by chance. These are the logs of the two ratios. */
 const EXPECTED = 1;
 const UNEXPECTED = -1.9;
+/** Someone given x who seems to write X has most likely written x large. */
+const OTHER_CASE = -1.5;
+const STRAY = -2.5;
 
 function lettersIn(text: string): { variables: string[]; functions: string[] } {
   const variables: string[] = [];
@@ -34,19 +37,35 @@ function lettersIn(text: string): { variables: string[]; functions: string[] } {
   return { variables, functions };
 }
 
+export interface Expectation {
+  /** What to add to each label's log-probability. */
+  labels: number[];
+  /** What to add to a whole reading's, for letters that were let in as a function's and stand outside one. */
+  ofReading: (latex: string) => number;
+}
+
+const otherCase = (letter: string): string =>
+  letter === letter.toLowerCase() ? letter.toUpperCase() : letter.toLowerCase();
+
 /**
- * What to add to each label's log-probability, given the problem and confirmed lines. Only letters and the names of
- * functions count: a digit or a sign is never likelier for having been written before, since that would hide a slip.
+ * What the problem and confirmed lines lead one to expect. Only letters and the names of functions count: a digit or
+ * a sign is never likelier for having been written before, since that would hide a slip.
  */
-export function expectedLetters(texts: readonly string[]): number[] {
+export function expectedLetters(texts: readonly string[]): Expectation {
   const found = texts.map(lettersIn);
   const variables = new Set(found.flatMap((text) => text.variables));
-  const functions = found.flatMap((text) => text.functions);
-  const bias = LABELS.map((label): number => (variables.size > 0 && LETTERS.has(label) ? UNEXPECTED : 0));
-  for (const name of functions) {
-    for (const letter of name) bias[LABEL_INDEX.get(letter)!] = 0;
-    for (const joined of JOINED) if (name.includes(joined)) bias[LABEL_INDEX.get(joined)!] = EXPECTED;
-  }
-  for (const variable of variables) if (LETTERS.has(variable)) bias[LABEL_INDEX.get(variable)!] = EXPECTED;
-  return bias;
+  const functions = [...new Set(found.flatMap((text) => text.functions))];
+  const spelling = new Set([...functions.join('')].filter((letter) => !variables.has(letter)));
+  const labels = LABELS.map((label): number => {
+    if (variables.has(label)) return EXPECTED;
+    if (JOINED.includes(label)) return functions.some((name) => name.includes(label)) ? EXPECTED : 0;
+    if (variables.size === 0 || !LETTERS.has(label) || spelling.has(label)) return 0;
+    return (
+      UNEXPECTED +
+      (CASE_TWINS.includes(label.toLowerCase()) && variables.has(otherCase(label)) ? OTHER_CASE : 0)
+    );
+  });
+  const strays = (latex: string): string[] =>
+    [...latex.replace(/\\text\{.*?\}|\\[a-z]+/gi, '')].filter((letter) => spelling.has(letter));
+  return { labels, ofReading: (latex) => STRAY * new Set(strays(latex)).size };
 }

@@ -2,6 +2,8 @@ const words = (text: string): string[] => text.trim().split(/\s+/);
 
 export const DIGITS = [...'0123456789'];
 export const LATIN = [...'abcdefghijklmnopqrstuvwxyzABCDEFGHIJKLMNOPQRSTUVWXYZ'];
+/** Letters whose two cases differ in little but size. */
+export const CASE_TWINS = [...'ckopsuvwxyz'];
 export const GREEK = words(String.raw`
   \alpha \beta \gamma \delta \epsilon \eta \theta \lambda \mu \pi \rho \sigma \tau \phi \omega \Delta \Omega`);
 export const RELATIONS = words(String.raw`= < > \leq \geq \neq \approx \rightarrow \Rightarrow`);

@@ -1,4 +1,4 @@
-import { FUNCTIONS, isLetters, OPERATORS, RELATIONS, SHORT_WORDS } from './labels';
+import { CASE_TWINS, FUNCTIONS, isLetters, OPERATORS, RELATIONS, SHORT_WORDS } from './labels';
 import { isFraction, rowsUnder, termsOf, type Row, type Term } from './tree';
 
 const CLOSER_OF: Record<string, string> = { '(': ')', '[': ']', '\\{': '\\}' };
@@ -9,7 +9,6 @@ const TAKE_NO_SCRIPT = new Set([...SIGNS, ...STOPS, ...Object.keys(CLOSER_OF)]);
 const MAY_LEAD = new Set(['+', '-', '\\pm']);
 const ONLY_FOLLOW = new Set(["'", '!', '\\%', ',', ':', ';']);
 const ENDS_A_WORD = new RegExp(`(${[...FUNCTIONS, ...SHORT_WORDS, 'j'].join('|')})$`, 'i');
-const CASE_TWINS = [...'ckopsuvwxyz'];
 
 const WRONG = 1;
 const UNUSUAL = 0.6;

@@ -28,6 +28,7 @@ export function* rankReadings(
   groups: readonly Group[],
   strokes: number,
   layout: LayoutOutput,
+  expectation: (latex: string) => number,
 ): Generator<void, RankedReading[]> {
   const labels: Option[][] = [];
   for (const group of layout.groups) {
@@ -73,7 +74,7 @@ export function* rankReadings(
     }));
     const row = toRow(symbols);
     const latex = toLatex(row);
-    const score = drafted - ODDNESS_COST * oddness(row);
+    const score = drafted - ODDNESS_COST * oddness(row) + expectation(latex);
     const same = readings.get(latex);
     const likelier = same && same.score > score ? same : { latex, symbols, members };
     readings.set(latex, { ...likelier, score: same ? logSumExp([same.score, score]) : score });
