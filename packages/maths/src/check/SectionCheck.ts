@@ -1,3 +1,4 @@
+import { isWordy } from '../context/story';
 import { hasOp, isConstant, literalOf, mentions, variablesOf, within, type Expr } from '../expr/tree';
 import { MATHS_LIMITS, withinBudget } from '../limits';
 import type { Evidence } from '../numeric/evidence';
@@ -9,7 +10,7 @@ import { Chain, type Entry, type Judgement, type Standing } from '../steps/chain
 import { judgeClaim } from '../steps/judgeClaim';
 import { startChain } from '../steps/startChain';
 import type { Said } from '../topics/core/model';
-import { isExcused } from './excuses';
+import { isExcused, restsOnReading } from './excuses';
 import { judgeAgainstProblem, reconcile, type Reconciled } from './reconcile';
 import type { Section, SectionLine } from './sections';
 import type { SetUp } from './setUp';
@@ -56,6 +57,14 @@ export class SectionCheck {
   run(): this {
     this.section.lines.forEach((line, at) => this.checkLine(line, at));
     return this;
+  }
+
+  /** A wordy problem may have been misread, until a line of the working agrees with the reading. */
+  get mayBeMisread(): boolean {
+    const { context, model, keyed } = this.setUp;
+    // The units tell which quantity is which.
+    if (keyed || model.topic === 'quantities') return false;
+    return isWordy(context.prose) && !this.findings.some(({ isTrue }) => isTrue);
   }
 
   private claimsAt(at: number): Claim[] | undefined {
@@ -184,7 +193,8 @@ export class SectionCheck {
     const leeway = chain.leewayFor(claim);
     const truth =
       chain === this.chain ? inLineBudget(() => judgeAgainstProblem(claim, head, model, leeway)) : undefined;
-    const found = reconcile(claim, step, truth, model, this.afterRing);
+    const isUnproven = truth?.verdict === 'wrong' && restsOnReading(truth) && this.mayBeMisread;
+    const found = reconcile(claim, step, truth, model, this.afterRing || isUnproven);
     const isAbbreviation =
       found.outcome.verdict !== 'wrong' && !found.truth && inLineBudget(() => this.abbreviates(claim));
     const { outcome, against, opens, keep } = found;

@@ -42,7 +42,8 @@ export function settleAnswer(check: SectionCheck): AnswerState {
   const hasRing = findings.some(({ outcome, claim }) => outcome.verdict === 'wrong' && claim);
   if (found?.state === 'missed') {
     const line = found.by as Finding;
-    const rings = found.evidence && !check.afterRing && !setUp.model.unsure;
+    const unsure = setUp.model.unsure || check.mayBeMisread;
+    const rings = found.evidence && !check.afterRing && !unsure;
     if (found.evidence && rings) {
       Object.assign(line, {
         outcome: wrong(found.evidence),
@@ -53,7 +54,7 @@ export function settleAnswer(check: SectionCheck): AnswerState {
       check.afterRing = true;
     }
     for (const later of findings) if (later.line >= line.line) later.standing = undefined;
-    return setUp.model.unsure && !hasRing ? 'unconfirmed' : 'wrong';
+    return unsure && !hasRing ? 'unconfirmed' : 'wrong';
   }
   if (!last) return found?.state === 'met' ? 'right' : 'unconfirmed';
   if (hasRing)

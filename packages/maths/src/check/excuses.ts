@@ -1,12 +1,10 @@
 import type { Context } from '../context/context';
+import { goesByTrials, wantsSomeRoots } from '../context/wording';
 import { contains, hasOp, isConstant, type Expr } from '../expr/tree';
 import type { Outcome } from '../numeric/outcome';
 import type { Claim } from '../read/line';
-import { sidesOf } from '../read/statement';
+import { sidesOf, subjectOf } from '../read/statement';
 import type { Entry } from '../steps/chain';
-
-const SOME_ROOTS =
-  /\b(?:other|remaining) (?:\w+ )?(?:root|solution|zero)|\b(?:next|again|non-?zero|returns?)\b/i;
 
 /** The 5 of `5g` stands for 5 kg, though only g has its unit. */
 const hidesAUnit = (side: Expr): boolean =>
@@ -27,7 +25,15 @@ export function isExcused(
     problem.otherAlgebra ||
     against?.binding === false ||
     statement.parts.every(({ rejected }) => rejected) ||
-    (evidence.rule.startsWith('lost') && SOME_ROOTS.test(problem.ask)) ||
+    (evidence.rule.startsWith('lost') && wantsSomeRoots(problem.ask)) ||
+    (goesByTrials(problem.ask) &&
+      !within &&
+      !statement.lead &&
+      subjectOf(statement.parts[0]) !== undefined) ||
     (evidence.rule.endsWith(' units') && sidesOf(statement).some(hidesAUnit))
   );
 }
+
+/** The line is sound in itself, and only differs from what the problem was taken to say. */
+export const restsOnReading = ({ evidence }: Extract<Outcome, { verdict: 'wrong' }>): boolean =>
+  evidence.rule === 'does not fit' || evidence.rule === 'differs from the problem';

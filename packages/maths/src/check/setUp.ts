@@ -15,6 +15,8 @@ export interface SetUp {
   independent: boolean;
   /** How many parts the problem has, where this is one of them. */
   partCount?: number;
+  /** The targets are the book's answer. */
+  keyed?: boolean;
 }
 
 /** Working that does not say which part it is on may be on any, so it is wrong only if it fits none. */
@@ -101,6 +103,7 @@ export function setUp(section: Section, sections: readonly Section[], working: W
   const starts = own.model.targets.flatMap(({ start }) => start ?? []);
   return {
     ...own,
+    keyed: fromKey !== undefined,
     model: {
       ...own.model,
       ...doubt,

@@ -10,6 +10,7 @@ import { readProblemText, type ProblemText } from './problemText';
 import { numbersIn, type Numbers } from './quantities';
 import {
   asksToRound,
+  changesItsMaths,
   isInstruction,
   isOtherAlgebra,
   isPhysical,
@@ -65,7 +66,7 @@ export interface Context extends Numbers {
   measured: boolean;
   /** Boolean, binary or modular algebra, where the rules of real numbers prove nothing. */
   otherAlgebra: boolean;
-  /** Some of its maths could not be read, or can be read in two ways. */
+  /** Some of its maths can be read in two ways, or its words change that maths. */
   doubtful: boolean;
   /** The numbers that the working writes. */
   used: ReadonlySet<number>;
@@ -198,12 +199,15 @@ export function readContext({ stem, part, lines = [], assumptions = {} }: Contex
     measured: numbers.quantities.length > 0 || asksToRound(prose) || (!direct && /[£$€%°]/.test(source)),
     used: new Set(lines.flatMap((line) => [...numbersIn(line?.text ?? '').numbers])),
     otherAlgebra: isOtherAlgebra(prose),
-    doubtful: maths.some(
-      (one, at) =>
-        hasTwoReadings(one) &&
-        !all.some(
-          ({ place, statement }) => place === at && sidesOf(statement).some((side) => hasOp(side, 'matrix')),
-        ),
-    ),
+    doubtful:
+      changesItsMaths(ask) ||
+      maths.some(
+        (one, at) =>
+          hasTwoReadings(one) &&
+          !all.some(
+            ({ place, statement }) =>
+              place === at && sidesOf(statement).some((side) => hasOp(side, 'matrix')),
+          ),
+      ),
   };
 }

@@ -22,10 +22,12 @@ const LONE_LETTER = /^\s*(?:[A-Za-z]|\\(?!pi|infty|int|sum)[a-z]+)[.,:]?\s*$/;
 /** The unit in "$y = 60$ mm" belongs to the value. */
 const withUnitsInside = (text: string): string =>
   text.replace(
-    /(= ?-?[\d.]+(?: ?\\times ?10\^\{?-?\d+\}?)?)\$ (?!in\b|as\b|at\b)([^$]{1,12})/g,
-    (whole, value: string, rest: string) => {
-      const length = unitAt(rest, 0)?.length;
-      return length ? `${value} ${rest.slice(0, length)}$${rest.slice(length)}` : whole;
+    /(= ?-?[\d.]+(?: ?\\times ?10\^\{?-?\d+\}?)?)\$ (?!in\b|as\b|at\b)([^$]{1,14})(?=(\$\^)?)/g,
+    (whole, value: string, words: string, power?: string) => {
+      const rest = toKeyboardForm(words);
+      const length = unitAt(rest, 0)?.length ?? 0;
+      const isWhole = length > 0 && !(power && length === rest.length) && !/^[\^/]/.test(rest.slice(length));
+      return isWhole ? `${value} ${rest.slice(0, length)}$${rest.slice(length)}` : whole;
     },
   );
 

@@ -23,3 +23,8 @@ export function isStory(prose: string): boolean {
   const words = prose.toLowerCase().match(/(?<!\\)\b[a-z]{4,}/g) ?? [];
   return new Set(words.filter((word) => !PLAIN_WORDS.has(word.slice(0, 5)))).size > MOST_OTHER_WORDS;
 }
+
+const MOST_WORDS = 12;
+
+/** There is enough in the words for a rule to have missed some of it. */
+export const isWordy = (prose: string): boolean => prose.split(/\s+/).length > MOST_WORDS || isStory(prose);

@@ -67,6 +67,38 @@ const OTHER_ALGEBRA =
 const DERIVED =
   /\b(?:lines?|curves?|circles?|graphs?|tangents?|normal|gradient|slope|parallel|perpendicular|intercepts?|ax[ie]s|vertex|points?|inverse|domain|range of(?! values)|sum of(?! log)|product of(?! (?:two |three )?(?:linear|factors))|discriminant|coefficients?|remainder|term|series|sequence|limit|maxim|minim|greate|least|larger|largest|smaller|smallest|(?:one|a) (?:root|solution)\b(?! (?:is|of the))|stationary|turning|critical|modulus|argument|determinant|eigen|(?<!(?:compound|double|half|multiple|all|the|acute|obtuse)[- ])angle(?!s)|angle between|number of|nature|sketch|transform|approximat|iterat|newton|rate|asymptote|whose|equal roots|real roots|probability)/i;
 
+/** "The value of ..." is the maths itself. Whatever else is "of" it, such as its reciprocal, is something else. */
+const OF_THE_MATHS =
+  /\b(?!(?:values?|solutions?|roots?|zeroe?s|(?:anti-?)?derivatives?|integral|primitive|expansion|form|factors|factori[sz]ation|product|terms|result|set|each|both|sides?|subject|powers?|multiples?|use|means|system|pair|equations?|decomposition|fractions) of)[a-z-]+ of ⟨/i;
+const ALTERS_THE_MATHS =
+  /(?:^|[.?:] )(?:square|cube|double|halve|triple|negate|invert|reverse|estimate|reflect|translate|shift|stretch|rotate|scale|increase|decrease) ⟨/i;
+const BY_TRIALS =
+  /by iteration|bisection|trial and (?:improvement|error)|gauss.seidel|jacobi (?:method|iteration)|asymptote|counter-?example/i;
+const CHANGES_VALUES = new RegExp(
+  [
+    'doubles|doubled|halves|halved|tripled|triples|the new|in place of|instead of(?= \\d)|round (?:\\S+ )?(?:up|down)',
+    '(?:(?:in|de)creas(?:es|ed)|reduced|raised|changed|changes|rises|drops) (?:by|to)',
+    'negation|opposite (?:of|to)(?= ⟨)|twice(?= ⟨)|not satisfy|(?<!or )false|as a percent(?:age)?',
+    'homogeneous (?:solution|part|equation of)|partial sum|differentiate the (?:product|quotient|sum|square) of',
+    '(?:sum|product|derivative|determinant|modulus) of (?:the|its) (?:inverse|eigenvalues|square|product|quotient)',
+  ]
+    .map((words) => `\\b(?:${words})\\b`)
+    .join('|'),
+  'i',
+);
+const SOME_ROOTS =
+  /\b(?:other|remaining|integer|integral|whole[- ]number|natural|rational|irrational|repeated|non-?trivial|non-?real|physical|valid|sensible|principal) (?:\w+ )?(?:root|solution|zero)|the (?:local )?(?:maximum|minimum)(?!.*(?:maxim|minim))|\b(?:next|again|non-?zero|returns?)\b|(?:is|be) an? (?:integer|whole number|natural number)/i;
+
+/** What the problem first states does not hold to the end, or is not what is to be worked on. */
+export const changesItsMaths = (prose: string): boolean =>
+  CHANGES_VALUES.test(prose) || BY_TRIALS.test(prose);
+/** A letter takes one value after another, and none need be exact. */
+export const goesByTrials = (prose: string): boolean => BY_TRIALS.test(prose);
+/** It asks for something that is made from its maths, such as the reciprocal or the square. */
+export const asksForAnother = (prose: string): boolean =>
+  OF_THE_MATHS.test(prose) || ALTERS_THE_MATHS.test(prose) || changesItsMaths(prose);
+/** It picks among the solutions in a way that is not a condition on their size. */
+export const wantsSomeRoots = (prose: string): boolean => SOME_ROOTS.test(prose);
 export const asksToRound = (prose: string): boolean => prose.search(PRECISION) >= 0;
 export const isPhysical = (prose: string): boolean => PHYSICAL.test(prose);
 /** Boolean, binary or modular algebra, where the rules of real numbers prove nothing. */
@@ -84,7 +116,8 @@ export function isInstruction(prose: string): boolean {
   const asksForWords =
     !taskOf(prose) &&
     /\b(?:why|how|explain|describe|define|classify|which|kind|type)\b|^(?:is|are|does|do|can)\b/i.test(words);
-  return !asksForWords && !/(?<![A-Za-z])\d/.test(words) && !DERIVED.test(words) && !PHYSICAL.test(words);
+  const isRoundabout = DERIVED.test(words) || PHYSICAL.test(words) || asksForAnother(words);
+  return !asksForWords && !/(?<![A-Za-z])\d/.test(words) && !isRoundabout;
 }
 
 function angleUnitOf(source: string): AngleUnit | undefined {
@@ -120,6 +153,7 @@ export function settingOf(source: string, prose: string, hasQuantities: boolean)
       ),
     complex:
       /complex|imaginary|argand|moivre|modulus and|conjugate|polar form/i.test(source) ||
+      /= ?0\$? (?:in|over) \$?(?:C\b|ℂ|\\mathbb\{C)/.test(source) ||
       writesImaginary(source),
     hasCalculus: task === 'differentiate' || /stationary|tangent|differential equation/i.test(prose),
     hasIntegrals: task === 'integrate',

@@ -108,7 +108,10 @@ export class Chain {
   leewayFor(claim: Claim): Leeway {
     const { lead, parts } = claim.readings[0];
     const marked =
-      claim.rounded || lead === '\\approx' || parts.some(({ relations }) => relations[0] === '\\approx');
+      claim.rounded ||
+      /nearest (?:whole|integer)/i.test(this.problem.ask) ||
+      lead === '\\approx' ||
+      parts.some(({ relations }) => relations[0] === '\\approx');
     const { numbers: given, measured, domains } = this.problem;
     const { rounded: inherited, roundedWholes, scaled } = this;
     return { marked, inherited, given, measured, domains, roundedWholes, scaled };

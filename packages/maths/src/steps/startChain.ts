@@ -1,4 +1,5 @@
 import type { Context } from '../context/context';
+import { changesItsMaths } from '../context/wording';
 import { isConstant, keyOf, literalOf, type Expr } from '../expr/tree';
 import {
   equation,
@@ -64,7 +65,7 @@ export function startChain(problem: Context, starts: readonly Expr[] = [], isSur
     // One of several expressions may be a mere ingredient, as in "multiply ... by ...".
     const isWhole = statement.parts[0].sides.length > 1 || expressions === 1;
     const binding = isStart(statement)
-      ? starts.length === 1
+      ? starts.length === 1 && !changesItsMaths(problem.ask)
       : problem.direct && problem.task !== 'prove' && isWhole;
     const entry = isPremise || isStart(statement) ? add(readings, binding) : undefined;
     if (

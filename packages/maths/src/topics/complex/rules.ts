@@ -1,4 +1,5 @@
 import type { Context } from '../../context/context';
+import { asksForAnother } from '../../context/wording';
 import { Formulas } from '../../context/formulas';
 import { plus, times } from '../../expr/build';
 import { evaluate } from '../../expr/evaluate';
@@ -259,7 +260,8 @@ export const COMPLEX_RULES: Rule[] = [
       isAbout(context)
         ? expressionModel({
             ...context,
-            direct: !context.physical && !/argand|angle|point/i.test(context.ask),
+            direct:
+              !context.physical && !asksForAnother(context.ask) && !/argand|angle|point/i.test(context.ask),
           })
         : undefined,
   },

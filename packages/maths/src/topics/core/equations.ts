@@ -1,6 +1,6 @@
 import type { Context } from '../../context/context';
 import type { Formulas } from '../../context/formulas';
-import { isInstruction } from '../../context/wording';
+import { isInstruction, wantsSomeRoots, wordsOnly } from '../../context/wording';
 import { evaluate, evaluateComplex, near } from '../../expr/evaluate';
 import {
   contains,
@@ -120,13 +120,18 @@ function targetsFor(
   const letters = named.length > 0 ? [...new Set(named)] : unknowns;
   const isPositive = (one: Case): boolean => letters.every((name) => evaluate(one.get(name) as Expr) > 0);
   const sensible = context.physical && cases.some(isPositive) ? cases.filter(isPositive) : cases;
+  if (/\b(?:sum|product|difference) of (?:the|its|these) (?:root|solution)/i.test(context.ask)) return [];
   const pick = PICKS.find(([words]) => words.test(context.ask) && letters.length === 1)?.[1];
   const values = sensible
     .flatMap((one) => one.get(letters[0] ?? '') ?? [])
     .sort((a, b) => evaluate(a) - evaluate(b));
   const [picked, ...alternatives] = pick?.(values) ?? [];
   if (picked) return [valueTarget(picked, { or: alternatives })];
-  const certain = (isPlain || meets) && !context.physical && (cases.length > 0 || equations.length === 1);
+  const certain =
+    (isPlain || meets) &&
+    !context.physical &&
+    !wantsSomeRoots(context.ask) &&
+    (cases.length > 0 || equations.length === 1);
   return [
     solutionsTarget(letters, sensible, {
       certain,
@@ -142,7 +147,8 @@ function inOneSystemOfUnits(context: Context, posed: Posed): Model | undefined {
   const letters = lettersOf(equations);
   if (letters.length === 0 || equations.some(({ sides }) => sides.some((side) => hasOp(side, 'derivative'))))
     return undefined;
-  const wantsReal = /\breal\b/i.test(context.prose) && !/complex|imaginary/i.test(context.ask);
+  const wantsReal =
+    /\breal\b(?! (?:root|solution|zero) ⟨)/i.test(context.prose) && !/complex|imaginary/i.test(context.ask);
   const isOverComplex =
     !wantsReal &&
     letters.length <= equations.length &&
@@ -166,7 +172,16 @@ function inOneSystemOfUnits(context: Context, posed: Posed): Model | undefined {
   // A letter with two values is in two situations, which no one solution covers.
   const valued = equations.flatMap((part) => (isConstant(lastSide(part)) && subjectOf(part)?.name) || []);
   if (new Set(valued).size < valued.length) return { scenes: [{ formulas }], targets: [] };
+  // Equations in one letter with no common solution are separate exercises.
+  if (letters.length === 1 && equations.length > 1 && solved.cases.length === 0)
+    return { scenes: [{ formulas }], targets: [] };
   const hasOtherLetters = context.conditions.some((one) => unknownsOf(one).length > 1);
+  // A number in the words is a fact that the equations lack.
+  const lacksAFact =
+    !posed.understood &&
+    context.quantities.length === 0 &&
+    /\b(?:is|equals|be) -?\d/.test(wordsOnly(context.prose));
+  if (lacksAFact) return { scenes: [{ formulas, cases: solved.cases }], targets: [] };
   const firm = solved.complete && solved.cases.length > 0 && !hasOtherLetters;
   return {
     scenes: [{ formulas, cases: solved.cases, firm, fixes: formulas.has }],
