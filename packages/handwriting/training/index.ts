@@ -6,7 +6,6 @@ export { Perceptron } from '../src/networks/perceptron';
 export { LABELS } from '../src/notation/labels';
 export { groupExamples, layoutExamples, shapeExamples, type Examples } from './examples';
 export { writeLine } from './grammar/writeLine';
-export { compose } from './ink/compose';
 export { Library, type CollectedSymbol } from './ink/library';
 export { Dice } from './random/dice';
 export { neatInk } from './ink/neatInk';

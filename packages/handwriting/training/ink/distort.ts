@@ -16,6 +16,9 @@ import type { Dice } from '../random/dice';
 /** One symbol's strokes. */
 export type Shape = Path[];
 
+export const longestStroke = (shape: Shape): Path =>
+  shape.reduce((a, b) => (lengthOf(b) > lengthOf(a) ? b : a));
+
 export function mapPoints(shape: Shape, move: (x: number, y: number) => [number, number]): Shape {
   return shape.map((path) => {
     const moved: Path = [];

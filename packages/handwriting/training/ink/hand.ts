@@ -1,7 +1,7 @@
 import { clamp } from '@whiteboard/ink';
-import { boundsOfPaths, heightOf, lengthOf, sizeOf, widthOf, type Path } from '../../src/geometry/trace';
+import { boundsOfPaths, heightOf, sizeOf, widthOf, type Path } from '../../src/geometry/trace';
 import type { Dice } from '../random/dice';
-import { fitInto, mapPoints, varyPen, warp, withTails, type Shape } from './distort';
+import { fitInto, longestStroke, mapPoints, varyPen, warp, withTails, type Shape } from './distort';
 import type { Library, Source } from './library';
 
 const among = (labels: string): ((label: string) => boolean) => {
@@ -110,7 +110,7 @@ export class Hand {
     const tries = this.dice.times(1, 4, () => {
       this.habits.delete(letter);
       const shape = this.write(letter);
-      const body = shape.reduce((a, b) => (lengthOf(b) > lengthOf(a) ? b : a));
+      const body = longestStroke(shape);
       const detour = body[0]! + boundsOfPaths(shape).right - body.at(-2)! + 0.2 * shape.length;
       return { shape, detour };
     });

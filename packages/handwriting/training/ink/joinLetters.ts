@@ -1,7 +1,7 @@
-import { boundsOfPaths, lengthOf, resample, sizeOf, type Path } from '../../src/geometry/trace';
+import { boundsOfPaths, resample, sizeOf, type Path } from '../../src/geometry/trace';
 import { FUNCTIONS, isLetters, JOINED, SCRAWL, SHORT_WORDS } from '../../src/notation/labels';
 import { rowsUnder, type Row, type Term } from '../../src/notation/tree';
-import { curveThrough, hurried, mapPoints, type Shape } from './distort';
+import { curveThrough, hurried, longestStroke, mapPoints, type Shape } from './distort';
 import type { Hand } from './hand';
 
 export interface JoinedTerm extends Term {
@@ -49,7 +49,7 @@ export function writeJoined(hand: Hand, letters: readonly string[]): Shape {
   let left = 0;
   for (const letter of letters) {
     const shape = mapPoints(hand.writeFlowing(letter), (x, y) => [x + left, y]);
-    const longest = shape.reduce((a, b) => (lengthOf(b) > lengthOf(a) ? b : a));
+    const longest = longestStroke(shape);
     const isExtra = (path: Path): boolean =>
       path !== longest && (letter === 't' || sizeOf(boundsOfPaths([path])) < 0.25);
     const stroke = shape.filter((path) => !isExtra(path)).flat();
