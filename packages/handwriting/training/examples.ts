@@ -1,3 +1,4 @@
+import { finish } from '@whiteboard/ink';
 import { groupFeatures } from '../src/geometry/groupFeatures';
 import { groupOf, groupsEndingAt, type Group } from '../src/geometry/groups';
 import { TracedLine } from '../src/geometry/line';
@@ -7,7 +8,6 @@ import type { Perceptron } from '../src/networks/perceptron';
 import { LABEL_INDEX, LABELS, LINE_KINDS } from '../src/notation/labels';
 import { NO_PARENT, PLACES } from '../src/notation/tree';
 import { findCandidates, scoreGroup } from '../src/search/candidates';
-import { finish } from '../src/search/finish';
 import { writeJumble, writeLine } from './grammar/writeLine';
 import { compose, type ComposedLine } from './ink/compose';
 import type { Library } from './ink/library';

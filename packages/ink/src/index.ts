@@ -12,3 +12,4 @@ export type { IndexedStroke } from './strokeIndex';
 export * from './svg';
 export type { Preview, Selection, ToolChoice, ToolName } from './tools';
 export * from './types';
+export * from './finish';

@@ -1,3 +1,4 @@
+import { finish } from '../finish';
 import type { Box, Stroke } from '../types';
 import { digitHeight } from './digitHeight';
 import { sortIntoLines, type LineKind, type SortedLine } from './kinds';
@@ -89,8 +90,5 @@ export function* findingLines(strokes: readonly Stroke[]): Generator<void, InkLi
 
 /** Groups a page's pen strokes, given in the order of writing, into lines in reading order. */
 export function findLines(strokes: readonly Stroke[]): InkLine[] {
-  const work = findingLines(strokes);
-  let step = work.next();
-  while (!step.done) step = work.next();
-  return step.value;
+  return finish(findingLines(strokes));
 }
